@@ -1,0 +1,61 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const PHONE_SOURCE_FILES = ['apps/app/src/**', 'packages/*/src/**'];
+const HERMES_MESSAGE = 'Hermes does not implement this.';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.ci/tools/', 'test-results/']),
+  expoConfig,
+  {
+    // TypeScript and dependency-cruiser resolve imports, far faster than these rules do.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parser: typescriptEslint.parser },
+    plugins: { '@typescript-eslint': typescriptEslint.plugin },
+    rules: {
+      ...typescriptEslint.configs.recommended.at(-1).rules,
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  {
+    files: PHONE_SOURCE_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Temporal'].map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'formatToParts' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'RegExp', property: 'escape' },
+          ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter'].map(
+            (property) => ({ object: 'Intl', property }),
+          ),
+        ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+);
