@@ -1,0 +1,97 @@
+import { applyTransaction } from '../apply.ts';
+import type { Actor } from '../authorize.ts';
+import { LiveQueryRegistry } from '../live-queries.ts';
+import { memberEntity } from '../member.ts';
+import type { QuerySource } from '../query-result.ts';
+import type { Query } from '../query.ts';
+import { RecordLayer } from '../record-layer.ts';
+import type { RecordKey, RecordReader, RecordRef, StoredRecord } from '../record.ts';
+import { RejectionError } from '../rejection.ts';
+import type { Schema } from '../schema.ts';
+import type { DeviceDatabase } from './device-database.ts';
+import type { DraftTransaction } from './outbox.ts';
+
+// A pending edit always shows. Only the server knows its real stamp, and decides whether it wins.
+const PENDING_STAMP = Number.MAX_SAFE_INTEGER;
+
+/** What queries see: the replica with the pending transactions laid over it. */
+export class OptimisticView implements QuerySource, RecordReader {
+  readonly queries = new LiveQueryRegistry(this);
+  private readonly schema: Schema;
+  private readonly database: DeviceDatabase;
+  private readonly actor: Actor;
+  private overlay: RecordLayer;
+  /** Shared spaces that the user has left, in a transaction that is still pending. */
+  private leftSpaceIds = new Set<string>();
+
+  constructor(schema: Schema, database: DeviceDatabase, userId: string) {
+    this.schema = schema;
+    this.database = database;
+    this.actor = { userId, isMemberOf: (spaceId) => typeof database.download.cursors[spaceId] === 'number' };
+    this.overlay = new RecordLayer(database.replica);
+  }
+
+  getRecord(key: RecordKey): StoredRecord | undefined {
+    return this.leftSpaceIds.has(key.spaceId) ? undefined : this.overlay.getRecord(key);
+  }
+
+  listChildren(parent: RecordRef, childEntity: string): StoredRecord[] {
+    return this.overlay.listChildren(parent, childEntity);
+  }
+
+  findCandidates({ entity, spaceId, filter }: Query): readonly StoredRecord[] | Promise<void> {
+    const selector = { entity: entity.name, spaceId, filter };
+    if (!this.database.isLoaded(selector)) return this.database.ensureLoaded([selector]);
+    return this.database.replica
+      .listRecords(selector)
+      .filter((record) => !this.overlay.hasOwnRecord(record))
+      .concat(this.overlay.listOwnRecords())
+      .filter((record) => !this.leftSpaceIds.has(record.spaceId));
+  }
+
+  /** Lays one more transaction on top, or throws a `RejectionError`. */
+  pushTransaction(draft: DraftTransaction): void {
+    const leftSpaceCount = this.leftSpaceIds.size;
+    const changedRecords = this.applyDraft(draft);
+    if (this.leftSpaceIds.size === leftSpaceCount) this.queries.publishChanges(changedRecords);
+    else this.queries.publishReset();
+  }
+
+  /** Replays `pending` on the replica, in which `changedKeys` changed (anything, if undefined). */
+  rebaseTransactions(
+    pending: readonly DraftTransaction[],
+    changedKeys: readonly RecordKey[] | undefined,
+  ): void {
+    const previousRecords = this.overlay.listOwnRecords();
+    const hadLeftSpaces = this.leftSpaceIds.size > 0;
+    this.overlay = new RecordLayer(this.database.replica);
+    this.leftSpaceIds = new Set();
+    for (const draft of pending) {
+      try {
+        this.applyDraft(draft);
+      } catch (error) {
+        // It no longer applies here, but stays queued: only the server rejects a stored transaction.
+        if (!(error instanceof RejectionError)) throw error;
+      }
+    }
+    if (!changedKeys || hadLeftSpaces || this.leftSpaceIds.size > 0) this.queries.publishReset();
+    else this.queries.publishChanges([...changedKeys, ...previousRecords, ...this.overlay.listOwnRecords()]);
+  }
+
+  private applyDraft({ id, operations }: DraftTransaction): StoredRecord[] {
+    const records = applyTransaction(this.schema, this.overlay, this.actor, {
+      id,
+      operations,
+      stamp: PENDING_STAMP,
+    });
+    this.overlay.putRecords(records);
+    for (const operation of operations) {
+      const isLeaving =
+        operation.type === 'delete' &&
+        operation.entity === memberEntity.name &&
+        operation.id === this.actor.userId;
+      if (isLeaving) this.leftSpaceIds.add(operation.spaceId);
+    }
+    return records;
+  }
+}

@@ -1,0 +1,121 @@
+import { compareStrings } from '../collections.ts';
+import type { Entity } from '../entity.ts';
+import { generateId } from '../ids.ts';
+import { BUILT_IN_INDEXES, getIndexKey, type KeyFilter } from '../query.ts';
+import type { StoredRecord } from '../record.ts';
+
+// IndexedDB costs about the same per value whatever its size, so records are stored in pages.
+const MAX_PAGE_SIZE = 256;
+
+type KeyRange = readonly [min: string, max: string];
+
+/** What is known of a page without loading it. */
+export interface PageHeader {
+  readonly pageId: string;
+  readonly spaceId: string;
+  readonly entity: string;
+  /** The page holds the ids from this one up to the next page's `firstId`. */
+  readonly firstId: string;
+  /** Changes with every write, which tells another tab to reload the page. */
+  readonly revision: string;
+  /** Per index, the range of the page's keys, or null if it has none. */
+  readonly keyRanges: Readonly<Record<string, KeyRange | null>>;
+}
+
+/** A run of one entity's records in one space. */
+export interface Page {
+  header: PageHeader;
+  /** By id. Undefined until loaded. */
+  records: Map<string, StoredRecord> | undefined;
+}
+
+export function createEmptyPage(spaceId: string, entity: string): Page {
+  return {
+    header: { pageId: generateId(), spaceId, entity, firstId: '', revision: '', keyRanges: {} },
+    records: new Map(),
+  };
+}
+
+/** False only if no record of the page can match `filter`. */
+export function mayMatch({ keyRanges }: PageHeader, filter: KeyFilter | undefined): boolean {
+  const range = filter && keyRanges[filter.index];
+  // A page written before an index was declared has no range for it.
+  if (!filter || range === undefined) return true;
+  if (range === null) return false;
+  const [min, max] = range;
+  return 'keys' in filter
+    ? filter.keys.some((key) => key >= min && key <= max)
+    : filter.from <= max && filter.to >= min;
+}
+
+function computeKeyRange(
+  entity: Entity | undefined,
+  index: string,
+  records: readonly StoredRecord[],
+): KeyRange | null {
+  let range: [string, string] | null = null;
+  for (const record of records) {
+    const key = getIndexKey(entity, index, record);
+    if (key === null) continue;
+    range ??= [key, key];
+    if (key < range[0]) range[0] = key;
+    if (key > range[1]) range[1] = key;
+  }
+  return range;
+}
+
+/** Returns the pages, with fresh headers, that replace `header`'s page: several if it has overflowed. */
+export function rebuildPage(
+  entity: Entity | undefined,
+  header: PageHeader,
+  records: Iterable<StoredRecord>,
+): Page[] {
+  const sortedRecords = [...records].sort((left, right) => compareStrings(left.id, right.id));
+  const pageSize = Math.ceil(sortedRecords.length / Math.ceil(sortedRecords.length / MAX_PAGE_SIZE));
+  const indexNames = [...BUILT_IN_INDEXES, ...Object.keys(entity?.indexes ?? {})];
+  const pages: Page[] = [];
+  for (let offset = 0; offset < sortedRecords.length; offset += pageSize) {
+    const pageRecords = sortedRecords.slice(offset, offset + pageSize);
+    const keyRanges = Object.fromEntries(
+      indexNames.map((index) => [index, computeKeyRange(entity, index, pageRecords)]),
+    );
+    const identity = offset === 0 ? {} : { pageId: generateId(), firstId: pageRecords[0]!.id };
+    pages.push({
+      header: { ...header, ...identity, revision: generateId(), keyRanges },
+      records: new Map(pageRecords.map((record) => [record.id, record])),
+    });
+  }
+  return pages;
+}
+
+type RecordTuple = [
+  id: string,
+  parentId: StoredRecord['parentId'],
+  fields: StoredRecord['fields'],
+  stamps: StoredRecord['stamps'],
+  addedBy: StoredRecord['addedBy'],
+  deletionMark: StoredRecord['deletionMark'],
+];
+
+export function encodeRecords(records: Iterable<StoredRecord>): string {
+  return JSON.stringify(
+    Array.from(records, ({ id, parentId, fields, stamps, addedBy, deletionMark }): RecordTuple => [
+      id,
+      parentId,
+      fields,
+      stamps,
+      addedBy,
+      deletionMark,
+    ]),
+  );
+}
+
+export function decodeRecords({ spaceId, entity }: PageHeader, json: string): Map<string, StoredRecord> {
+  const tuples = JSON.parse(json) as RecordTuple[];
+  return new Map(
+    tuples.map(([id, parentId, fields, stamps, addedBy, deletionMark]) => [
+      id,
+      { spaceId, entity, id, parentId, fields, stamps, addedBy, deletionMark },
+    ]),
+  );
+}

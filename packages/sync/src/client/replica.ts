@@ -1,0 +1,169 @@
+import { compareStrings, getOrInsert, groupBy } from '../collections.ts';
+import type { KeyFilter } from '../query.ts';
+import type { RecordKey, RecordReader, RecordRef, StoredRecord } from '../record.ts';
+import type { Schema } from '../schema.ts';
+import { StorageError, type DeviceStorage, type StorageWrites } from './device-storage.ts';
+import {
+  createEmptyPage,
+  decodeRecords,
+  encodeRecords,
+  mayMatch,
+  rebuildPage,
+  type Page,
+  type PageHeader,
+} from './page.ts';
+
+const HEADER_PREFIX = 'header/';
+const PAGE_PREFIX = 'page/';
+
+export interface PageSelector {
+  readonly entity: string;
+  readonly spaceId?: string;
+  readonly filter?: KeyFilter;
+}
+
+function requireRecords({ header, records }: Page): Map<string, StoredRecord> {
+  // "Not loaded" must never read as "absent".
+  if (!records) throw new Error(`Page ${header.pageId} of "${header.entity}" was read before it was loaded`);
+  return records;
+}
+
+/** Binary search for the page of `table`, sorted by `firstId`, whose id range covers `id`. */
+function findCoveringPage(table: readonly Page[], id: string): Page | undefined {
+  let low = 0;
+  let high = table.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (table[middle]!.header.firstId <= id) low = middle;
+    else high = middle - 1;
+  }
+  return table[low];
+}
+
+/**
+ * The records that the server has confirmed. Start-up reads only the page headers; a page is loaded
+ * when its key ranges show that a query or a transaction needs it, and then stays in memory.
+ */
+export class Replica implements RecordReader {
+  private readonly schema: Schema;
+  private readonly storage: DeviceStorage;
+  /** Entity name to space id to pages. */
+  private tables = new Map<string, Map<string, Page[]>>();
+  private isOpen = false;
+
+  constructor(schema: Schema, storage: DeviceStorage) {
+    this.schema = schema;
+    this.storage = storage;
+  }
+
+  /** Reads the headers, and after the first call also the pages that another tab has written. */
+  async reloadHeaders(): Promise<void> {
+    const knownPages = new Map(this.listAllPages().map((page) => [page.header.revision, page]));
+    const headers = (await this.storage.scanValues(HEADER_PREFIX)).map(
+      (json) => JSON.parse(json) as PageHeader,
+    );
+    headers.sort((left, right) => compareStrings(left.firstId, right.firstId));
+    const pages = headers.map((header) => knownPages.get(header.revision) ?? { header, records: undefined });
+    if (this.isOpen) await this.loadPages(pages.filter(({ header }) => !knownPages.has(header.revision)));
+
+    this.isOpen = true;
+    this.tables = new Map();
+    for (const page of pages) this.getTable(page.header).push(page);
+  }
+
+  findPages({ entity, spaceId, filter }: PageSelector): Page[] {
+    const tablesBySpace = this.tables.get(entity);
+    const pages =
+      spaceId === undefined
+        ? [...(tablesBySpace?.values() ?? [])].flat()
+        : (tablesBySpace?.get(spaceId) ?? []);
+    return pages.filter(({ header }) => mayMatch(header, filter));
+  }
+
+  /** Returns the pages that hold, or would hold, the records with `keys`. */
+  findCoveringPages(keys: readonly RecordKey[]): Page[] {
+    return [...new Set(keys.flatMap((key) => findCoveringPage(this.getTable(key), key.id) ?? []))];
+  }
+
+  async loadPages(pages: readonly Page[]): Promise<void> {
+    const unloadedPages = pages.filter((page) => !page.records);
+    if (unloadedPages.length === 0) return;
+    const values = await this.storage.readValues(
+      unloadedPages.map(({ header }) => PAGE_PREFIX + header.pageId),
+    );
+    unloadedPages.forEach((page, index) => {
+      const json = values[index];
+      if (json === undefined)
+        throw new StorageError(`Page ${page.header.pageId} is missing from the device store`);
+      page.records = decodeRecords(page.header, json);
+    });
+  }
+
+  /** Returns every record of the selected pages, which must be loaded. */
+  listRecords(selector: PageSelector): StoredRecord[] {
+    return this.findPages(selector).flatMap((page) => [...requireRecords(page).values()]);
+  }
+
+  getRecord(key: RecordKey): StoredRecord | undefined {
+    const page = findCoveringPage(this.getTable(key), key.id);
+    if (!page || !mayMatch(page.header, { index: 'id', keys: [key.id] })) return undefined;
+    return requireRecords(page).get(key.id);
+  }
+
+  listChildren(parent: RecordRef, childEntity: string): StoredRecord[] {
+    const filter = { index: 'parentId', keys: [parent.id] };
+    return this.listRecords({ entity: childEntity, spaceId: parent.spaceId, filter }).filter(
+      (record) => record.parentId === parent.id,
+    );
+  }
+
+  /** Updates memory and adds what must be persisted to `writes`. The covering pages must be loaded. */
+  putRecords(records: readonly StoredRecord[], writes: StorageWrites): void {
+    for (const [page, newRecords] of groupBy(records, (record) => this.findOrCreatePage(record))) {
+      const pageRecords = requireRecords(page);
+      for (const record of newRecords) pageRecords.set(record.id, record);
+
+      const replacements = rebuildPage(
+        this.schema.findEntity(page.header.entity),
+        page.header,
+        pageRecords.values(),
+      );
+      const table = this.getTable(page.header);
+      table.splice(table.indexOf(page), 1, ...replacements);
+      for (const replacement of replacements) {
+        writes.set(HEADER_PREFIX + replacement.header.pageId, JSON.stringify(replacement.header));
+        writes.set(
+          PAGE_PREFIX + replacement.header.pageId,
+          encodeRecords(requireRecords(replacement).values()),
+        );
+      }
+    }
+  }
+
+  dropSpace(spaceId: string, writes: StorageWrites): void {
+    for (const tablesBySpace of this.tables.values()) {
+      for (const { header } of tablesBySpace.get(spaceId) ?? []) {
+        writes.set(HEADER_PREFIX + header.pageId, null).set(PAGE_PREFIX + header.pageId, null);
+      }
+      tablesBySpace.delete(spaceId);
+    }
+  }
+
+  private getTable({ entity, spaceId }: Omit<RecordKey, 'id'>): Page[] {
+    return getOrInsert(
+      getOrInsert(this.tables, entity, () => new Map()),
+      spaceId,
+      () => [],
+    );
+  }
+
+  private findOrCreatePage(key: RecordKey): Page {
+    const table = this.getTable(key);
+    if (table.length === 0) table.push(createEmptyPage(key.spaceId, key.entity));
+    return findCoveringPage(table, key.id)!;
+  }
+
+  private listAllPages(): Page[] {
+    return [...this.tables.keys()].flatMap((entity) => this.findPages({ entity }));
+  }
+}

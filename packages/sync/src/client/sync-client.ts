@@ -1,0 +1,140 @@
+import { dequal } from 'dequal/lite';
+import { createNanoEvents } from 'nanoevents';
+import type {
+  ConnectionState,
+  DataStore,
+  DeferredTransaction,
+  LiveQuery,
+  Observable,
+  SyncStatus,
+  Unsubscribe,
+} from '../data-store.ts';
+import type { Entity } from '../entity.ts';
+import type { Operation, Rejection } from '../protocol.ts';
+import type { Query } from '../query.ts';
+import { SyncExchange } from './exchange.ts';
+import { LocalStore, type LocalStoreOptions } from './local-store.ts';
+import { SyncLoop } from './sync-loop.ts';
+import type { TabMessage } from './tab-coordinator.ts';
+import type { SyncTransport } from './transport.ts';
+
+export interface SyncClientOptions extends LocalStoreOptions {
+  readonly transport: SyncTransport;
+}
+
+interface SyncClientEvents {
+  status: () => void;
+  rejections: (rejections: readonly Rejection[]) => void;
+}
+
+/** The real `DataStore`: a durable local store in every tab, synced by whichever tab is the leader. */
+export class SyncClient implements DataStore {
+  readonly status: Observable<SyncStatus> = {
+    getSnapshot: () => this.currentStatus,
+    subscribe: (listener) => this.events.on('status', listener),
+  };
+
+  private readonly options: SyncClientOptions;
+  private readonly store: LocalStore;
+  private readonly events = createNanoEvents<SyncClientEvents>();
+  private currentStatus: SyncStatus = { connection: 'connecting', pendingCount: 0, isInitialized: false };
+  /** Defined only in the leader. */
+  private loop: SyncLoop | undefined;
+
+  static async open(options: SyncClientOptions): Promise<SyncClient> {
+    const client = new SyncClient(options);
+    options.tabs.subscribeToMessages((message) => client.handleMessage(message));
+    try {
+      await client.store.database.refreshMemory();
+    } catch (error) {
+      await client.close();
+      throw error;
+    }
+    options.tabs.requestLeadership(() => client.startSyncing());
+    // Makes an existing leader report its connection state to this tab.
+    options.tabs.broadcastMessage({ type: 'reconnect-requested' });
+    return client;
+  }
+
+  private constructor(options: SyncClientOptions) {
+    this.options = options;
+    this.store = new LocalStore(options, () => {
+      this.updateStatus(this.currentStatus.connection);
+      this.loop?.flushOutbox();
+    });
+  }
+
+  query<E extends Entity>(query: Query<E>): LiveQuery<E> {
+    return this.store.view.queries.createLiveQuery(query);
+  }
+
+  transact(operations: readonly Operation[]): Promise<void> {
+    return this.store.transact(operations);
+  }
+
+  transactDeferred(operations: readonly Operation[]): Promise<DeferredTransaction> {
+    return this.store.transactDeferred(operations);
+  }
+
+  subscribeToRejections(listener: (rejections: readonly Rejection[]) => void): Unsubscribe {
+    return this.events.on('rejections', listener);
+  }
+
+  /** Call when the network, the token or the app's foreground state has changed. */
+  reconnect(): void {
+    const { loop } = this;
+    if (!loop) return this.options.tabs.broadcastMessage({ type: 'reconnect-requested' });
+    loop.restartExchange();
+    this.options.transport.connect(() => loop.requestExchange());
+  }
+
+  /** With `erase`, also deletes the device's copy, unsent transactions included. */
+  async close({ erase = false } = {}): Promise<void> {
+    const { tabs, transport, storage } = this.options;
+    const { loop } = this;
+    this.loop = undefined;
+    transport.disconnect();
+    // Leadership is kept until the loop has stopped, so that two tabs never sync at once.
+    if (loop) await loop.stop();
+    tabs.close();
+    await tabs.runExclusive(() => (erase ? storage.destroy() : storage.close()));
+  }
+
+  private startSyncing(): void {
+    const { transport, getTime } = this.options;
+    this.loop = new SyncLoop(new SyncExchange(this.store, transport, getTime), {
+      onConnectionState: (connection) => this.publishToAllTabs({ type: 'connection-changed', connection }),
+      onRejections: (rejections) => this.publishToAllTabs({ type: 'transactions-rejected', rejections }),
+    });
+    this.reconnect();
+  }
+
+  private publishToAllTabs(message: TabMessage): void {
+    this.handleMessage(message);
+    this.options.tabs.broadcastMessage(message);
+  }
+
+  private handleMessage(message: TabMessage): void {
+    switch (message.type) {
+      case 'storage-changed':
+        this.store.database.refreshMemory().catch(() => this.updateStatus('storage-error'));
+        break;
+      case 'reconnect-requested':
+        if (this.loop) this.reconnect();
+        break;
+      case 'connection-changed':
+        this.updateStatus(message.connection);
+        break;
+      case 'transactions-rejected':
+        this.events.emit('rejections', message.rejections);
+    }
+  }
+
+  private updateStatus(connection: ConnectionState): void {
+    const { outbox, download } = this.store.database;
+    const status = { connection, pendingCount: outbox.queuedCount, isInitialized: download.isInitialized };
+    if (dequal(status, this.currentStatus)) return;
+    this.currentStatus = status;
+    this.events.emit('status');
+  }
+}

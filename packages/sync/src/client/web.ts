@@ -1,0 +1,2 @@
+export * from './indexeddb-storage.ts';
+export * from './web-tab-coordinator.ts';

@@ -1,0 +1,71 @@
+import type { Entity, Row } from './entity.ts';
+import type { Operation, Rejection } from './protocol.ts';
+import type { Query } from './query.ts';
+
+export type Unsubscribe = () => void;
+
+/** A changing value, in the shape that React's `useSyncExternalStore` takes. */
+export interface Observable<Value> {
+  readonly getSnapshot: () => Value;
+  readonly subscribe: (listener: () => void) => Unsubscribe;
+}
+
+/**
+ * The rows of a query in id order, which is creation order for generated ids, or undefined while
+ * they load. Unchanged rows keep their identity. `getSnapshot` throws if loading failed.
+ */
+export type LiveQuery<E extends Entity = Entity> = Observable<readonly Row<E>[] | undefined>;
+
+/** A stored transaction that is visible on this device but not sent until it is committed. */
+export interface DeferredTransaction {
+  commit(): Promise<void>;
+  cancel(): Promise<void>;
+}
+
+export type ConnectionState =
+  'connecting' | 'online' | 'offline' | 'unauthorized' | 'outdated' | 'storage-error';
+
+export interface SyncStatus {
+  readonly connection: ConnectionState;
+  /** Transactions that the server has not confirmed. */
+  readonly pendingCount: number;
+  /** False until this device has downloaded the account once. */
+  readonly isInitialized: boolean;
+}
+
+/** One user's data. No method waits for the network. */
+export interface DataStore {
+  readonly status: Observable<SyncStatus>;
+
+  query<E extends Entity>(query: Query<E>): LiveQuery<E>;
+
+  /**
+   * Applies `operations` atomically and resolves once they are stored on the device. On a broken
+   * rule (`RejectionError`) or a storage failure it rejects, and nothing has changed.
+   */
+  transact(operations: readonly Operation[]): Promise<void>;
+
+  /** `transact` with undo. If the app closes before `commit` or `cancel`, its next start commits. */
+  transactDeferred(operations: readonly Operation[]): Promise<DeferredTransaction>;
+
+  /** Reports transactions that the server rejected, after they have been rolled back. */
+  subscribeToRejections(listener: (rejections: readonly Rejection[]) => void): Unsubscribe;
+}
+
+/** Resolves with the current rows of `query`, waiting for them to load. */
+export function readRows<E extends Entity>(store: DataStore, query: Query<E>): Promise<readonly Row<E>[]> {
+  const liveQuery = store.query(query);
+  let unsubscribe: Unsubscribe | undefined;
+  return new Promise<readonly Row<E>[]>((resolve, reject) => {
+    function settleIfLoaded(): void {
+      try {
+        const rows = liveQuery.getSnapshot();
+        if (rows) resolve(rows);
+      } catch (error) {
+        reject(error);
+      }
+    }
+    unsubscribe = liveQuery.subscribe(settleIfLoaded);
+    settleIfLoaded();
+  }).finally(() => unsubscribe?.());
+}

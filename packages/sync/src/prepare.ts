@@ -1,0 +1,26 @@
+import type { CreateOperation, Operation } from './protocol.ts';
+import { serializeKey, type RecordReader } from './record.ts';
+
+export function isCreateOperation(operation: Operation): operation is CreateOperation {
+  return operation.type === 'update' && operation.mode === 'create';
+}
+
+/** Flags each create of an id that is deleted in `view`, or earlier in `operations`, as a revival. */
+export function markRevivals(operations: readonly Operation[], view: RecordReader): Operation[] {
+  const deletedKeys = new Set<string>();
+  return operations.map((operation) => {
+    if (operation.type === 'delete') deletedKeys.add(serializeKey(operation));
+    if (!isCreateOperation(operation) || operation.automatic) return operation;
+    const isDeleted =
+      Boolean(view.getRecord(operation)?.deletionMark) || deletedKeys.has(serializeKey(operation));
+    return isDeleted ? { ...operation, revive: true } : operation;
+  });
+}
+
+/** Returns the highest stamp in the `confirmed` records that `operations` name. */
+export function findHighestStamp(operations: readonly Operation[], confirmed: RecordReader): number {
+  return operations.reduce(
+    (highest, operation) => Math.max(highest, ...Object.values(confirmed.getRecord(operation)?.stamps ?? {})),
+    0,
+  );
+}

@@ -1,0 +1,116 @@
+import { type } from 'arktype';
+import { RECORD_ID_PATTERN, SPACE_ID_PATTERN } from './ids.ts';
+import { MAX_TRANSACTIONS_PER_REQUEST } from './limits.ts';
+
+/** Raise when a change to the types below would break a released client. */
+export const PROTOCOL_VERSION = 1;
+
+export const SYNC_PATH = '/api/sync';
+export const SOCKET_PATH = '/api/sync/socket';
+
+const recordIdType = type(RECORD_ID_PATTERN);
+const counterType = type('number.safe & number.integer >= 0');
+const fieldsType = type('Record<string, unknown>');
+const targetType = type({ entity: 'string <= 40', spaceId: SPACE_ID_PATTERN, id: recordIdType });
+
+const createOperationType = targetType.merge({
+  type: "'update'",
+  mode: "'create'",
+  parentId: recordIdType.or('null'),
+  fields: fieldsType,
+  /** The app made this record on its own initiative, so it never revives a tombstone. */
+  'automatic?': 'true',
+  /** Set by the store when the device had already seen this id deleted. */
+  'revive?': 'true',
+});
+const editOperationType = targetType.merge({ type: "'update'", mode: "'edit'", fields: fieldsType });
+const restoreOperationType = targetType.merge({ type: "'update'", mode: "'restore'" });
+const deleteOperationType = targetType.merge({
+  type: "'delete'",
+  /** The delete applies only while the record's fields have these values. */
+  'condition?': fieldsType,
+  /** Erases the content at once, leaving nothing to restore. Honoured for the owner only. */
+  'purge?': 'true',
+});
+const linkOperationType = targetType.merge({
+  type: "'link'",
+  field: 'string <= 40',
+  targetId: recordIdType.or('null'),
+});
+
+export const operationType = type.or(
+  createOperationType,
+  editOperationType,
+  restoreOperationType,
+  deleteOperationType,
+  linkOperationType,
+);
+
+export type CreateOperation = typeof createOperationType.infer;
+export type DeleteOperation = typeof deleteOperationType.infer;
+export type Operation = typeof operationType.infer;
+
+const transactionHeaderType = type({
+  id: recordIdType,
+  /** Position in its outbox, from 1. */
+  number: counterType,
+  /** By the device's clock. */
+  editedAt: 'number.safe',
+  /** The highest stamp among the confirmed values that it replaces on the device. */
+  minStamp: counterType,
+});
+
+export type Transaction = typeof transactionHeaderType.infer & { operations: Operation[] };
+
+/** One exchange both uploads transactions and downloads the changes past `cursors`. */
+export const syncRequestType = type({
+  protocolVersion: 'number',
+  outboxId: recordIdType,
+  /** By the device's clock. The server derives that clock's error from it. */
+  sentAt: 'number.safe',
+  // Operations are validated per transaction, so that a malformed one does not block the rest.
+  transactions: transactionHeaderType
+    .merge({ operations: 'unknown[]' })
+    .array()
+    .atMostLength(MAX_TRANSACTIONS_PER_REQUEST),
+  cursors: type.Record('string', counterType),
+});
+
+const rejectionType = type({ number: 'number', reason: 'string', message: 'string' });
+
+const wireRecordType = type({
+  entity: 'string',
+  id: 'string',
+  parentId: 'string | null',
+  fields: fieldsType.or('null'),
+  stamps: 'Record<string, number>',
+  addedBy: 'string | null',
+  deletionMark: 'string | null',
+});
+
+export const syncResponseType = type({
+  /** Every transaction of the request that is not listed here was committed. */
+  rejections: rejectionType.array(),
+  /** Every space that the user can access. The device drops any other. */
+  spaces: type({ id: 'string', cursor: 'number', records: wireRecordType.array() }).array(),
+  hasMore: 'boolean',
+});
+
+export type SyncRequest = typeof syncRequestType.infer;
+export type SyncResponse = typeof syncResponseType.infer;
+export type Rejection = typeof rejectionType.infer;
+export type WireRecord = typeof wireRecordType.infer;
+
+export const clientMessageType = type.or(
+  { type: "'authenticate'", token: 'string <= 500' },
+  { type: "'sync'", request: 'unknown' },
+);
+
+/** The server answers each `sync` message with one `response`, whose `status` is HTTP's. */
+export const serverMessageType = type.or(
+  { type: "'ready' | 'changed'" },
+  { type: "'response'", status: 'number', body: 'unknown' },
+);
+
+export type ClientMessage = typeof clientMessageType.infer;
+export type ServerMessage = typeof serverMessageType.infer;

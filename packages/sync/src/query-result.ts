@@ -1,0 +1,98 @@
+import { dequal } from 'dequal/lite';
+import { compareStrings } from './collections.ts';
+import { convertToRow, type Row } from './entity.ts';
+import { createMatcher, type Query } from './query.ts';
+import { serializeKey, type LiveRecord, type RecordKey, type StoredRecord } from './record.ts';
+
+export interface QuerySource {
+  getRecord(key: RecordKey): StoredRecord | undefined;
+  /** Returns a superset of the records that match, or a promise if they must be loaded first. */
+  findCandidates(query: Query): readonly StoredRecord[] | Promise<void>;
+}
+
+/** The rows of one query, maintained incrementally. */
+export class QueryResult {
+  readonly listeners = new Set<() => void>();
+  private readonly query: Query;
+  private readonly source: QuerySource;
+  private readonly isMatch: (record: StoredRecord) => record is LiveRecord;
+  private rowsByKey: Map<string, Row> | undefined;
+  private sortedRows: Row[] | undefined;
+  private loadError: unknown;
+
+  constructor(query: Query, source: QuerySource) {
+    this.query = query;
+    this.source = source;
+    this.isMatch = createMatcher(query);
+  }
+
+  getRows(): readonly Row[] | undefined {
+    if (this.loadError) throw this.loadError;
+    if (!this.rowsByKey) return undefined;
+    this.sortedRows ??= [...this.rowsByKey.values()].sort(
+      (left, right) => compareStrings(left.id, right.id) || compareStrings(left.spaceId, right.spaceId),
+    );
+    return this.sortedRows;
+  }
+
+  notifyListeners(): void {
+    for (const listener of [...this.listeners]) listener();
+  }
+
+  /** Recomputes every row. Returns whether the rows changed; after a load, it notifies by itself. */
+  evaluateQuery(): boolean {
+    const candidates = this.source.findCandidates(this.query);
+    if ('then' in candidates) {
+      void this.evaluateAfterLoad(candidates);
+      return false;
+    }
+    const previous = this.rowsByKey;
+    const next = new Map<string, Row>();
+    let hasChanged = false;
+    for (const record of candidates) {
+      if (!this.isMatch(record)) continue;
+      const key = serializeKey(record);
+      const previousRow = previous?.get(key);
+      const row = this.buildRow(record, previousRow);
+      hasChanged ||= row !== previousRow;
+      next.set(key, row);
+    }
+    if (!hasChanged && next.size === previous?.size) return false;
+    this.rowsByKey = next;
+    this.sortedRows = undefined;
+    return true;
+  }
+
+  /** Recomputes the rows with `keys`. Returns whether any changed. */
+  updateRows(keys: readonly RecordKey[]): boolean {
+    if (!this.rowsByKey) return false;
+    let hasChanged = false;
+    for (const recordKey of keys) {
+      const key = serializeKey(recordKey);
+      const record = this.source.getRecord(recordKey);
+      const previousRow = this.rowsByKey.get(key);
+      const row = record && this.isMatch(record) ? this.buildRow(record, previousRow) : undefined;
+      if (row === previousRow) continue;
+      hasChanged = true;
+      if (row) this.rowsByKey.set(key, row);
+      else this.rowsByKey.delete(key);
+    }
+    if (hasChanged) this.sortedRows = undefined;
+    return hasChanged;
+  }
+
+  private buildRow(record: LiveRecord, previousRow: Row | undefined): Row {
+    const row = convertToRow(this.query.entity, record);
+    return previousRow && dequal(previousRow, row) ? previousRow : row;
+  }
+
+  private async evaluateAfterLoad(load: Promise<void>): Promise<void> {
+    try {
+      await load;
+      this.loadError = undefined;
+    } catch (error) {
+      this.loadError = error;
+    }
+    if (this.loadError || this.evaluateQuery()) this.notifyListeners();
+  }
+}

@@ -1,0 +1,13 @@
+export type RejectionReason = 'forbidden' | 'not-found' | 'invalid' | 'limit-exceeded';
+
+/** A transaction broke a rule. Unlike a network or storage error, a retry cannot succeed. */
+export class RejectionError extends Error {
+  readonly reason: RejectionReason;
+
+  /** `message` names entities and fields but never values, because it may reach a log. */
+  constructor(reason: RejectionReason, message: string) {
+    super(message);
+    this.name = 'RejectionError';
+    this.reason = reason;
+  }
+}
