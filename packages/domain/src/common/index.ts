@@ -1,0 +1,6 @@
+export * from './dates.ts';
+export * from './field-types.ts';
+export * from './last-used.ts';
+export * from './numbers.ts';
+export * from './order.ts';
+export * from './text.ts';

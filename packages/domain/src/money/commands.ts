@@ -1,0 +1,104 @@
+import {
+  createRecord,
+  editRecord,
+  upsertRecord,
+  type CommandContext,
+  type FieldsOf,
+  type InputOf,
+  type Operation,
+  type RecordRef,
+} from '@all-one/sync';
+import { generateOrderAfter, generateOrdersAfter, normalizeText, setLastUsed } from '../common/index.ts';
+import type { Amount } from './amount.ts';
+import {
+  budgetEntity,
+  categoryEntity,
+  categoryLimitEntity,
+  transactionEntity,
+  type Category,
+} from './entities.ts';
+
+export const DEFAULT_BUDGET_ID = 'default';
+
+export type CategoryAppearance = Omit<FieldsOf<typeof categoryEntity>, 'order'>;
+
+const DEFAULT_CATEGORIES: readonly CategoryAppearance[] = [
+  { name: 'Food', color: 'orange', icon: 'silverware-fork-knife' },
+  { name: 'Transport', color: 'blue', icon: 'bus' },
+  { name: 'Housing', color: 'teal', icon: 'home-outline' },
+  { name: 'Bills', color: 'yellow', icon: 'lightning-bolt-outline' },
+  { name: 'Shopping', color: 'pink', icon: 'shopping-outline' },
+  { name: 'Health', color: 'green', icon: 'heart-outline' },
+  { name: 'Fun', color: 'purple', icon: 'ticket-outline' },
+];
+
+export function createBudget(
+  context: CommandContext,
+  fields: InputOf<typeof budgetEntity>,
+  id?: string,
+): Operation[] {
+  const budget = createRecord(context, budgetEntity, fields, { id });
+  const orders = generateOrdersAfter([], DEFAULT_CATEGORIES.length);
+  const categories = DEFAULT_CATEGORIES.map((category, index) =>
+    createRecord(
+      context,
+      categoryEntity,
+      { ...category, order: orders[index]! },
+      { parent: budget, id: category.name.toLowerCase() },
+    ),
+  );
+  return [budget, ...categories];
+}
+
+export function createDefaultBudget(context: CommandContext, currency: string): Operation[] {
+  return createBudget(context, { name: 'Personal', currency }, DEFAULT_BUDGET_ID);
+}
+
+/** Creates a further budget and makes it the current one. */
+export function addBudget(context: CommandContext, fields: InputOf<typeof budgetEntity>): Operation[] {
+  const operations = createBudget(context, fields);
+  return [...operations, ...setLastUsed(context, budgetEntity, operations[0]!)];
+}
+
+export function addTransaction(
+  context: CommandContext,
+  budget: RecordRef,
+  fields: InputOf<typeof transactionEntity>,
+): Operation[] {
+  return [createRecord(context, transactionEntity, fields, { parent: budget })];
+}
+
+export function findCategoryByName(categories: readonly Category[], name: string): Category | undefined {
+  const normalizedName = normalizeText(name);
+  return categories.find((category) => normalizeText(category.name) === normalizedName);
+}
+
+export function addCategory(
+  context: CommandContext,
+  budget: RecordRef,
+  siblings: readonly Category[],
+  { limit, month, ...appearance }: CategoryAppearance & { limit: Amount | null; month: string },
+): Operation[] {
+  const category = createRecord(
+    context,
+    categoryEntity,
+    { ...appearance, order: generateOrderAfter(siblings) },
+    { parent: budget },
+  );
+  return [category, ...(limit ? setCategoryLimit(context, category, month, limit) : [])];
+}
+
+/** Sets the limit from `month` onwards, or ends it with null. Earlier months keep theirs. */
+export function setCategoryLimit(
+  context: CommandContext,
+  category: RecordRef,
+  month: string,
+  amount: Amount | null,
+): Operation[] {
+  return upsertRecord(
+    context,
+    categoryLimitEntity,
+    { month, amount },
+    { parent: category, id: `${category.id}:${month}` },
+  );
+}

@@ -1,0 +1,8 @@
+import { createSchema } from '@all-one/sync';
+import { lastUsedEntity } from './common/last-used.ts';
+import { moneyEntities } from './money/entities.ts';
+import { settingsEntity } from './settings/index.ts';
+import { friendshipEntity } from './social/index.ts';
+
+/** Every entity that the devices and the server store. */
+export const schema = createSchema([lastUsedEntity, settingsEntity, friendshipEntity, ...moneyEntities]);
