@@ -1,0 +1,57 @@
+create table spaces (
+  id text collate "C" primary key,
+  owner_id text not null references profiles on delete cascade,
+  -- Raised once per changed record, under this row's lock.
+  version bigint not null default 0
+);
+create index spaces_owner_id_idx on spaces (owner_id);
+
+-- Everyone with access to a space, its owner included.
+create table members (
+  space_id text collate "C" not null references spaces on delete cascade,
+  user_id text not null references profiles on delete cascade,
+  primary key (space_id, user_id)
+);
+create index members_user_id_idx on members (user_id);
+
+create table records (
+  space_id text collate "C" not null references spaces on delete cascade,
+  entity text collate "C" not null,
+  id text collate "C" not null,
+  parent_id text collate "C",
+  version bigint not null,
+  fields jsonb,
+  stamps jsonb not null,
+  added_by text,
+  deletion_mark text,
+  deleted_at timestamptz,
+  primary key (space_id, entity, id),
+  check ((deletion_mark is null) = (deleted_at is null)),
+  check (fields is not null or deletion_mark is not null)
+);
+create unique index records_version_idx on records (space_id, version);
+create index records_parent_idx on records (space_id, parent_id, entity) where parent_id is not null;
+create index records_erasable_idx on records (deleted_at) where deleted_at is not null and fields is not null;
+-- These records are keyed by a user id, so this finds every copy of a user's profile.
+create index records_profile_copy_idx on records (id) where entity in ('member', 'friendship');
+
+create table outboxes (
+  user_id text not null references profiles on delete cascade,
+  id text not null,
+  last_number bigint not null default 0,
+  last_stamp bigint not null default 0,
+  -- Kept until a later request shows that the device has received them.
+  rejections jsonb not null default '[]',
+  primary key (user_id, id)
+);
+
+create table friendships (
+  requester_id text not null references profiles on delete cascade,
+  addressee_id text not null references profiles on delete cascade,
+  status text not null check (status in ('pending', 'accepted', 'declined')),
+  created_at timestamptz not null,
+  primary key (requester_id, addressee_id),
+  check (requester_id <> addressee_id)
+);
+create unique index friendships_pair_idx on friendships (least(requester_id, addressee_id), greatest(requester_id, addressee_id));
+create index friendships_addressee_id_idx on friendships (addressee_id);

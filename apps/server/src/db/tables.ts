@@ -1,0 +1,50 @@
+import type { Fields, Rejection } from '@all-one/sync';
+import type { ColumnType, Generated } from 'kysely';
+
+/** The columns that our own queries use. `db/migrations` has the full definitions. */
+export interface Tables {
+  user: { id: string; email: string };
+  account: { userId: string; providerId: string };
+  verification: { identifier: string };
+  profiles: { user_id: string; handle: string; display_name: string };
+  throttles: { key_hash: string; attempt_count: number; expires_at: Date };
+  spaces: { id: string; owner_id: string; version: Generated<number> };
+  members: { space_id: string; user_id: string };
+  records: {
+    space_id: string;
+    entity: string;
+    id: string;
+    parent_id: string | null;
+    version: number;
+    fields: Fields | null;
+    stamps: Record<string, number>;
+    added_by: string | null;
+    deletion_mark: string | null;
+    deleted_at: Date | null;
+  };
+  outboxes: {
+    user_id: string;
+    id: string;
+    last_number: Generated<number>;
+    last_stamp: Generated<number>;
+    rejections: ColumnType<Rejection[], undefined, string>;
+  };
+  friendships: {
+    requester_id: string;
+    addressee_id: string;
+    status: 'pending' | 'accepted' | 'declined';
+    created_at: Date;
+  };
+  titles: {
+    external_id: string;
+    type: 'movie' | 'series';
+    title: string;
+    year: number | null;
+    runtime_minutes: number | null;
+    rating: ColumnType<string | null, number | null, number | string | null>;
+    rating_source: string | null;
+    popularity: number;
+    compact_title: string;
+    search_words: string;
+  };
+}

@@ -1,0 +1,51 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import { MAX_REQUEST_BYTES } from '@all-one/sync';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Settings } from '../settings.ts';
+import { describeError } from './http-error.ts';
+import { logSerializers } from './log-serializers.ts';
+
+const SHUTDOWN_GRACE_PERIOD_MS = 3000;
+
+/** Returns a Fastify instance with the plugins that every route shares, and no routes. */
+export async function createApp(settings: Settings): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: settings.logLevel, serializers: logSerializers },
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: MAX_REQUEST_BYTES,
+  });
+
+  app.setErrorHandler((error, request, reply) => {
+    const { status, body } = describeError(error);
+    if (status === 500) request.log.error({ err: error }, 'Request failed');
+    return reply.status(status).send(body);
+  });
+
+  // A connection that is open but has sent no request does not count as idle, and would block the stop.
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_PERIOD_MS).unref();
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // React Native for Web injects its style sheets at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,
+      },
+    },
+  });
+  await app.register(cors, {
+    origin: settings.allowedOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['set-auth-token'],
+    maxAge: 7200,
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(websocket, { options: { maxPayload: MAX_REQUEST_BYTES } });
+  return app;
+}

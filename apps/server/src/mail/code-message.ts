@@ -1,0 +1,17 @@
+import { CODE_LIFETIME_MINUTES } from '@all-one/domain/account';
+import { htmlEscape } from 'escape-goat';
+import type { MailMessage } from './mail-sender.ts';
+
+export function buildCodeMessage(to: string, code: string): MailMessage {
+  const explanation = `It works once and expires in ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.`;
+  return {
+    to,
+    subject: `${code} is your All One code`,
+    text: `Your All One code is ${code}.\n\n${explanation}\n`,
+    html: htmlEscape`<div style="font-family:system-ui,sans-serif;max-width:28em">
+<p>Your All One code is</p>
+<p style="font-size:32px;font-weight:700;letter-spacing:4px;margin:0">${code}</p>
+<p>${explanation}</p>
+</div>`,
+  };
+}

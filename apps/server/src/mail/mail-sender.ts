@@ -1,0 +1,26 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings.ts';
+
+export interface MailMessage {
+  readonly to: string;
+  readonly subject: string;
+  readonly text: string;
+  readonly html: string;
+}
+
+export interface MailSender {
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+export function createSmtpMailSender({
+  smtpUrl,
+  mailFrom,
+}: Pick<Settings, 'smtpUrl' | 'mailFrom'>): MailSender {
+  const transport = createTransport(smtpUrl, { from: mailFrom });
+  return {
+    async sendMail({ to, ...content }) {
+      // The object form is one recipient; a string would be parsed as an address list.
+      await transport.sendMail({ to: { name: '', address: to }, ...content });
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { createSmtpMailSender } from './mail/mail-sender.ts';
+import { startServer } from './server.ts';
+import { readSettings, SettingsError } from './settings.ts';
+
+const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist/web', import.meta.url));
+
+try {
+  const settings = readSettings(process.env);
+  if (!existsSync(WEB_DIRECTORY))
+    throw new SettingsError('The web app is not built. Run `npm run build` first.');
+  const server = await startServer(
+    settings,
+    { mailSender: createSmtpMailSender(settings), getTime: Date.now },
+    WEB_DIRECTORY,
+  );
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+} catch (error) {
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,65 @@
+import type { AddressInfo } from 'node:net';
+import { registerAccountRoutes } from './accounts/account-routes.ts';
+import { registerAuthRoutes } from './accounts/auth-routes.ts';
+import { createAuth } from './accounts/auth.ts';
+import { createDatabase, createPool } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { createApp } from './http/create-app.ts';
+import { registerWebApp } from './http/web-app.ts';
+import { startWorker } from './jobs/worker.ts';
+import type { ExternalServices, Services } from './services.ts';
+import type { Settings } from './settings.ts';
+import { registerSocialRoutes } from './social/social-routes.ts';
+import { NotificationBus } from './sync/notification-bus.ts';
+import { registerSyncRoutes } from './sync/sync-routes.ts';
+import { registerTitleRoutes } from './titles/title-routes.ts';
+
+export interface RunningServer {
+  readonly port: number;
+  readonly services: Services;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database and serves the API, the socket and, from `webDirectory`, the web app. */
+export async function startServer(
+  settings: Settings,
+  external: ExternalServices,
+  webDirectory?: string,
+): Promise<RunningServer> {
+  // Releases what has been started, in reverse order, if a later step throws.
+  await using resources = new AsyncDisposableStack();
+
+  const app = await createApp(settings);
+  const pool = createPool(settings.databaseUrl, (error) =>
+    app.log.warn({ err: error }, 'Database connection lost'),
+  );
+  resources.defer(() => pool.end());
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+
+  const bus = new NotificationBus(pool, app.log);
+  resources.defer(() => bus.close());
+  await bus.startListening();
+
+  const core = { ...external, settings, logger: app.log, pool, database, bus };
+  const services = { ...core, auth: createAuth(core) };
+  const worker = await startWorker(services);
+  resources.defer(() => worker.stop());
+
+  registerAuthRoutes(app, services);
+  registerAccountRoutes(app, services);
+  registerSyncRoutes(app, services);
+  registerSocialRoutes(app, services);
+  registerTitleRoutes(app, services);
+  if (webDirectory) await registerWebApp(app, webDirectory);
+  resources.defer(() => app.close());
+  await app.listen({ port: settings.port, host: settings.host });
+
+  const runningResources = resources.move();
+  return {
+    port: (app.server.address() as AddressInfo).port,
+    services,
+    stop: () => runningResources.disposeAsync(),
+  };
+}

@@ -1,0 +1,26 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
+import type { Auth } from './accounts/auth.ts';
+import type { Database } from './db/database.ts';
+import type { MailSender } from './mail/mail-sender.ts';
+import type { Settings } from './settings.ts';
+import type { NotificationBus } from './sync/notification-bus.ts';
+
+/** What an entry point hands to the server. */
+export interface ExternalServices {
+  readonly mailSender: MailSender;
+  /** Epoch milliseconds. */
+  readonly getTime: () => number;
+}
+
+export interface CoreServices extends ExternalServices {
+  readonly settings: Settings;
+  readonly logger: FastifyBaseLogger;
+  readonly pool: pg.Pool;
+  readonly database: Database;
+  readonly bus: NotificationBus;
+}
+
+export interface Services extends CoreServices {
+  readonly auth: Auth;
+}

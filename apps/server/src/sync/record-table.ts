@@ -1,0 +1,75 @@
+import { serializeKey, type RecordKey, type StoredRecord } from '@all-one/sync';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
+
+export interface VersionedRecord extends StoredRecord {
+  readonly version: number;
+}
+
+export function selectRecords(database: Database): SelectQueryBuilder<Tables, 'records', StoredRecord> {
+  return database
+    .selectFrom('records')
+    .select([
+      'space_id as spaceId',
+      'entity',
+      'id',
+      'parent_id as parentId',
+      'fields',
+      'stamps',
+      'added_by as addedBy',
+      'deletion_mark as deletionMark',
+    ]);
+}
+
+/** Fetches the records whose `column` equals a key's `id`. */
+export async function fetchRecords(
+  database: Database,
+  column: 'id' | 'parentId',
+  keys: readonly RecordKey[],
+): Promise<StoredRecord[]> {
+  if (keys.length === 0) return [];
+  const distinctKeys = [...new Map(keys.map((key) => [serializeKey(key), key])).values()];
+  const matches = selectRecords(database)
+    .where(
+      sql<boolean>`space_id = key_space_id and entity = key_entity and ${sql.ref(column === 'id' ? 'id' : 'parent_id')} = key_id`,
+    )
+    // Keeps this one index lookup per key; stale statistics would otherwise turn it into a scan.
+    .offset(0);
+  const { rows } = await sql<StoredRecord>`
+    select matches.*
+    from unnest(
+      ${distinctKeys.map((key) => key.spaceId)}::text[],
+      ${distinctKeys.map((key) => key.entity)}::text[],
+      ${distinctKeys.map((key) => key.id)}::text[]
+    ) as keys (key_space_id, key_entity, key_id)
+    cross join lateral ${matches} as matches
+  `.execute(database);
+  return rows;
+}
+
+/** Upserts `records` and raises each space's version to the highest of its records'. */
+export async function upsertRecords(
+  database: Database,
+  records: readonly VersionedRecord[],
+  now: Date,
+): Promise<void> {
+  await sql`
+    with written as (
+      insert into records (space_id, entity, id, parent_id, version, fields, stamps, added_by, deletion_mark, deleted_at)
+      select *, case when "deletionMark" is not null then ${now}::timestamptz end
+      from jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as input (
+        "spaceId" text, entity text, id text, "parentId" text, version bigint,
+        fields jsonb, stamps jsonb, "addedBy" text, "deletionMark" text
+      )
+      on conflict (space_id, entity, id) do update set
+        version = excluded.version, fields = excluded.fields, stamps = excluded.stamps,
+        added_by = excluded.added_by, deletion_mark = excluded.deletion_mark,
+        deleted_at = case when records.deletion_mark = excluded.deletion_mark then records.deleted_at else excluded.deleted_at end
+      returning space_id, version
+    )
+    update spaces set version = latest.version
+    from (select space_id, max(version) as version from written group by space_id) as latest
+    where spaces.id = latest.space_id
+  `.execute(database);
+}

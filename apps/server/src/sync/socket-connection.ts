@@ -1,0 +1,107 @@
+import { clientMessageType, type ClientMessage, type ServerMessage } from '@all-one/sync';
+import type { WebSocket } from '@fastify/websocket';
+import { requireSession } from '../accounts/session.ts';
+import { describeError, HttpError, parseInput } from '../http/http-error.ts';
+import type { Services } from '../services.ts';
+import { handleSyncRequest } from './exchange.ts';
+import type { NotificationType } from './notification-bus.ts';
+
+const AUTHENTICATION_TIMEOUT_MS = 10_000;
+/** Clients exchange every 30 s, or every minute in a background browser tab. */
+const IDLE_TIMEOUT_MS = 150_000;
+/** Bounds how long an expired session, or one whose revocation notice was lost, keeps its socket. */
+const SESSION_CHECK_INTERVAL_MS = 60_000;
+/** Application close codes are this plus the HTTP status. */
+const CLOSE_CODE_BASE = 4000;
+
+function parseMessage(text: string): ClientMessage {
+  try {
+    return parseInput(clientMessageType, JSON.parse(text));
+  } catch {
+    throw new HttpError(400, 'INVALID_MESSAGE', 'Socket message is malformed');
+  }
+}
+
+/**
+ * One client's socket. The server pushes only "changed", and the client then asks for the records,
+ * so access is checked in one place and a slow reader holds at most one response.
+ */
+export class SocketConnection {
+  private readonly services: Services;
+  private readonly socket: WebSocket;
+  private session: { userId: string; token: string; checkedAt: number } | undefined;
+  private timeout: NodeJS.Timeout;
+  private isHandlingMessage = false;
+  private isChangeAnnounced = false;
+
+  constructor(services: Services, socket: WebSocket) {
+    this.services = services;
+    this.socket = socket;
+    this.timeout = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
+    socket.on('message', (data) =>
+      this.handleMessage(String(data)).catch((error: unknown) => this.closeWithError(error)),
+    );
+    socket.once('close', () => clearTimeout(this.timeout));
+  }
+
+  private async handleMessage(text: string): Promise<void> {
+    if (this.isHandlingMessage)
+      throw new HttpError(429, 'REQUEST_IN_PROGRESS', 'Previous message has not been answered');
+    this.isHandlingMessage = true;
+    const message = parseMessage(text);
+    const reply =
+      message.type === 'authenticate'
+        ? await this.authenticateClient(message.token)
+        : await this.answerRequest(message.request);
+    this.socket.send(reply, () => (this.isHandlingMessage = false));
+  }
+
+  private async authenticateClient(token: string): Promise<string> {
+    if (this.session) throw new HttpError(400, 'ALREADY_AUTHENTICATED', 'Socket is already authenticated');
+    const userId = await this.checkSession(token);
+    if (this.socket.readyState === this.socket.OPEN) {
+      this.socket.once(
+        'close',
+        this.services.bus.subscribe(userId, (type, origin) => this.handleNotification(type, origin, token)),
+      );
+      clearTimeout(this.timeout);
+      this.timeout = setTimeout(() => this.socket.terminate(), IDLE_TIMEOUT_MS);
+    }
+    return JSON.stringify({ type: 'ready' } satisfies ServerMessage);
+  }
+
+  private async checkSession(token: string): Promise<string> {
+    const { userId } = await requireSession(this.services.auth, `Bearer ${token}`);
+    this.session = { userId, token, checkedAt: this.services.getTime() };
+    return userId;
+  }
+
+  private async answerRequest(request: unknown): Promise<string> {
+    if (!this.session) throw new HttpError(401, 'UNAUTHORIZED', 'First message must be "authenticate"');
+    const { userId, token, checkedAt } = this.session;
+    if (this.services.getTime() - checkedAt > SESSION_CHECK_INTERVAL_MS) await this.checkSession(token);
+    this.timeout.refresh();
+    this.isChangeAnnounced = false;
+    try {
+      return `{"type":"response","status":200,"body":${await handleSyncRequest(this.services, userId, request, this)}}`;
+    } catch (error) {
+      if (!(error instanceof HttpError)) throw error;
+      return JSON.stringify({ type: 'response', ...describeError(error) } satisfies ServerMessage);
+    }
+  }
+
+  private handleNotification(type: NotificationType, origin: object | undefined, token: string): void {
+    if (type === 'sessions-revoked') {
+      this.checkSession(token).catch((error: unknown) => this.closeWithError(error));
+    } else if (origin !== this && !this.isChangeAnnounced) {
+      this.isChangeAnnounced = true;
+      this.socket.send(JSON.stringify({ type: 'changed' } satisfies ServerMessage));
+    }
+  }
+
+  private closeWithError(error: unknown): void {
+    const { status, body } = describeError(error);
+    if (status === 500) this.services.logger.error({ err: error }, 'Socket message failed');
+    this.socket.close(CLOSE_CODE_BASE + status, body.code);
+  }
+}

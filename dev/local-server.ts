@@ -1,0 +1,56 @@
+import { createSmtpMailSender } from '@all-one/server/mail/mail-sender';
+import { startServer, type RunningServer } from '@all-one/server/server';
+import { readSettings } from '@all-one/server/settings';
+import { createDatabaseIfMissing } from './database.ts';
+import { startMailCatcher, type CaughtMessage } from './mail-catcher.ts';
+
+export interface LocalServer extends RunningServer {
+  readonly url: string;
+  readonly inboxUrl: string;
+}
+
+interface LocalServerOptions {
+  /** Server settings. All but `DATABASE_URL` have a default here. */
+  readonly environment: { readonly DATABASE_URL: string; readonly [name: string]: string | undefined };
+  readonly webDirectory?: string;
+  readonly getTime?: () => number;
+  readonly onMail?: (message: CaughtMessage) => void;
+}
+
+/** Starts the real server with loopback stand-ins for its outside services. Dev and tests share it. */
+export async function startLocalServer({
+  environment,
+  webDirectory,
+  getTime = Date.now,
+  onMail,
+}: LocalServerOptions): Promise<LocalServer> {
+  await using resources = new AsyncDisposableStack();
+  await createDatabaseIfMissing(environment.DATABASE_URL);
+  const mailCatcher = await startMailCatcher(onMail);
+  resources.defer(() => mailCatcher.stop());
+
+  const settings = readSettings({
+    HOST: '127.0.0.1',
+    PORT: '0',
+    PUBLIC_URL: 'http://localhost',
+    AUTH_SECRET: 'development-only-secret-7f3a9c1e5b8d2046',
+    SMTP_URL: mailCatcher.smtpUrl,
+    MAIL_FROM: 'All One <no-reply@example.com>',
+    LOG_LEVEL: 'warn',
+    ...environment,
+  });
+  const server = await startServer(
+    settings,
+    { mailSender: createSmtpMailSender(settings), getTime },
+    webDirectory,
+  );
+  resources.defer(() => server.stop());
+
+  const runningResources = resources.move();
+  return {
+    ...server,
+    url: `http://127.0.0.1:${server.port}`,
+    inboxUrl: mailCatcher.inboxUrl,
+    stop: () => runningResources.disposeAsync(),
+  };
+}

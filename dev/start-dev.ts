@@ -1,0 +1,42 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { exitUnlessDatabaseAvailable, getDatabaseUrl } from './database.ts';
+import { startLocalServer } from './local-server.ts';
+
+const serverPort = process.env.PORT || '3000';
+const appPort = process.env.APP_PORT || '8081';
+
+await exitUnlessDatabaseAvailable();
+const server = await startLocalServer({
+  environment: {
+    // A phone on the same network must reach it.
+    HOST: '0.0.0.0',
+    PUBLIC_URL: `http://localhost:${serverPort}`,
+    EXTRA_ORIGINS: `http://localhost:${appPort},http://127.0.0.1:${appPort}`,
+    ...process.env,
+    PORT: serverPort,
+    DATABASE_URL: getDatabaseUrl(),
+  },
+  onMail: ({ to, subject }) => console.log(`\nMail to ${to}: ${subject}\n`),
+});
+
+console.log(`
+  All One       http://localhost:${appPort}
+  API           http://localhost:${server.port}
+  Mail catcher  ${server.inboxUrl}
+`);
+
+const metro = spawn(
+  process.execPath,
+  [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--port', appPort],
+  {
+    cwd: new URL('../apps/app', import.meta.url),
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_PORT: serverPort },
+    stdio: 'inherit',
+  },
+);
+for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => metro.kill(signal));
+const [exitCode] = await once(metro, 'exit');
+await server.stop();
+process.exitCode = exitCode ?? 0;

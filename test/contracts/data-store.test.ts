@@ -1,0 +1,247 @@
+import {
+  budgetEntity,
+  categoryEntity,
+  categoryLimitEntity,
+  setCategoryLimit,
+  transactionEntity,
+} from '@all-one/domain/money';
+import {
+  createRecord,
+  deleteRecord,
+  editRecord,
+  linkRecord,
+  MAX_OPERATIONS_PER_TRANSACTION,
+  readRows,
+  restoreRecord,
+  selectAll,
+  selectChildren,
+  selectRange,
+} from '@all-one/sync';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.ts';
+import { createMemoryAccount } from '../support/memory-account.ts';
+import { buildPounds, buildSpending, getPersonalBudget } from '../support/money-records.ts';
+
+const server = setUpServer();
+
+// `getReader` returns the store in which the outcome of the writes is checked.
+const IMPLEMENTATIONS = {
+  async 'in-memory store'() {
+    const { store, context } = await createMemoryAccount();
+    return { store, context, getReader: async () => store };
+  },
+  async 'client, offline'() {
+    const device = await openNewUserDevice(server);
+    device.isOnline = false;
+    return { store: device.store, context: device.context, getReader: async () => device.store };
+  },
+  async 'client and server, read on a second device'() {
+    const device = await openNewUserDevice(server);
+    const secondDevice = await openDevice(device.user);
+    async function getReader() {
+      await device.sync();
+      await secondDevice.sync();
+      expect(device.rejections).toEqual([]);
+      return secondDevice.store;
+    }
+    return { store: device.store, context: device.context, getReader };
+  },
+};
+
+describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
+  let store, context, getReader;
+  beforeEach(async () => {
+    ({ store, context, getReader } = await IMPLEMENTATIONS[name]());
+  });
+
+  const readQuery = async (query) => readRows(await getReader(), query);
+  const readTransactions = () => readQuery(selectAll(transactionEntity));
+  const readNotes = async () => (await readTransactions()).map(({ note }) => note);
+
+  async function addSpending(fields, options) {
+    const creation = buildSpending(context, fields, options);
+    await store.transact([creation]);
+    return creation;
+  }
+
+  async function addBudget() {
+    const creation = createRecord(context, budgetEntity, { name: 'Household', currency: 'GBP' });
+    await store.transact([creation]);
+    return creation;
+  }
+
+  test('a created record has its defaults, owner and author', async () => {
+    const { id, spaceId } = await addSpending();
+    expect(await readTransactions()).toEqual([
+      {
+        id,
+        spaceId,
+        parentId: 'default',
+        ownerId: context.userId,
+        addedBy: context.userId,
+        kind: 'spending',
+        amount: buildPounds(500),
+        categoryId: null,
+        date: '2027-01-05',
+        note: '',
+      },
+    ]);
+  });
+
+  test('an edit changes only the fields that it names', async () => {
+    const spending = await addSpending({ note: 'Lunch' });
+    await store.transact([editRecord(transactionEntity, spending, { date: '2027-02-01' })]);
+    expect(await readTransactions()).toMatchObject([{ note: 'Lunch', date: '2027-02-01' }]);
+  });
+
+  test('creating a live id changes nothing', async () => {
+    await addSpending({ note: 'First' }, { id: 'fixed' });
+    await addSpending({ note: 'Second' }, { id: 'fixed' });
+    expect(await readNotes()).toEqual(['First']);
+  });
+
+  test('link sets a reference, which outlives its target', async () => {
+    const spending = await addSpending();
+    await store.transact([linkRecord(transactionEntity, spending, 'categoryId', 'food')]);
+    await store.transact([deleteRecord(categoryEntity, { ...spending, id: 'food' })]);
+    expect(await readTransactions()).toMatchObject([{ categoryId: 'food' }]);
+  });
+
+  test('deleting a parent deletes its descendants', async () => {
+    const budget = getPersonalBudget(context);
+    await addSpending();
+    await store.transact(setCategoryLimit(context, { ...budget, id: 'food' }, '2027-01', buildPounds(100)));
+    await store.transact([deleteRecord(budgetEntity, budget)]);
+    expect(await readTransactions()).toEqual([]);
+    expect(await readQuery(selectAll(categoryLimitEntity))).toEqual([]);
+  });
+
+  test('restoring a parent brings back only the children deleted with it', async () => {
+    const budget = await addBudget();
+    const earlierDeleted = await addSpending({ note: 'Earlier' }, { parent: budget });
+    await addSpending({ note: 'With parent' }, { parent: budget });
+    await store.transact([deleteRecord(transactionEntity, earlierDeleted)]);
+    await store.transact([deleteRecord(budgetEntity, budget)]);
+    await getReader();
+    await store.transact([restoreRecord(budgetEntity, budget)]);
+    expect(await readNotes()).toEqual(['With parent']);
+  });
+
+  test('a purged record cannot be restored', async () => {
+    const spending = await addSpending();
+    await store.transact([deleteRecord(transactionEntity, spending, { purge: true })]);
+    await expect(store.transact([restoreRecord(transactionEntity, spending)])).rejects.toMatchObject({
+      reason: 'not-found',
+    });
+  });
+
+  test('a conditional delete applies only where its condition holds', async () => {
+    const records = [await addSpending({ note: 'Keep' }), await addSpending({ note: 'Drop' })];
+    await store.transact(
+      records.map((record) => deleteRecord(transactionEntity, record, { condition: { note: 'Drop' } })),
+    );
+    expect(await readNotes()).toEqual(['Keep']);
+  });
+
+  test.each([
+    { kind: "the user's create revives", automatic: undefined, expected: ['Again'] },
+    { kind: 'an automatic create does not revive', automatic: true, expected: [] },
+  ])('$kind a deleted id', async ({ automatic, expected }) => {
+    await store.transact([deleteRecord(transactionEntity, await addSpending({}, { id: 'fixed' }))]);
+    await addSpending({ note: 'Again' }, { id: 'fixed', automatic });
+    expect(await readNotes()).toEqual(expected);
+  });
+
+  test('a transaction with one invalid operation applies none', async () => {
+    const operations = [buildSpending(context), buildSpending(context, { amount: buildPounds(0) })];
+    await expect(store.transact(operations)).rejects.toMatchObject({ reason: 'invalid' });
+    expect(await readTransactions()).toEqual([]);
+  });
+
+  test.each([
+    [
+      'an edit of an unknown id',
+      'not-found',
+      () => [editRecord(transactionEntity, { ...getPersonalBudget(context), id: 'unknown' }, { note: 'x' })],
+    ],
+    [
+      'a child without a parent',
+      'not-found',
+      () => [buildSpending(context, {}, { parent: { ...getPersonalBudget(context), id: 'unknown' } })],
+    ],
+    [
+      "a write to a stranger's space",
+      'forbidden',
+      () => [buildSpending(context, {}, { parent: getPersonalBudget({ userId: 'stranger' }) })],
+    ],
+    ['a forged ownerId', 'invalid', () => [buildSpending(context, { ownerId: 'stranger' })]],
+    ['text with a NUL', 'invalid', () => [buildSpending(context, { note: 'a\0b' })]],
+    [
+      'too many operations',
+      'limit-exceeded',
+      () => Array.from({ length: MAX_OPERATIONS_PER_TRANSACTION + 1 }, () => buildSpending(context)),
+    ],
+  ])('rejects %s as %s', async (_description, reason, buildOperations) => {
+    await expect(store.transact(buildOperations())).rejects.toMatchObject({ reason });
+  });
+
+  test('a range query includes both bounds', async () => {
+    for (const date of ['2026-12-31', '2027-01-01', '2027-01-31', '2027-02-01']) await addSpending({ date });
+    const rows = await readQuery(
+      selectRange(transactionEntity, 'date', { from: '2027-01-01', to: '2027-01-31' }),
+    );
+    expect(rows.map(({ date }) => date)).toEqual(['2027-01-01', '2027-01-31']);
+  });
+
+  test("a children query returns only that parent's", async () => {
+    const budget = await addBudget();
+    await addSpending({ note: 'Personal' });
+    await addSpending({ note: 'Household' }, { parent: budget });
+    expect(await readQuery(selectChildren(transactionEntity, budget))).toMatchObject([{ note: 'Household' }]);
+  });
+
+  test('a live query is notified once, and only of changes to its rows', async () => {
+    const listener = vi.fn();
+    store.query(selectRange(transactionEntity, 'date', { from: '2027-01-01' })).subscribe(listener);
+    await addSpending({ date: '2026-06-01' });
+    await addSpending({ date: '2027-06-01' });
+    await getReader();
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('unchanged rows keep their identity', async () => {
+    await addSpending();
+    const edited = await addSpending();
+    const liveQuery = store.query(selectAll(transactionEntity));
+    liveQuery.subscribe(() => {});
+    const [unchangedRow] = liveQuery.getSnapshot();
+    await store.transact([editRecord(transactionEntity, edited, { note: 'Edited' })]);
+    await getReader();
+    expect(liveQuery.getSnapshot()[0]).toBe(unchangedRow);
+  });
+
+  test('a deferred delete hides the record at once', async () => {
+    await store.transactDeferred([deleteRecord(transactionEntity, await addSpending())]);
+    expect(await readRows(store, selectAll(transactionEntity))).toEqual([]);
+  });
+
+  test.each([
+    { action: 'cancel', expected: ['Lunch'] },
+    { action: 'commit', expected: [] },
+  ])('$action of a deferred delete leaves $expected', async ({ action, expected }) => {
+    const deferred = await store.transactDeferred([
+      deleteRecord(transactionEntity, await addSpending({ note: 'Lunch' })),
+    ]);
+    await deferred[action]();
+    expect(await readNotes()).toEqual(expected);
+  });
+
+  test('a record added again during its deferred delete survives the commit', async () => {
+    const deferred = await store.transactDeferred([
+      deleteRecord(transactionEntity, await addSpending({}, { id: 'fixed' })),
+    ]);
+    await addSpending({ note: 'Again' }, { id: 'fixed' });
+    await deferred.commit();
+    expect(await readNotes()).toEqual(['Again']);
+  });
+});
