@@ -36,6 +36,8 @@ export default defineConfig(
     },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  // Playwright reads a fixture's dependencies from its parameter pattern, even an empty one.
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: PHONE_SOURCE_FILES,
     ignores: TEST_FILES,

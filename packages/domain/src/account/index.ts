@@ -1,5 +1,6 @@
 import type { CommandContext, Operation } from '@all-one/sync';
 import { type, type Type } from 'arktype';
+import countryToCurrency from 'country-to-currency';
 import { createNameType } from '../common/index.ts';
 import { createDefaultBudget, currencyType } from '../money/index.ts';
 import { createSettings, distanceUnitType, weightUnitType } from '../settings/index.ts';
@@ -41,6 +42,23 @@ const regionalDefaultsType = type({
   distanceUnit: distanceUnitType,
 });
 export type RegionalDefaults = typeof regionalDefaultsType.infer;
+
+/** Browsers report no `currencyCode`. British roads are in miles but British gyms in kilograms. */
+export function getRegionalDefaults({
+  regionCode,
+  currencyCode,
+}: {
+  regionCode: string | null;
+  currencyCode: string | null;
+}): RegionalDefaults {
+  const currencyByRegion: Readonly<Record<string, string>> = countryToCurrency;
+  const isImperial = ['US', 'LR', 'MM'].includes(regionCode ?? '');
+  return {
+    currency: currencyCode ?? currencyByRegion[regionCode ?? ''] ?? 'USD',
+    weightUnit: isImperial ? 'lb' : 'kg',
+    distanceUnit: isImperial || regionCode === 'GB' ? 'mi' : 'km',
+  };
+}
 
 /** The last step of sign-up, after the mailed code has proved the address. */
 export const registrationType = profileFormType.merge(regionalDefaultsType);

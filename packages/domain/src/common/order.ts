@@ -1,4 +1,4 @@
-import { compareStrings } from '@all-one/sync';
+import { compareStrings, editRecord, type Entity, type Operation, type RecordRef } from '@all-one/sync';
 import { type } from 'arktype';
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
@@ -52,4 +52,15 @@ export function planMove<Item extends Ordered>(
   const upperBound = otherItems[toIndex + tiedItems.length]?.order ?? null;
   const orders = generateNKeysBetween(lowerBound, upperBound, tiedItems.length + 1);
   return [movedItem, ...tiedItems].map((item, index) => ({ item, order: orders[index]! }));
+}
+
+export function moveRecord(
+  entity: Entity<{ order: string }>,
+  sortedRows: readonly (Ordered & RecordRef)[],
+  fromIndex: number,
+  toIndex: number,
+): Operation[] {
+  return planMove(sortedRows, fromIndex, toIndex).map(({ item, order }) =>
+    editRecord(entity, item, { order }),
+  );
 }

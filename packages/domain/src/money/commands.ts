@@ -1,26 +1,14 @@
 import {
   createRecord,
-  editRecord,
-  upsertRecord,
   type CommandContext,
-  type FieldsOf,
   type InputOf,
   type Operation,
   type RecordRef,
 } from '@all-one/sync';
-import { generateOrderAfter, generateOrdersAfter, normalizeText, setLastUsed } from '../common/index.ts';
-import type { Amount } from './amount.ts';
-import {
-  budgetEntity,
-  categoryEntity,
-  categoryLimitEntity,
-  transactionEntity,
-  type Category,
-} from './entities.ts';
+import { generateOrdersAfter, setLastUsed } from '../common/index.ts';
+import { budgetEntity, categoryEntity, transactionEntity, type CategoryAppearance } from './entities.ts';
 
 export const DEFAULT_BUDGET_ID = 'default';
-
-export type CategoryAppearance = Omit<FieldsOf<typeof categoryEntity>, 'order'>;
 
 const DEFAULT_CATEGORIES: readonly CategoryAppearance[] = [
   { name: 'Food', color: 'orange', icon: 'silverware-fork-knife' },
@@ -32,7 +20,7 @@ const DEFAULT_CATEGORIES: readonly CategoryAppearance[] = [
   { name: 'Fun', color: 'purple', icon: 'ticket-outline' },
 ];
 
-export function createBudget(
+function createBudget(
   context: CommandContext,
   fields: InputOf<typeof budgetEntity>,
   id?: string,
@@ -66,39 +54,4 @@ export function addTransaction(
   fields: InputOf<typeof transactionEntity>,
 ): Operation[] {
   return [createRecord(context, transactionEntity, fields, { parent: budget })];
-}
-
-export function findCategoryByName(categories: readonly Category[], name: string): Category | undefined {
-  const normalizedName = normalizeText(name);
-  return categories.find((category) => normalizeText(category.name) === normalizedName);
-}
-
-export function addCategory(
-  context: CommandContext,
-  budget: RecordRef,
-  siblings: readonly Category[],
-  { limit, month, ...appearance }: CategoryAppearance & { limit: Amount | null; month: string },
-): Operation[] {
-  const category = createRecord(
-    context,
-    categoryEntity,
-    { ...appearance, order: generateOrderAfter(siblings) },
-    { parent: budget },
-  );
-  return [category, ...(limit ? setCategoryLimit(context, category, month, limit) : [])];
-}
-
-/** Sets the limit from `month` onwards, or ends it with null. Earlier months keep theirs. */
-export function setCategoryLimit(
-  context: CommandContext,
-  category: RecordRef,
-  month: string,
-  amount: Amount | null,
-): Operation[] {
-  return upsertRecord(
-    context,
-    categoryLimitEntity,
-    { month, amount },
-    { parent: category, id: `${category.id}:${month}` },
-  );
 }

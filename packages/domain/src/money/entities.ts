@@ -22,15 +22,16 @@ export const budgetEntity = defineEntity({
   }),
 });
 
+export const categoryAppearanceType = type({
+  name: createNameType('Enter a name'),
+  color: colorType,
+  icon: /^[a-z0-9-]{1,60}$/,
+});
+
 export const categoryEntity = defineEntity({
   name: 'category',
   parent: budgetEntity,
-  fields: type({
-    name: createNameType('Enter a name'),
-    color: colorType,
-    icon: /^[a-z0-9-]{1,60}$/,
-    order: orderType,
-  }),
+  fields: categoryAppearanceType.merge({ order: orderType }),
 });
 
 /** Applies from `month` until the category's next limit. A null amount means no limit. */
@@ -61,3 +62,4 @@ export type Category = Row<typeof categoryEntity>;
 export type CategoryLimit = Row<typeof categoryLimitEntity>;
 export type MoneyTransaction = Row<typeof transactionEntity>;
 export type TransactionKind = MoneyTransaction['kind'];
+export type CategoryAppearance = typeof categoryAppearanceType.infer;

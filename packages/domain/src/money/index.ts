@@ -1,4 +1,5 @@
 export * from './amount.ts';
+export * from './categories.ts';
 export * from './commands.ts';
 export * from './currency.ts';
 export * from './entities.ts';

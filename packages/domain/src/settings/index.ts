@@ -40,12 +40,3 @@ export function updateSettings(context: CommandContext, changes: Partial<Setting
   const creation = createSettings(context, {});
   return [creation, editRecord(settingsEntity, creation, changes)];
 }
-
-/** `regionCode` is ISO 3166-1 alpha-2. British roads are in miles but British gyms in kilograms. */
-export function getRegionUnits(regionCode: string | null): Pick<Settings, 'weightUnit' | 'distanceUnit'> {
-  const isImperial = ['US', 'LR', 'MM'].includes(regionCode ?? '');
-  return {
-    weightUnit: isImperial ? 'lb' : 'kg',
-    distanceUnit: isImperial || regionCode === 'GB' ? 'mi' : 'km',
-  };
-}

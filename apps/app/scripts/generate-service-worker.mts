@@ -1,0 +1,29 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+const [outputDirectory] = process.argv.slice(2);
+if (!outputDirectory) throw new Error('Usage: generate-service-worker.mts OUTPUT_DIRECTORY');
+
+// Precaches the whole export, so that screens not yet visited also open offline.
+const { warnings } = await generateSW({
+  swDest: join(outputDirectory, 'service-worker.js'),
+  globDirectory: outputDirectory,
+  globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+  // The default ignores `node_modules`, which is part of the icon font's exported path.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//],
+  runtimeCaching: [
+    {
+      urlPattern: /\/api\/posters\//,
+      handler: 'StaleWhileRevalidate',
+      options: { cacheName: 'posters', expiration: { maxEntries: 3000 } },
+    },
+  ],
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import {
+  FieldGroup,
+  HStack,
+  Icon,
+  MIN_TOUCH_SIZE,
+  radius,
+  useField,
+  usePalette,
+  type FieldProps,
+} from '../../ui';
+import { CATEGORY_ICONS } from './category-appearance';
+
+export function IconField<Values>({ form, name, label }: FieldProps<Values>): ReactNode {
+  const palette = usePalette();
+  const { value, onChange } = useField<string>(form, name);
+  return (
+    <FieldGroup label={label}>
+      <HStack wrap gap="sm" role="radiogroup" aria-label={label}>
+        {CATEGORY_ICONS.map((icon) => (
+          <TouchableRipple
+            key={icon}
+            borderless
+            role="radio"
+            aria-label={icon.replace('-outline', '').replaceAll('-', ' ')}
+            aria-checked={icon === value}
+            onPress={() => onChange(icon)}
+            style={[styles.option, { backgroundColor: icon === value ? palette.accent : palette.panel }]}
+          >
+            <Icon name={icon} color={icon === value ? palette.background : palette.text} />
+          </TouchableRipple>
+        ))}
+      </HStack>
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radius.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

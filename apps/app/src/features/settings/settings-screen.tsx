@@ -1,0 +1,103 @@
+import { updateSettings, type Settings } from '@all-one/domain/settings';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCommandContext, useSession, useSettings } from '../../services';
+import {
+  Icon,
+  IconTile,
+  ListRow,
+  ProfileRow,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  SegmentedControl,
+  useFormatter,
+  useMutations,
+  type IconName,
+} from '../../ui';
+import { usePersonalBudget } from './use-personal-budget';
+
+interface UnitRowProps<Name extends 'weightUnit' | 'distanceUnit'> {
+  readonly title: string;
+  readonly icon: IconName;
+  readonly name: Name;
+  readonly units: readonly Settings[Name][];
+  readonly settings: Settings;
+}
+
+function UnitRow<Name extends 'weightUnit' | 'distanceUnit'>({
+  title,
+  icon,
+  name,
+  units,
+  settings,
+}: UnitRowProps<Name>): ReactNode {
+  const context = useCommandContext();
+  const { transact } = useMutations();
+  const options = units.map((unit) => ({ value: unit, label: unit }));
+  return (
+    <ListRow
+      title={title}
+      leading={<IconTile name={icon} />}
+      endControl={
+        <SegmentedControl
+          label={title}
+          options={options}
+          value={settings[name]}
+          onChange={(unit) => transact(updateSettings(context, { [name]: unit }))}
+        />
+      }
+    />
+  );
+}
+
+function TargetsRow({ settings: { kcalTarget, proteinTarget } }: { settings: Settings }): ReactNode {
+  const { formatNumber } = useFormatter();
+  const targets = [
+    kcalTarget && `${formatNumber(kcalTarget)} kcal`,
+    proteinTarget && `${formatNumber(proteinTarget)} g protein`,
+  ].filter(Boolean);
+  return (
+    <ListRow
+      title="Nutrition targets"
+      subtitle={targets.join(' · ') || 'Not set'}
+      leading={<IconTile name="target" />}
+      trailing={<Icon name="chevron-right" />}
+      onPress={() => router.navigate('/settings/targets')}
+    />
+  );
+}
+
+/** `accountActions` are the account feature's rows, which this feature may not import. */
+export function SettingsScreen({ accountActions }: { accountActions: ReactNode }): ReactNode {
+  const { profile, email } = useSession();
+  const settings = useSettings();
+  const budget = usePersonalBudget();
+  return (
+    <Screen title="Settings">
+      {settings && budget && (
+        <ScrollBody>
+          <ListRow
+            title="Currency"
+            subtitle={budget.currency}
+            leading={<IconTile name="cash-multiple" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => router.navigate('/settings/currency')}
+          />
+          <TargetsRow settings={settings} />
+          <UnitRow title="Weight" icon="weight" name="weightUnit" units={['kg', 'lb']} settings={settings} />
+          <UnitRow
+            title="Distance"
+            icon="map-marker-distance"
+            name="distanceUnit"
+            units={['km', 'mi']}
+            settings={settings}
+          />
+          <SectionHeader title="Account" />
+          <ProfileRow profile={profile} subtitle={`@${profile.handle}\n${email}`} />
+          {accountActions}
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

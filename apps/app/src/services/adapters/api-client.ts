@@ -1,0 +1,46 @@
+import { type, type Type } from 'arktype';
+import { ApiError } from '../accounts';
+
+const REQUEST_TIMEOUT_MS = 8000;
+
+const errorBodyType = type({ code: 'string' });
+
+interface ApiRequest<ResponseType extends Type> {
+  readonly method: 'GET' | 'POST' | 'DELETE';
+  readonly path: string;
+  readonly token?: string;
+  readonly body?: object;
+  readonly responseType?: ResponseType;
+}
+
+function getErrorCode(status: number, body: unknown): string {
+  if (status === 429) return 'TOO_MANY_ATTEMPTS';
+  return status < 500 && errorBodyType.allows(body) ? body.code : 'UNREACHABLE';
+}
+
+/** Resolves with the validated body and any session token issued, or rejects with an `ApiError`. */
+export async function sendApiRequest<ResponseType extends Type>(
+  serverUrl: string,
+  { method, path, token, body, responseType }: ApiRequest<ResponseType>,
+): Promise<{ body: ResponseType['infer']; issuedToken: string | null }> {
+  const controller = new AbortController();
+  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(serverUrl + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal: controller.signal,
+    });
+    const responseBody: unknown = await response.json();
+    if (!response.ok) throw new ApiError(getErrorCode(response.status, responseBody));
+    return { body: responseType?.assert(responseBody), issuedToken: response.headers.get('set-auth-token') };
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError('UNREACHABLE', error);
+  } finally {
+    clearTimeout(timeout);
+  }
+}

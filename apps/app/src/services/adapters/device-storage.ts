@@ -1,0 +1,10 @@
+import { createSingleTabCoordinator, openSqliteStorage, type SyncClientOptions } from '@all-one/sync/client';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+export async function openDeviceStorage(name: string): Promise<Pick<SyncClientOptions, 'storage' | 'tabs'>> {
+  const fileName = `${name}.db`;
+  const storage = await openSqliteStorage(await openDatabaseAsync(fileName), () =>
+    deleteDatabaseAsync(fileName),
+  );
+  return { storage, tabs: createSingleTabCoordinator() };
+}

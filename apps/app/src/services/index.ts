@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './app-services';
+export * from './clock-hooks';
+export * from './data-hooks';

@@ -1,0 +1,123 @@
+import { router, useSegments } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import {
+  AccentProvider,
+  Icon,
+  radius,
+  spacing,
+  Text,
+  usePalette,
+  type AccentName,
+  type IconName,
+} from '../ui';
+import { getModuleName } from './route-accent';
+
+interface Tab {
+  readonly label: string;
+  readonly href: string;
+  readonly accent: AccentName;
+  readonly icon: IconName;
+  readonly selectedIcon: IconName;
+}
+
+const TABS: readonly Tab[] = [
+  { label: 'Home', href: '/', accent: 'home', icon: 'home-variant-outline', selectedIcon: 'home-variant' },
+  {
+    label: 'Plan',
+    href: '/plan',
+    accent: 'plan',
+    icon: 'check-circle-outline',
+    selectedIcon: 'check-circle',
+  },
+  { label: 'Money', href: '/money', accent: 'money', icon: 'wallet-outline', selectedIcon: 'wallet' },
+  { label: 'Fitness', href: '/fitness', accent: 'fitness', icon: 'dumbbell', selectedIcon: 'dumbbell' },
+  { label: 'More', href: '/more', accent: 'home', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
+];
+
+/** Any other module belongs to More. */
+const TAB_HREF_BY_MODULE: Readonly<Record<string, string>> = {
+  index: '/',
+  plan: '/plan',
+  calendar: '/plan',
+  money: '/money',
+  fitness: '/fitness',
+};
+
+function openTab(href: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
+function TabButton({
+  tab,
+  isSelected,
+  isRail,
+}: {
+  tab: Tab;
+  isSelected: boolean;
+  isRail: boolean;
+}): ReactNode {
+  const palette = usePalette();
+  return (
+    <TouchableRipple
+      borderless
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => openTab(tab.href)}
+      style={[styles.tab, !isRail && styles.barTab]}
+    >
+      <>
+        <View
+          style={[
+            styles.indicator,
+            { backgroundColor: isSelected ? palette.accentContainer : palette.background },
+          ]}
+        >
+          <Icon
+            name={isSelected ? tab.selectedIcon : tab.icon}
+            size={24}
+            color={isSelected ? palette.accent : undefined}
+          />
+        </View>
+        <Text
+          variant="labelMedium"
+          tone={isSelected ? 'text' : 'mutedText'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {tab.label}
+        </Text>
+      </>
+    </TouchableRipple>
+  );
+}
+
+export function NavigationBar({ isRail }: { isRail: boolean }): ReactNode {
+  const palette = usePalette();
+  const selectedHref = TAB_HREF_BY_MODULE[getModuleName(useSegments())] ?? '/more';
+  return (
+    <View role="tablist" style={[isRail ? styles.rail : styles.bar, { borderColor: palette.divider }]}>
+      {TABS.map((tab) => (
+        <AccentProvider key={tab.href} accent={tab.accent}>
+          <TabButton tab={tab} isSelected={tab.href === selectedHref} isRail={isRail} />
+        </AccentProvider>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  rail: { width: 88, paddingTop: spacing.lg, gap: spacing.sm, borderRightWidth: StyleSheet.hairlineWidth },
+  tab: { alignItems: 'center', paddingVertical: spacing.sm, gap: 2, borderRadius: radius.md },
+  barTab: { flex: 1 },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+});

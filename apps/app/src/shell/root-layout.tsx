@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { useObservableProperty, useServices } from '../services';
+import { EmptyState, FormatterProvider, Icon, useAccentTheme } from '../ui';
+
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
+    <Icon name={name} size={size} color={color} />
+  ),
+};
+
+function SessionNavigator(): ReactNode {
+  const { accounts } = useServices();
+  const status = useObservableProperty(accounts.session, 'status');
+  if (status === 'loading') return null;
+  if (status === 'storage-failed') {
+    return (
+      <EmptyState
+        icon="database-alert-outline"
+        message="All One can't open its storage on this device."
+        action={{ label: 'Try again', onPress: () => accounts.restoreSession() }}
+      />
+    );
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={status === 'signed-in'}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== 'signed-in'}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const theme = useAccentTheme('home');
+  const { background } = theme.palette;
+  const navigationTheme = theme.dark ? DarkTheme : DefaultTheme;
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: background }]}>
+      <KeyboardProvider>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+          <ThemeProvider value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}>
+            <FormatterProvider>
+              <StatusBar />
+              <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                <SessionNavigator />
+              </KeyboardAvoidingView>
+            </FormatterProvider>
+          </ThemeProvider>
+        </PaperProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,89 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FAB, Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import { Icon, type IconName } from './icon';
+import { usePalette } from './theme/theme';
+import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
+
+/** Something the user can do, as a button or a menu entry shows it. */
+export interface Action {
+  readonly label: string;
+  readonly icon?: IconName;
+  readonly isDestructive?: boolean;
+  readonly onPress: () => void;
+}
+
+export function Button({
+  label,
+  isDestructive,
+  mode = 'text',
+  style,
+  ...props
+}: Action & Omit<ComponentProps<typeof PaperButton>, 'children'>): ReactNode {
+  const palette = usePalette();
+  const destructiveColors =
+    mode === 'contained' ? { buttonColor: palette.error } : { textColor: palette.error };
+  return (
+    <PaperButton
+      mode={mode}
+      style={[styles.button, style]}
+      contentStyle={styles.buttonContent}
+      labelStyle={styles.buttonLabel}
+      {...(isDestructive && destructiveColors)}
+      {...props}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  isDestructive,
+  disabled,
+  onPress,
+}: Action & { icon: IconName; disabled?: boolean }): ReactNode {
+  const palette = usePalette();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.iconButton, disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={24} color={isDestructive ? palette.error : palette.text} />
+    </TouchableRipple>
+  );
+}
+
+/** A screen's main action, at the bottom right. */
+export function FloatingButton({ label, icon = 'plus', onPress }: Action): ReactNode {
+  const palette = usePalette();
+  return (
+    <FAB
+      icon={icon}
+      label={label}
+      onPress={onPress}
+      color={palette.background}
+      style={[styles.floatingButton, { backgroundColor: palette.accent }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.md },
+  buttonContent: { minHeight: 48 },
+  buttonLabel: { fontSize: 15 },
+  iconButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radius.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.35 },
+  floatingButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+});

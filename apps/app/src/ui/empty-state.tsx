@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, type Action } from './buttons';
+import { IconTile, type IconName } from './icon';
+import { VStack } from './layout';
+import { Text } from './text';
+import { spacing } from './theme/tokens';
+
+export interface EmptyStateProps {
+  readonly icon: IconName;
+  /** One line that says what to do next. */
+  readonly message: string;
+  readonly action?: Action;
+}
+
+export function EmptyState({ icon, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <VStack gap="lg" style={styles.container}>
+      <IconTile name={icon} size={64} />
+      <Text variant="bodyLarge" tone="mutedText" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button mode="contained" {...action} />}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  message: { textAlign: 'center' },
+});

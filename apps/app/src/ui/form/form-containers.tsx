@@ -1,0 +1,146 @@
+import { usePreventRemove } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button, IconButton } from '../buttons';
+import { navigateBack } from '../navigation';
+import { Screen, ScrollBody } from '../screen';
+import { ConfirmSheet } from '../sheet/action-sheet';
+import { Sheet } from '../sheet/sheet';
+import { SubmitContext } from './text-fields';
+import type { Form } from './use-validated-form';
+
+interface FormContainerProps {
+  readonly title: string;
+  readonly form: Pick<Form<unknown>, 'control' | 'submit'>;
+  readonly submitLabel?: string;
+  readonly children: ReactNode;
+}
+
+interface FormScreenProps extends FormContainerProps {
+  /** Adds a "Delete" button, which also closes the form. */
+  readonly onDelete?: () => void;
+  /** Navigates after a successful submit. Goes back by default. */
+  readonly onSaved?: () => void;
+  readonly headerActions?: ReactNode;
+}
+
+/** A full-screen form, for a route in `(modal)`. It asks before unsaved changes are discarded. */
+export function FormScreen({
+  title,
+  form,
+  submitLabel = 'Save',
+  onDelete,
+  onSaved = navigateBack,
+  headerActions,
+  children,
+}: FormScreenProps): ReactNode {
+  const { isDirty } = useFormState({ control: form.control });
+  const [isClosing, setIsClosing] = useState(false);
+  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+  const allowRemoval = usePreventRemove(isDirty && !isClosing, setBlockedNavigation);
+
+  function closeForm(navigate: () => void): void {
+    Keyboard.dismiss();
+    setIsClosing(true);
+    allowRemoval();
+    navigate();
+  }
+
+  async function submitForm(): Promise<void> {
+    if (!isClosing && (await form.submit())) closeForm(onSaved);
+  }
+
+  function deleteAndClose(): void {
+    closeForm(navigateBack);
+    onDelete?.();
+  }
+
+  return (
+    <Screen
+      variant="modal"
+      title={title}
+      headerActions={
+        <>
+          {onDelete && <IconButton icon="trash-can-outline" label="Delete" onPress={deleteAndClose} />}
+          {headerActions}
+        </>
+      }
+      footer={<Button mode="contained" label={submitLabel} onPress={submitForm} />}
+    >
+      <SubmitContext value={submitForm}>
+        <ScrollBody padded>{children}</ScrollBody>
+      </SubmitContext>
+      {blockedNavigation && (
+        <ConfirmSheet
+          title="Discard changes?"
+          message="What you entered here hasn't been saved."
+          cancelLabel="Keep editing"
+          actions={[
+            { label: 'Discard', isDestructive: true, onPress: () => closeForm(blockedNavigation.repeat) },
+          ]}
+          onDismiss={() => setBlockedNavigation(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** A form of one or two fields in a bottom sheet, which a successful submit dismisses. */
+export function FormSheet({
+  title,
+  form,
+  submitLabel = 'Save',
+  isDestructive,
+  onDismiss,
+  children,
+}: FormContainerProps & { isDestructive?: boolean; onDismiss: () => void }): ReactNode {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+
+  async function submitForm(): Promise<void> {
+    if (await form.submit()) onDismiss();
+  }
+
+  return (
+    <Sheet
+      padded
+      title={title}
+      hasUnsavedInput={isDirty}
+      onDismiss={onDismiss}
+      footer={
+        <Button
+          mode="contained"
+          label={submitLabel}
+          isDestructive={isDestructive}
+          loading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <SubmitContext value={submitForm}>{children}</SubmitContext>
+    </Sheet>
+  );
+}
+
+/** Hides all that goes beyond a form's basic fields. */
+export function MoreOptions({
+  isInitiallyOpen = false,
+  children,
+}: {
+  isInitiallyOpen?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  return isOpen ? (
+    children
+  ) : (
+    <Button
+      label="More options"
+      icon="chevron-down"
+      onPress={() => setIsOpen(true)}
+      style={styles.moreOptions}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ moreOptions: { alignSelf: 'flex-start' } });

@@ -1,0 +1,71 @@
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { IconButton, type Action } from './buttons';
+import { Icon, type IconName } from './icon';
+import { HStack } from './layout';
+import { usePalette } from './theme/theme';
+import { radius, spacing } from './theme/tokens';
+
+interface InputBarProps extends TextInputProps {
+  readonly ref?: Ref<ComponentRef<typeof TextInput>>;
+  readonly label: string;
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
+}
+
+function InputBar({
+  label,
+  icon,
+  action,
+  ...props
+}: InputBarProps & { icon: IconName; action: Action & { icon: IconName } }): ReactNode {
+  const palette = usePalette();
+  return (
+    <HStack gap="sm" style={[styles.bar, { backgroundColor: palette.panel }]}>
+      <Icon name={icon} color={palette.accent} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.mutedText}
+        cursorColor={palette.accent}
+        style={[styles.input, { color: palette.text }]}
+        {...props}
+      />
+      {props.value !== '' && <IconButton {...action} />}
+    </HStack>
+  );
+}
+
+export function SearchBar(props: InputBarProps): ReactNode {
+  return (
+    <InputBar
+      icon="magnify"
+      action={{ icon: 'close', label: 'Clear search', onPress: () => props.onChangeText('') }}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      {...props}
+    />
+  );
+}
+
+/** Adds one entry after another from a screen's footer, keeping the keyboard up. */
+export function AddBar({ onAdd, ...props }: InputBarProps & { onAdd: () => void }): ReactNode {
+  // React Native for Web reads only the older `blurOnSubmit`.
+  return (
+    <InputBar
+      icon="plus"
+      action={{ icon: 'arrow-up-circle', label: 'Add', onPress: onAdd }}
+      enterKeyHint="done"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={onAdd}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: radius.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  input: { flex: 1, minWidth: 0, minHeight: 52, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+});

@@ -1,0 +1,70 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FloatingButton, type Action } from '../buttons';
+import { EmptyState, type EmptyStateProps } from '../empty-state';
+import { ScrollBody } from '../screen';
+import { FAB_CLEARANCE } from '../theme/tokens';
+
+/** A row, or anything else with a stable id, such as a section header. */
+export interface ListItem {
+  readonly id: string;
+  readonly spaceId?: string;
+}
+
+interface ItemListProps<Item> {
+  /** Undefined while loading, which shows neither rows nor the empty state. */
+  readonly items: readonly Item[] | undefined;
+  readonly renderItem: (item: Item) => ReactNode;
+  readonly header?: ReactElement;
+  readonly footer?: ReactElement;
+  readonly empty: EmptyStateProps;
+  /** The empty state's button, and the floating button once there are rows. */
+  readonly addAction?: Action;
+}
+
+/** Ids are unique only within a space. */
+export function getItemKey({ spaceId = '', id }: ListItem): string {
+  return `${spaceId}/${id}`;
+}
+
+/** A screen's body for a list of any length: only the visible rows are rendered. */
+export function ItemList<Item extends ListItem>({
+  items,
+  renderItem,
+  header,
+  footer,
+  empty,
+  addAction,
+}: ItemListProps<Item>): ReactNode {
+  if (items?.length === 0) {
+    return (
+      <ScrollBody>
+        {header}
+        <EmptyState action={addAction && { icon: 'plus', ...addAction }} {...empty} />
+        {footer}
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      <LegendList
+        data={items ?? []}
+        keyExtractor={getItemKey}
+        renderItem={({ item }) => renderItem(item)}
+        extraData={renderItem}
+        // A recycled row would keep its swipe state.
+        recycleItems={false}
+        estimatedItemSize={58}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      {items && addAction && <FloatingButton {...addAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: FAB_CLEARANCE } });

@@ -1,0 +1,110 @@
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { HStack, VStack } from '../layout';
+import { CheckIcon } from '../selection-controls';
+import { Text, type TextTone } from '../text';
+import { spacing } from '../theme/tokens';
+import { SwipeContext } from './swipe-row';
+
+export interface ListRowProps {
+  readonly title: string;
+  readonly subtitle?: ReactNode;
+  readonly tone?: TextTone;
+  /** Strikes the title through. */
+  readonly isCompleted?: boolean;
+  /** `leading` and `trailing` are part of the pressable area. */
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+  /** `startControl` and `endControl` are pressed by themselves: a check box, a menu, a drag handle. */
+  readonly startControl?: ReactNode;
+  readonly endControl?: ReactNode;
+  /** Makes the whole row one option of a choice, with a check mark. */
+  readonly selection?: { readonly role: 'radio' | 'checkbox'; readonly isSelected: boolean };
+  readonly onPress?: () => void;
+  readonly onLongPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  tone,
+  isCompleted,
+  leading,
+  trailing,
+  startControl,
+  endControl,
+  selection,
+  onPress,
+  onLongPress,
+}: ListRowProps): ReactNode {
+  const swipe = use(SwipeContext);
+  const containerProps = {
+    style: styles.main,
+    accessibilityActions: swipe ? [{ name: 'delete', label: swipe.label }] : undefined,
+    onAccessibilityAction: swipe?.onDelete,
+  };
+  const content = (
+    <HStack
+      gap="md"
+      style={[
+        styles.content,
+        Boolean(startControl) && styles.afterControl,
+        Boolean(endControl) && styles.beforeControl,
+      ]}
+    >
+      {leading}
+      <VStack fill>
+        <Text
+          variant="bodyLarge"
+          tone={isCompleted ? 'mutedText' : tone}
+          style={isCompleted && styles.completed}
+        >
+          {title}
+        </Text>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && <Text tone="mutedText">{subtitle}</Text>
+          : subtitle}
+      </VStack>
+      {trailing}
+      {selection && <CheckIcon isChecked={selection.isSelected} />}
+    </HStack>
+  );
+
+  function handlePress(): void {
+    // Releasing a mouse swipe also fires a press.
+    if (!swipe?.isSwiping()) onPress?.();
+  }
+
+  return (
+    <HStack>
+      {startControl && <View style={styles.startControl}>{startControl}</View>}
+      {onPress ? (
+        <TouchableRipple
+          {...containerProps}
+          role={selection?.role ?? 'button'}
+          aria-checked={selection?.isSelected}
+          onPress={handlePress}
+          onLongPress={onLongPress}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        <View {...containerProps} accessible>
+          {content}
+        </View>
+      )}
+      {endControl && <HStack style={styles.endControl}>{endControl}</HStack>}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1, minWidth: 0 },
+  content: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  afterControl: { paddingLeft: spacing.xs },
+  beforeControl: { paddingRight: spacing.xs },
+  startControl: { paddingLeft: spacing.sm },
+  endControl: { paddingRight: spacing.sm },
+  completed: { textDecorationLine: 'line-through' },
+});

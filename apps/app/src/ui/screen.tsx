@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { IconButton } from './buttons';
+import { HStack, VStack } from './layout';
+import { navigateBack } from './navigation';
+import { Text } from './text';
+import { usePalette } from './theme/theme';
+import { FAB_CLEARANCE, MAX_CONTENT_WIDTH, spacing } from './theme/tokens';
+
+export interface ScreenProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** A tab has a large title, a detail screen "Back" and a modal "Close". */
+  readonly variant?: 'tab' | 'detail' | 'modal';
+  /** Icon buttons at the end of the header. */
+  readonly headerActions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  readonly footer?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+/** The frame of every screen. The shell around it handles the safe areas and the keyboard. */
+export function Screen({
+  title,
+  subtitle,
+  variant = 'detail',
+  headerActions,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <VStack fill role="main" style={{ backgroundColor: palette.background }}>
+      <VStack fill style={styles.column}>
+        <HStack style={styles.header}>
+          {variant === 'detail' && <IconButton icon="arrow-left" label="Back" onPress={navigateBack} />}
+          {variant === 'modal' && <IconButton icon="close" label="Close" onPress={navigateBack} />}
+          <VStack fill style={styles.titles}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={variant === 'tab' ? 'headlineMedium' : 'titleLarge'}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text tone="mutedText" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </VStack>
+          {headerActions}
+        </HStack>
+        <VStack fill>{children}</VStack>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </VStack>
+    </VStack>
+  );
+}
+
+/** A screen's scrolling body when it is not a long list. `padded` insets and spaces the children. */
+export function ScrollBody({ padded, children }: { padded?: boolean; children: ReactNode }): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FAB_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={padded ? styles.paddedBody : styles.body}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 64, padding: spacing.sm, paddingTop: spacing.md },
+  titles: { paddingHorizontal: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+  body: { flexGrow: 1, paddingBottom: FAB_CLEARANCE },
+  paddedBody: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.lg },
+});

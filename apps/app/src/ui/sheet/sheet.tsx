@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../buttons';
+import { HStack, VStack } from '../layout';
+import { Text } from '../text';
+import { usePalette } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
+import { FocusScope } from './focus-scope';
+
+export interface SheetProps {
+  readonly title: string;
+  readonly onDismiss: () => void;
+  /** Insets and spaces the children. Rows bring their own padding. */
+  readonly padded?: boolean;
+  /** Stops a stray tap outside the sheet from dismissing it. */
+  readonly hasUnsavedInput?: boolean;
+  readonly footer?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onDismiss,
+  padded,
+  hasUnsavedInput,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <FocusScope label={title} onDismiss={onDismiss}>
+        <Modal
+          visible
+          dismissable={!hasUnsavedInput}
+          dismissableBackButton
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel="Dismiss"
+          style={styles.overlay}
+          contentContainerStyle={[
+            styles.sheet,
+            { backgroundColor: palette.sheet, paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          <HStack style={styles.header}>
+            <VStack fill>
+              <Text role="heading" aria-level={2} variant="titleLarge" numberOfLines={2}>
+                {title}
+              </Text>
+            </VStack>
+            <IconButton icon="close" label="Close" onPress={onDismiss} />
+          </HStack>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={padded && styles.paddedContent}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <VStack gap="sm" style={styles.footer}>
+              {footer}
+            </VStack>
+          )}
+        </Modal>
+      </FocusScope>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  body: { flexGrow: 0 },
+  paddedContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

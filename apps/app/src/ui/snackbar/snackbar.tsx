@@ -1,0 +1,75 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { useSession } from '../../services';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+import { SnackbarController, type SnackbarMessage } from './snackbar-controller';
+
+const SnackbarContext = createContext<SnackbarController | null>(null);
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
+  const { store } = useSession();
+  const [controller] = useState(() => new SnackbarController(store));
+
+  useEffect(() => store.subscribeToRejections(controller.showRejections), [store, controller]);
+  useEffect(() => {
+    // Timers stop in the background, and the app may never come back.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') controller.commitDeletes();
+    });
+    return () => subscription.remove();
+  }, [controller]);
+
+  return <SnackbarContext value={controller}>{children}</SnackbarContext>;
+}
+
+function useSnackbarController(): SnackbarController {
+  const controller = use(SnackbarContext);
+  if (!controller) throw new Error('useSnackbarController was called outside SnackbarProvider');
+  return controller;
+}
+
+/** How screens write: each function reports its own outcome to the user. */
+export function useMutations(): Pick<SnackbarController, 'transact' | 'deleteWithUndo' | 'showMessage'> {
+  return useSnackbarController();
+}
+
+function MessageBar({ text, action, onDismiss }: SnackbarMessage & { onDismiss: () => void }): ReactNode {
+  return (
+    <Snackbar
+      visible
+      duration={Infinity}
+      onDismiss={onDismiss}
+      action={action && { ...action, contentStyle: styles.action }}
+      wrapperStyle={styles.wrapper}
+      style={styles.bar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+/** Takes part in the layout, so that it never covers the tabs or a screen's main button. */
+export function SnackbarHost(): ReactNode {
+  const controller = useSnackbarController();
+  const { undoText, message } = useStore(controller.state);
+  return (
+    <>
+      {message && <MessageBar {...message} onDismiss={controller.dismissMessage} />}
+      {undoText !== null && (
+        <MessageBar
+          text={undoText}
+          action={{ label: 'Undo', onPress: controller.undoDeletes }}
+          onDismiss={controller.commitDeletes}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { position: 'relative', paddingBottom: 0, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  bar: { borderRadius: radius.md },
+  action: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,97 @@
+import { getOrInsert } from '@all-one/sync';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider,
+  useTheme,
+  type MD3Theme,
+} from 'react-native-paper';
+import { ACCENTS, buildPalette, type AccentName, type ColorScheme, type Palette } from './palette';
+
+export interface AppTheme extends MD3Theme {
+  readonly palette: Palette;
+}
+
+const fonts = configureFonts({
+  config: {
+    displaySmall: { fontWeight: '700', letterSpacing: -0.8 },
+    headlineMedium: { fontWeight: '700', letterSpacing: -0.5 },
+    headlineSmall: { fontWeight: '700', letterSpacing: -0.3 },
+    titleLarge: { fontWeight: '700', fontSize: 20, letterSpacing: -0.2 },
+    titleMedium: { letterSpacing: 0 },
+    bodyLarge: { letterSpacing: 0, lineHeight: 22 },
+    bodyMedium: { letterSpacing: 0 },
+    bodySmall: { letterSpacing: 0.1 },
+    labelMedium: { letterSpacing: 0.1 },
+    labelSmall: { letterSpacing: 0.1 },
+  },
+});
+
+function buildTheme(scheme: ColorScheme, accentName: AccentName): AppTheme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const palette = buildPalette(scheme, accentName);
+  const { accent, accentContainer, background, panel, sheet, text } = palette;
+  return {
+    ...base,
+    fonts,
+    palette,
+    colors: {
+      ...base.colors,
+      primary: accent,
+      onPrimary: background,
+      primaryContainer: accentContainer,
+      onPrimaryContainer: text,
+      secondary: accent,
+      onSecondary: background,
+      secondaryContainer: accentContainer,
+      onSecondaryContainer: text,
+      tertiary: accent,
+      onTertiary: background,
+      tertiaryContainer: accentContainer,
+      onTertiaryContainer: text,
+      error: palette.error,
+      onError: background,
+      errorContainer: palette.errorContainer,
+      onErrorContainer: text,
+      background,
+      onBackground: text,
+      surface: background,
+      onSurface: text,
+      surfaceVariant: panel,
+      onSurfaceVariant: palette.mutedText,
+      outline: palette.outline,
+      outlineVariant: palette.divider,
+      inverseSurface: text,
+      inverseOnSurface: background,
+      inversePrimary: ACCENTS[accentName][scheme === 'dark' ? 'light' : 'dark'],
+      backdrop: 'rgba(0, 0, 0, 0.5)',
+      elevation: {
+        level0: 'transparent',
+        level1: panel,
+        level2: panel,
+        level3: sheet,
+        level4: sheet,
+        level5: sheet,
+      },
+    },
+  };
+}
+
+const themeCache = new Map<string, AppTheme>();
+
+/** The theme for a module's accent, in the system's colour scheme. */
+export function useAccentTheme(accentName: AccentName): AppTheme {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return getOrInsert(themeCache, `${scheme}/${accentName}`, () => buildTheme(scheme, accentName));
+}
+
+export function AccentProvider({ accent, children }: { accent: AccentName; children: ReactNode }): ReactNode {
+  return <ThemeProvider theme={useAccentTheme(accent)}>{children}</ThemeProvider>;
+}
+
+export function usePalette(): Palette {
+  return useTheme<AppTheme>().palette;
+}

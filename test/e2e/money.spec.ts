@@ -1,0 +1,136 @@
+import { sortByOrder } from '@all-one/domain/common';
+import { categoryEntity, transactionEntity } from '@all-one/domain/money';
+import { editRecord } from '@all-one/sync';
+import { buildPounds, buildSpending } from '../support/money-records.ts';
+import { expect, test, TODAY } from './support/fixtures.ts';
+import {
+  chooseOption,
+  dragHandleTo,
+  dragTouch,
+  getButton,
+  getField,
+  getRow,
+  getVisibleText,
+  swipeRow,
+  tapButton,
+} from './support/interactions.ts';
+
+const AMBER = 'rgb(224, 150, 0)';
+
+async function addTransaction(page, amount, category = 'Food') {
+  await tapButton(page, 'Add transaction');
+  await getField(page, 'Amount').fill(amount);
+  await chooseOption(page, category);
+  await tapButton(page, 'Save');
+}
+
+async function seedSpending(device, ...fieldSets) {
+  const creations = fieldSets.map((fields) => buildSpending(device.context, { date: TODAY, ...fields }));
+  await device.transact(creations);
+  await device.sync();
+  return creations;
+}
+
+test('acceptance 1: a category at 85% of its limit is amber and in the donut', async ({ page }) => {
+  await page.goto('/money');
+  await tapButton(page, 'Budgets');
+  await getRow(page, 'Food').tap();
+  await getField(page, 'Monthly limit').fill('100');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Back');
+  await addTransaction(page, '50');
+  await addTransaction(page, '35');
+
+  const foodBar = page.getByRole('group', { name: 'Food' });
+  await expect(foodBar).toContainText('85%');
+  await expect(foodBar.getByRole('progressbar').locator('div')).toHaveCSS('background-color', AMBER);
+  await expect(page.getByRole('img', { name: 'Spending by category: Food £85.00' })).toBeVisible();
+});
+
+test('acceptance 2: a swiped transaction stays after undo, and goes after 5 s without', async ({
+  page,
+  device,
+}) => {
+  await seedSpending(device, { note: 'Lunch' });
+  await page.goto('/money');
+  await swipeRow(getRow(page, 'Lunch'));
+  await expect(getRow(page, 'Lunch')).toBeHidden();
+  await tapButton(page, 'Undo');
+  await expect(getRow(page, 'Lunch')).toBeVisible();
+
+  const swipedAt = Date.now();
+  await swipeRow(getRow(page, 'Lunch'));
+  await expect.poll(() => device.readAll(transactionEntity)).toEqual([]);
+  expect(Date.now() - swipedAt).toBeGreaterThanOrEqual(5000);
+  await expect(getButton(page, 'Undo')).toBeHidden();
+});
+
+test('reloading during the undo period commits the delete', async ({ page, device }) => {
+  await seedSpending(device, { note: 'Lunch' });
+  await page.goto('/money');
+  await swipeRow(getRow(page, 'Lunch'));
+  await getButton(page, 'Undo').tap({ trial: true });
+  await page.reload();
+  await expect.poll(() => device.readAll(transactionEntity)).toEqual([]);
+});
+
+test('deleting a category moves its transactions to Uncategorised', async ({ page, device }) => {
+  await seedSpending(device, { categoryId: 'food' });
+  await page.goto('/money');
+  await tapButton(page, 'Budgets');
+  await swipeRow(getRow(page, 'No limit').filter({ hasText: 'Food' }));
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('group', { name: 'Uncategorised' })).toContainText('£5.00');
+});
+
+test('a category is dragged into a new order', async ({ page, device }) => {
+  await page.goto('/money/limits');
+  await dragHandleTo(getButton(page, 'Reorder Housing'), getRow(page, 'Food'));
+  await expect.poll(async () => sortByOrder(await device.readAll(categoryEntity))[0].name).toBe('Housing');
+});
+
+test("a drag handle's menu moves its row", async ({ page, device }) => {
+  await page.goto('/money/limits');
+  await tapButton(page, 'Reorder Transport');
+  await tapButton(page, 'Move up');
+  await expect.poll(async () => sortByOrder(await device.readAll(categoryEntity))[0].name).toBe('Transport');
+});
+
+test('a list of swipeable rows scrolls by touch', async ({ page, device }) => {
+  await seedSpending(device, ...Array.from({ length: 40 }, (_, index) => ({ note: `Entry ${index}.` })));
+  await page.goto('/money');
+  await expect(getRow(page, 'Entry 39.')).toBeInViewport();
+  await dragTouch(page, { x: 100, y: 720 }, { x: 100, y: 150 });
+  await expect(getRow(page, 'Entry 39.')).not.toBeInViewport();
+});
+
+test('an invalid amount is explained beside the field', async ({ page }) => {
+  await page.goto('/money');
+  await addTransaction(page, '1,2,3');
+  await expect(page.getByRole('alert')).toHaveText('Enter a number, like 12.50');
+});
+
+test('closing a form with typed text asks before discarding it', async ({ page }) => {
+  await page.goto('/money');
+  await tapButton(page, 'Add transaction');
+  await getField(page, 'Note').fill('Half typed');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Keep editing');
+  await expect(getField(page, 'Note')).toHaveValue('Half typed');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Discard');
+  await expect(getVisibleText(page, 'Nothing recorded this month.')).toBeVisible();
+});
+
+test("saving a form keeps another device's edit of a different field", async ({ page, device }) => {
+  const [spending] = await seedSpending(device, { note: 'Lunch' });
+  await page.goto('/money');
+  await getRow(page, 'Lunch').tap();
+  await getField(page, 'Note').fill('Brunch');
+  await device.transact(editRecord(transactionEntity, spending, { amount: buildPounds(900) }));
+  await device.sync();
+  await tapButton(page, 'Save');
+  await expect
+    .poll(() => device.readAll(transactionEntity))
+    .toMatchObject([{ note: 'Brunch', amount: buildPounds(900) }]);
+});
