@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl, type Option } from '../selection-controls';
+import { spacing } from '../theme/tokens';
+
+type PlanView = 'plan' | 'calendar';
+
+const VIEW_OPTIONS: readonly Option<PlanView>[] = [
+  { value: 'plan', label: 'Tasks' },
+  { value: 'calendar', label: 'Calendar' },
+];
+
+/** Moves between the two screens of the Plan tab. It fits in a screen's `headerActions`. */
+export function PlanCalendarSwitch({ current }: { current: PlanView }): ReactNode {
+  return (
+    <View style={styles.container}>
+      <SegmentedControl
+        label="Tasks or calendar"
+        options={VIEW_OPTIONS}
+        value={current}
+        onChange={(view) => {
+          if (view !== current) router.navigate(`/${view}`);
+        }}
+      />
+    </View>
+  );
+}
+
+// With large text the segments wrap instead of pushing the title out.
+const styles = StyleSheet.create({ container: { maxWidth: '55%', marginRight: spacing.sm } });
