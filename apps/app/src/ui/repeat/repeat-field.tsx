@@ -1,0 +1,73 @@
+import { describeRule, FREQUENCY_NAMES, PRESET_RULES, REPEAT_FREQUENCIES } from '@all-one/domain/recurrence';
+import { useState, type ReactNode } from 'react';
+import { PickerButton } from '../form/picker-button';
+import { useField, type FieldProps } from '../form/use-validated-form';
+import { useFormatter } from '../formatter-context';
+import { ListRow } from '../list/list-row';
+import { Sheet } from '../sheet/sheet';
+import { CustomRepeatSheet } from './custom-repeat-sheet';
+
+const PRESETS = [
+  { label: 'None', rule: null },
+  ...REPEAT_FREQUENCIES.map((frequency) => ({
+    label: FREQUENCY_NAMES[frequency].label,
+    rule: PRESET_RULES[frequency],
+  })),
+];
+
+/** Its value is a repeat rule, or null for no repeat. `startDate` is the date that the rule counts from. */
+export function RepeatField<Values>({
+  form,
+  name,
+  label,
+  startDate,
+}: FieldProps<Values> & { startDate: string }): ReactNode {
+  const { formatDate } = useFormatter();
+  const { value, error, onChange } = useField<string>(form, name);
+  const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
+  const description = value && describeRule(value, startDate, (date) => formatDate(date, 'medium'));
+  const isCustom = !PRESETS.some(({ rule }) => rule === value);
+
+  function selectRule(rule: string | null): void {
+    setOpenSheet(null);
+    onChange(rule);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        icon="repeat"
+        valueText={description}
+        error={error}
+        onPress={() => setOpenSheet('presets')}
+      />
+      {openSheet === 'presets' && (
+        <Sheet title={label} onDismiss={() => setOpenSheet(null)}>
+          {PRESETS.map((preset) => (
+            <ListRow
+              key={preset.label}
+              title={preset.label}
+              selection={{ role: 'radio', isSelected: preset.rule === value }}
+              onPress={() => selectRule(preset.rule)}
+            />
+          ))}
+          <ListRow
+            title="Custom"
+            subtitle={isCustom && description}
+            selection={{ role: 'radio', isSelected: isCustom }}
+            onPress={() => setOpenSheet('custom')}
+          />
+        </Sheet>
+      )}
+      {openSheet === 'custom' && (
+        <CustomRepeatSheet
+          rule={value}
+          startDate={startDate}
+          onSelect={onChange}
+          onDismiss={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

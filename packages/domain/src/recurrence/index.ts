@@ -1,0 +1,7 @@
+export * from './describe-rule.ts';
+export * from './occurrence-dates.ts';
+export * from './rule-options.ts';
+export { getRuleEndDate } from './rule-parts.ts';
+export * from './rule-type.ts';
+export * from './series-bounds.ts';
+export * from './custom-repeat.ts';
