@@ -10,8 +10,7 @@ import { useField, type FieldProps, type UnparsedInput } from './use-validated-f
 /** What the keyboard's return key does in the fields below it. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
-export type TextFieldProps<Values> = FieldProps<Values> &
-  Omit<TextInputProps, 'value' | 'error' | 'onChangeText'>;
+export type TextFieldProps<Values> = FieldProps<Values> & Omit<TextInputProps, 'value' | 'error'>;
 
 interface Codec<Value> {
   readonly parseText: (text: string) => Value | UnparsedInput | null;
@@ -24,6 +23,7 @@ export function ParsedField<Values, Value>({
   name,
   parseText,
   formatValue,
+  onChangeText,
   ...props
 }: TextFieldProps<Values> & Codec<Value>): ReactNode {
   const { value, error, onChange, inputRef } = useField<Value | UnparsedInput>(form, name);
@@ -34,6 +34,7 @@ export function ParsedField<Values, Value>({
     const parsedValue = parseText(text);
     setTyped({ text, value: parsedValue });
     onChange(parsedValue);
+    onChangeText?.(text);
   }
 
   function getText(): string {

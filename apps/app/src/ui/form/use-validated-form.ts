@@ -24,6 +24,7 @@ export interface Form<Values> {
   readonly control: Control;
   readonly setValue: <Name extends FieldName<Values>>(name: Name, value: Values[Name] | null) => void;
   readonly getValues: () => Draft<Values>;
+  readonly focusField: (name: FieldName<Values>) => void;
   /** Resolves with whether the form was valid and `onSubmit` succeeded. */
   readonly submit: () => Promise<boolean>;
 }
@@ -62,7 +63,7 @@ export function useValidatedForm<Values extends object>({
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const isSubmittingRef = useRef(false);
-  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm<FieldValues>({
+  const { control, formState, getValues, handleSubmit, setError, setFocus, setValue } = useForm<FieldValues>({
     defaultValues: initialValues,
     resolver(input) {
       const result = validate(input);
@@ -98,6 +99,7 @@ export function useValidatedForm<Values extends object>({
     control,
     submit,
     getValues: () => getValues() as Draft<Values>,
+    focusField: (name) => setFocus(name),
     setValue: (name, value) =>
       setValue<string>(name, value, { shouldDirty: true, shouldValidate: isSubmitted }),
   };
