@@ -1,8 +1,17 @@
 import { createSchema } from '@all-one/sync';
 import { lastUsedEntity } from './common/last-used.ts';
+import { mealEntities } from './meals/entities.ts';
 import { moneyEntities } from './money/entities.ts';
 import { settingsEntity } from './settings/index.ts';
+import { shoppingEntities } from './shopping/entities.ts';
 import { friendshipEntity } from './social/index.ts';
 
 /** Every entity that the devices and the server store. */
-export const schema = createSchema([lastUsedEntity, settingsEntity, friendshipEntity, ...moneyEntities]);
+export const schema = createSchema([
+  lastUsedEntity,
+  settingsEntity,
+  friendshipEntity,
+  ...moneyEntities,
+  ...mealEntities,
+  ...shoppingEntities,
+]);

@@ -41,10 +41,12 @@ export function IconButton({
   label,
   icon,
   isDestructive,
+  isMuted,
   disabled,
   onPress,
-}: Action & { icon: IconName; disabled?: boolean }): ReactNode {
+}: Action & { icon: IconName; isMuted?: boolean; disabled?: boolean }): ReactNode {
   const palette = usePalette();
+  const color = isMuted ? palette.outline : palette.text;
   return (
     <TouchableRipple
       borderless
@@ -54,7 +56,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.iconButton, disabled && styles.disabled]}
     >
-      <Icon name={icon} size={24} color={isDestructive ? palette.error : palette.text} />
+      <Icon name={icon} size={isMuted ? 20 : 24} color={isDestructive ? palette.error : color} />
     </TouchableRipple>
   );
 }

@@ -28,7 +28,7 @@ function InputBar({
         placeholder={label}
         placeholderTextColor={palette.mutedText}
         cursorColor={palette.accent}
-        style={[styles.input, { color: palette.text }]}
+        style={[styles.input, props.multiline && styles.multilineInput, { color: palette.text }]}
         {...props}
       />
       {props.value !== '' && <IconButton {...action} />}
@@ -68,4 +68,5 @@ export function AddBar({ onAdd, ...props }: InputBarProps & { onAdd: () => void 
 const styles = StyleSheet.create({
   bar: { borderRadius: radius.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
   input: { flex: 1, minWidth: 0, minHeight: 52, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  multilineInput: { paddingVertical: spacing.lg, lineHeight: 20 },
 });

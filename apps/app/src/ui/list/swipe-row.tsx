@@ -14,6 +14,8 @@ interface SwipeRowProps {
   /** "Delete" unless the swipe does something else, such as "Leave". */
   readonly label?: string;
   readonly icon?: IconName;
+  /** Shows the icon without the label, for a narrow cell. */
+  readonly isCompact?: boolean;
   readonly onDelete: () => void;
   readonly children: ReactNode;
 }
@@ -29,6 +31,7 @@ export const SwipeContext = createContext<{
 export function SwipeRow({
   label = 'Delete',
   icon = 'trash-can-outline',
+  isCompact,
   onDelete,
   children,
 }: SwipeRowProps): ReactNode {
@@ -45,9 +48,11 @@ export function SwipeRow({
     return (
       <HStack aria-hidden fill gap="sm" style={[styles.action, { backgroundColor: palette.error }]}>
         <Icon name={icon} color={palette.background} />
-        <Text variant="labelLarge" style={{ color: palette.background }}>
-          {label}
-        </Text>
+        {!isCompact && (
+          <Text variant="labelLarge" style={{ color: palette.background }}>
+            {label}
+          </Text>
+        )}
       </HStack>
     );
   }

@@ -1,0 +1,1 @@
+export { AislesScreen as default } from '../../../features/shopping/aisles-screen';

@@ -1,0 +1,1 @@
+export { ShoppingListsScreen as default } from '../../../features/shopping/lists-screen';

@@ -1,0 +1,38 @@
+import { groupBy } from '@all-one/sync';
+import {
+  getProductKey,
+  parseItemLines,
+  sumQuantities,
+  type Ingredient,
+  type ItemDraft,
+} from '../shopping/index.ts';
+import type { MealEntry } from './entities.ts';
+
+/** What a recipe says after the product: "onion, finely chopped", "salt to taste". */
+const PREPARATION_SUFFIX = /(.)(?:, .*| to (?:taste|serve))$/i;
+
+function sumDrafts(drafts: readonly ItemDraft[]): string {
+  return sumQuantities(drafts.map(({ quantity }) => quantity));
+}
+
+/** The ingredients of `entries`, one for each product, with quantities added up. */
+export function gatherIngredients(entries: readonly MealEntry[]): Ingredient[] {
+  const lines = entries.flatMap((entry) =>
+    parseItemLines(entry.ingredients).map(({ name, quantity }) => ({
+      entry,
+      name: name.replace(PREPARATION_SUFFIX, '$1'),
+      quantity,
+    })),
+  );
+  return [...groupBy(lines, ({ name }) => getProductKey(name))].map(([id, productLines]) => ({
+    id,
+    name: productLines[0]!.name,
+    quantity: sumDrafts(productLines),
+    sources: [...groupBy(productLines, ({ entry }) => entry)].map(([entry, entryLines]) => ({
+      mealId: entry.id,
+      mealName: entry.name,
+      quantity: sumDrafts(entryLines),
+      isBought: false,
+    })),
+  }));
+}
