@@ -3,10 +3,12 @@ import { startServer, type RunningServer } from '@all-one/server/server';
 import { readSettings } from '@all-one/server/settings';
 import { createDatabaseIfMissing } from './database.ts';
 import { startMailCatcher, type CaughtMessage } from './mail-catcher.ts';
+import { PushReceiver } from './push-receiver.ts';
 
 export interface LocalServer extends RunningServer {
   readonly url: string;
   readonly inboxUrl: string;
+  readonly pushReceiver: PushReceiver;
 }
 
 interface LocalServerOptions {
@@ -28,6 +30,9 @@ export async function startLocalServer({
   await createDatabaseIfMissing(environment.DATABASE_URL);
   const mailCatcher = await startMailCatcher(onMail);
   resources.defer(() => mailCatcher.stop());
+  const pushReceiver = new PushReceiver();
+  const pushClient = await pushReceiver.start();
+  resources.defer(() => pushReceiver.stop());
 
   const settings = readSettings({
     HOST: '127.0.0.1',
@@ -36,12 +41,13 @@ export async function startLocalServer({
     AUTH_SECRET: 'development-only-secret-7f3a9c1e5b8d2046',
     SMTP_URL: mailCatcher.smtpUrl,
     MAIL_FROM: 'All One <no-reply@example.com>',
+    PUSH_DELAY_SECONDS: '0',
     LOG_LEVEL: 'warn',
     ...environment,
   });
   const server = await startServer(
     settings,
-    { mailSender: createSmtpMailSender(settings), getTime },
+    { mailSender: createSmtpMailSender(settings), pushClient, getTime },
     webDirectory,
   );
   resources.defer(() => server.stop());
@@ -51,6 +57,7 @@ export async function startLocalServer({
     ...server,
     url: `http://127.0.0.1:${server.port}`,
     inboxUrl: mailCatcher.inboxUrl,
+    pushReceiver,
     stop: () => runningResources.disposeAsync(),
   };
 }

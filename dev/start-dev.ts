@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { exitUnlessDatabaseAvailable, getDatabaseUrl } from './database.ts';
 import { startLocalServer } from './local-server.ts';
+import { startPrintingPushes } from './print-pushes.ts';
 
 const serverPort = process.env.PORT || '3000';
 const appPort = process.env.APP_PORT || '8081';
@@ -20,6 +21,9 @@ const server = await startLocalServer({
   },
   onMail: ({ to, subject }) => console.log(`\nMail to ${to}: ${subject}\n`),
 });
+const stopPrintingPushes = startPrintingPushes(server, `http://localhost:${appPort}`, (line) =>
+  console.log(`\n${line}\n`),
+);
 
 console.log(`
   All One       http://localhost:${appPort}
@@ -38,5 +42,6 @@ const metro = spawn(
 );
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => metro.kill(signal));
 const [exitCode] = await once(metro, 'exit');
+stopPrintingPushes();
 await server.stop();
 process.exitCode = exitCode ?? 0;

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createSmtpMailSender } from './mail/mail-sender.ts';
+import { createPushClient } from './push/push-client.ts';
 import { startServer } from './server.ts';
 import { readSettings, SettingsError } from './settings.ts';
 
@@ -12,7 +13,7 @@ try {
     throw new SettingsError('The web app is not built. Run `npm run build` first.');
   const server = await startServer(
     settings,
-    { mailSender: createSmtpMailSender(settings), getTime: Date.now },
+    { mailSender: createSmtpMailSender(settings), pushClient: createPushClient(settings), getTime: Date.now },
     WEB_DIRECTORY,
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());

@@ -7,6 +7,9 @@ import { migrateDatabase } from './db/migrate.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
 import { startWorker } from './jobs/worker.ts';
+import { PushQueue } from './push/push-queue.ts';
+import { registerPushRoutes } from './push/push-routes.ts';
+import { startPushWorker } from './push/push-worker.ts';
 import type { ExternalServices, Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { registerSocialRoutes } from './social/social-routes.ts';
@@ -42,15 +45,21 @@ export async function startServer(
   resources.defer(() => bus.close());
   await bus.startListening();
 
-  const core = { ...external, settings, logger: app.log, pool, database, bus };
+  const pushQueue = new PushQueue({ ...external, settings, logger: app.log, database });
+  resources.defer(() => pushQueue.waitUntilFlushed());
+
+  const core = { ...external, settings, logger: app.log, pool, database, bus, pushQueue };
   const services = { ...core, auth: createAuth(core) };
   const worker = await startWorker(services);
   resources.defer(() => worker.stop());
+  const pushWorker = await startPushWorker(services);
+  resources.defer(() => pushWorker?.stop());
 
   registerAuthRoutes(app, services);
   registerAccountRoutes(app, services);
   registerSyncRoutes(app, services);
   registerSocialRoutes(app, services);
+  registerPushRoutes(app, services);
   registerTitleRoutes(app, services);
   if (webDirectory) await registerWebApp(app, webDirectory);
   resources.defer(() => app.close());

@@ -10,6 +10,8 @@ const environmentType = type({
   HOST: "string = '0.0.0.0'",
   TRUSTED_PROXIES: "string = ''",
   EXTRA_ORIGINS: "string = ''",
+  'EXPO_ACCESS_TOKEN?': 'string',
+  PUSH_DELAY_SECONDS: type('string.integer.parse').to('0 <= number <= 600').default('20'),
   LOG_LEVEL: "'silent' | 'error' | 'warn' | 'info' | 'debug' = 'info'",
 });
 
@@ -25,6 +27,9 @@ export interface Settings {
   readonly trustedProxies: string[];
   /** Browser origins that may call the API. */
   readonly allowedOrigins: string[];
+  readonly expoAccessToken: string | undefined;
+  /** How long changes to a shared item are collected before one job pushes them. */
+  readonly pushDelaySeconds: number;
   readonly logLevel: string;
 }
 
@@ -56,6 +61,8 @@ export function readSettings(environment: Readonly<Record<string, string | undef
     host: values.HOST,
     trustedProxies: splitList(values.TRUSTED_PROXIES),
     allowedOrigins: [new URL(values.PUBLIC_URL).origin, ...splitList(values.EXTRA_ORIGINS)],
+    expoAccessToken: values.EXPO_ACCESS_TOKEN,
+    pushDelaySeconds: values.PUSH_DELAY_SECONDS,
     logLevel: values.LOG_LEVEL,
   };
 }

@@ -2,6 +2,7 @@ import { HttpError } from '../http/http-error.ts';
 import type { Auth } from './auth.ts';
 
 export interface Session {
+  readonly sessionId: string;
   readonly userId: string;
   readonly email: string;
 }
@@ -15,5 +16,5 @@ export function buildAuthHeaders(authorization: string | undefined): Headers {
 export async function requireSession(auth: Auth, authorization: string | undefined): Promise<Session> {
   const result = await auth.api.getSession({ headers: buildAuthHeaders(authorization) });
   if (!result) throw new HttpError(401, 'UNAUTHORIZED', 'Session token is missing, invalid or expired');
-  return { userId: result.user.id, email: result.user.email };
+  return { sessionId: result.session.id, userId: result.user.id, email: result.user.email };
 }

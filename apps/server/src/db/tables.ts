@@ -4,6 +4,7 @@ import type { ColumnType, Generated } from 'kysely';
 /** The columns that our own queries use. `db/migrations` has the full definitions. */
 export interface Tables {
   user: { id: string; email: string };
+  session: { id: string; userId: string; expiresAt: Date };
   account: { userId: string; providerId: string };
   verification: { identifier: string };
   profiles: { user_id: string; handle: string; display_name: string };
@@ -35,6 +36,9 @@ export interface Tables {
     status: 'pending' | 'accepted' | 'declined';
     created_at: Date;
   };
+  push_tokens: { token: string; session_id: string };
+  push_tickets: { id: string; token: string; created_at: Date };
+  push_cooldowns: { space_id: string; actor_id: string; recipient_id: string; expires_at: Date };
   titles: {
     external_id: string;
     type: 'movie' | 'series';

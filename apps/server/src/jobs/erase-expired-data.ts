@@ -13,5 +13,6 @@ export async function eraseExpiredData({
     .where('deleted_at', '<', new Date(getTime() - TOMBSTONE_RETENTION_MS))
     .where('fields', 'is not', null)
     .execute();
+  await database.deleteFrom('push_cooldowns').where('expires_at', '<', new Date(getTime())).execute();
   await database.deleteFrom('throttles').where('expires_at', '<', new Date(getTime())).execute();
 }

@@ -1,28 +1,38 @@
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { sendCode } from '../accounts/send-code.ts';
-import type { Services } from '../services.ts';
+import type { CoreServices, Services } from '../services.ts';
 import { eraseExpiredData } from './erase-expired-data.ts';
 import type { JobPayloads } from './queue.ts';
 
 type JobHandlers = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
 
 /** Migrates the queue's own schema, then runs jobs until the runner is stopped. */
-export async function startWorker(services: Services): Promise<Runner> {
-  const handlers: JobHandlers = {
-    'send-code': ({ email }) => sendCode(services, email),
-    'erase-expired-data': () => eraseExpiredData(services),
-  };
+export async function startRunner(
+  services: CoreServices,
+  tasks: Pick<RunnerOptions, 'taskList' | 'crontab'>,
+): Promise<Runner> {
   const runner = await run({
     pgPool: services.pool,
     concurrency: 4,
     noHandleSignals: true,
     // Its own log lines quote error messages, which may hold an address.
     logger: new Logger(() => () => {}),
-    taskList: handlers as TaskList,
-    crontab: '17 * * * * erase-expired-data ?max=1',
+    ...tasks,
   });
   runner.events.on('job:error', ({ job, error }) =>
     services.logger.warn({ err: error, job: job.task_identifier }, 'Job failed'),
   );
   return runner;
+}
+
+/** Runs every job but those of push, which has a runner of its own. */
+export function startWorker(services: Services): Promise<Runner> {
+  const handlers: Omit<JobHandlers, 'send-push'> = {
+    'send-code': ({ email }) => sendCode(services, email),
+    'erase-expired-data': () => eraseExpiredData(services),
+  };
+  return startRunner(services, {
+    taskList: handlers as TaskList,
+    crontab: '17 * * * * erase-expired-data ?max=1',
+  });
 }

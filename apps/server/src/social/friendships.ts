@@ -9,6 +9,7 @@ import {
 import { findProfile } from '../accounts/profiles.ts';
 import type { Database } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
+import { recordFriendshipChange } from '../push/friendship-events.ts';
 import type { SpaceWriter } from '../sync/space-writer.ts';
 import { buildErasedCopy, buildProfileCopy } from './profile-copy.ts';
 
@@ -114,6 +115,7 @@ export async function applyFriendshipOperation(
     .execute();
   if (next) await database.insertInto('friendships').values(next).execute();
   else await endSharesBetween(writer, userIds);
+  if (next) await recordFriendshipChange(writer, next);
 
   await writer.writeRecords([await buildCopy(database, next, userIds)]);
   if (next?.status !== 'declined')

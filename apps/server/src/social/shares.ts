@@ -34,6 +34,7 @@ async function grantAccess(
         buildProfileCopy(memberEntity, spaceId, profile, { addedAt: writer.now.getTime() }),
       ]);
   }
+  writer.pushEvents.push({ type: 'share', actorId: ownerId, spaceId, recipientId: memberId });
 }
 
 export async function applyMemberOperation(

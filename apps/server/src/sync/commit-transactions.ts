@@ -10,6 +10,7 @@ import {
   type Rejection,
   type StampedTransaction,
 } from '@all-one/sync';
+import { addChangeEvents } from '../push/push-events.ts';
 import { fetchRecords } from './record-table.ts';
 import type { SpaceWriter } from './space-writer.ts';
 
@@ -59,7 +60,9 @@ export async function commitTransactions(
       rejections.push(convertToRejection(error, transaction.number));
     }
   }
-  await writer.writeRecords(changes.listOwnRecords());
+  const changedRecords = changes.listOwnRecords();
+  await writer.writeRecords(changedRecords);
+  addChangeEvents(writer, userId, changedRecords);
   if (rejections.length > 0 && createdSpaceIds.length > 0) {
     await writer.database
       .deleteFrom('spaces')

@@ -2,10 +2,11 @@ import { getSpaceOwnerId, memberEntity, type StoredRecord } from '@all-one/sync'
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../db/database.ts';
+import type { PushEvent } from '../push/push-events.ts';
 import type { CoreServices } from '../services.ts';
 import { upsertRecords } from './record-table.ts';
 
-export type WriteServices = Pick<CoreServices, 'database' | 'bus' | 'getTime'>;
+export type WriteServices = Pick<CoreServices, 'database' | 'bus' | 'pushQueue' | 'getTime'>;
 
 interface LockedSpace {
   version: number;
@@ -18,6 +19,8 @@ export class SpaceWriter {
   readonly now: Date;
   /** Everyone who could see a written space, before or after the write. */
   readonly affectedUserIds = new Set<string>();
+  /** Queued once the transaction has committed. */
+  readonly pushEvents: PushEvent[] = [];
   private readonly lockedSpaces = new Map<string, LockedSpace>();
 
   constructor(transaction: Database, now: Date) {
@@ -109,17 +112,18 @@ const MAX_WRITE_ATTEMPTS = 3;
 
 /** Runs `task` in a database transaction, then notifies the affected users' sockets except `origin`. */
 export async function runWrite<Result>(
-  { database, bus, getTime }: WriteServices,
+  { database, bus, pushQueue, getTime }: WriteServices,
   task: (writer: SpaceWriter) => Promise<Result>,
   origin?: object,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      const { result, userIds } = await database.transaction().execute(async (transaction) => {
+      const { result, writer } = await database.transaction().execute(async (transaction) => {
         const writer = new SpaceWriter(transaction, new Date(getTime()));
-        return { result: await task(writer), userIds: [...writer.affectedUserIds] };
+        return { result: await task(writer), writer };
       });
-      bus.publish('changed', userIds, origin);
+      bus.publish('changed', [...writer.affectedUserIds], origin);
+      pushQueue.addEvents(writer.pushEvents);
       return result;
     } catch (error) {
       // Account deletion learns its spaces only under a first lock, so it cannot keep the lock order.

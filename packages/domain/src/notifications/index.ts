@@ -1,0 +1,2 @@
+export * from './mute.ts';
+export * from './push-data.ts';

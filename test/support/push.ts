@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { waitUntil } from './device.ts';
+import { sendRequest } from './server.ts';
+
+export async function registerPushToken(server, user, token = `ExponentPushToken[${randomUUID()}]`) {
+  const { status } = await sendRequest(server, 'POST', '/api/push-tokens', {
+    token: user.token,
+    body: { token },
+  });
+  if (status !== 200) throw new Error(`Token registration failed with status ${status}`);
+  return token;
+}
+
+export async function listPushJobs({ services }) {
+  await services.pushQueue.waitUntilFlushed();
+  const { rows } = await services.pool.query(
+    `select id, attempts, locked_at from graphile_worker.jobs where task_identifier = 'send-push'`,
+  );
+  return rows;
+}
+
+/** Runs the push jobs without their delay or back-off, until none is left. */
+export function drainPushJobs(server) {
+  return waitUntil(async () => {
+    const jobIds = (await listPushJobs(server)).map(({ id }) => id);
+    await server.services.pool.query('select graphile_worker.reschedule_jobs($1, run_at => now())', [jobIds]);
+    return jobIds.length === 0;
+  }, 'the push jobs have run');
+}
+
+/** Returns every message that has reached `token` once the queue is empty. */
+export async function listPushes(server, token) {
+  await drainPushJobs(server);
+  return server.pushReceiver.messages.filter(({ to }) => to === token);
+}
