@@ -1,6 +1,12 @@
 import { addDays } from '../common/dates.ts';
-import { listOccurrenceDates } from './occurrence-dates.ts';
-import { formatUntil, getRuleEndDate, joinRule, splitRule } from './rule-parts.ts';
+import { findFirstOccurrence, listOccurrenceDates } from './occurrence-dates.ts';
+import { formatUntil, getRuleEndDate, joinRule, splitRule, type RuleParts } from './rule-parts.ts';
+
+/** The first day from `startDate` on that the rule selects, so that its interval can count from there. */
+export function alignStartDate(rule: string, startDate: string): string {
+  const dayRule = joinRule({ ...splitRule(rule), INTERVAL: undefined, UNTIL: undefined });
+  return findFirstOccurrence(dayRule, startDate) ?? startDate;
+}
 
 /** The rule without its occurrences from `date` on. With COUNT, `date` must not be after the last occurrence. */
 export function endRuleBefore(rule: string, date: string): string {
@@ -9,13 +15,29 @@ export function endRuleBefore(rule: string, date: string): string {
   return joinRule({ ...splitRule(rule), COUNT: undefined, UNTIL: formatUntil(addDays(date, -1)) });
 }
 
-/** The rule for a series that takes over on the occurrence at `date`: COUNT loses the earlier occurrences. */
+/** Moves an end date that is before `date` to `date`. */
+export function extendRuleTo(rule: string, date: string): string {
+  const endDate = getRuleEndDate(rule);
+  return endDate !== null && endDate < date ? joinRule({ ...splitRule(rule), UNTIL: formatUntil(date) }) : rule;
+}
+
+/** Names the day of `startDate` when `date` was clamped from it, so that the 31st does not become the 28th. */
+function getClampedDayParts(parts: RuleParts, startDate: string, date: string): RuleParts {
+  if (!parts.SKIP || parts.BYMONTHDAY || parts.BYDAY || startDate.slice(8) === date.slice(8)) return {};
+  return {
+    ...(parts.FREQ === 'YEARLY' && !parts.BYMONTH && { BYMONTH: String(Number(startDate.slice(5, 7))) }),
+    BYMONTHDAY: String(Number(startDate.slice(8))),
+  };
+}
+
+/** The rule for a series that starts at the occurrence on `date` and has the same dates from there on. */
 export function continueRuleFrom(rule: string, startDate: string, date: string): string {
   const parts = splitRule(rule);
-  if (!parts.COUNT) return rule;
-  const earlierCount = listOccurrenceDates(rule, startDate, {
-    from: startDate,
-    to: addDays(date, -1),
-  }).length;
-  return joinRule({ ...parts, COUNT: String(Math.max(1, Number(parts.COUNT) - earlierCount)) });
+  const countEarlier = (): number =>
+    listOccurrenceDates(rule, startDate, { from: startDate, to: addDays(date, -1) }).length;
+  return joinRule({
+    ...parts,
+    ...(parts.RSCALE === 'GREGORIAN' && getClampedDayParts(parts, startDate, date)),
+    COUNT: parts.COUNT && String(Math.max(1, Number(parts.COUNT) - countEarlier())),
+  });
 }

@@ -1,0 +1,94 @@
+import { deleteRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
+import { setLastUsed } from '../common/index.ts';
+import { calendarEntity, eventEntity } from './entities.ts';
+import {
+  alignSeriesStart, changeSeries, findOccurrenceFields, isRuleDate, takeSeriesBefore, takeSeriesFrom, type EventChanges,
+} from './series.ts';
+import { createSeries, setException, updateSeries, type StoredSeries } from './series-records.ts';
+
+/** Which occurrences of a series an edit or a delete applies to. */
+export type SeriesScope = 'single' | 'following' | 'all';
+
+export interface OccurrenceTarget {
+  readonly series: StoredSeries;
+  /** The `occurrenceDate` of the occurrence that the user acted on. */
+  readonly date: string;
+  readonly scope: SeriesScope;
+}
+
+/** Adds an event to the calendar of `spaceId`, and makes that the one used last. */
+export function addEvent(context: CommandContext, spaceId: string, fields: InputOf<typeof eventEntity>): Operation[] {
+  return [
+    ...createSeries(context, spaceId, { event: alignSeriesStart(fields), exceptions: [] }),
+    ...setLastUsed(context, calendarEntity, { spaceId }),
+  ];
+}
+
+function getEffectiveScope({ series: { event }, date, scope }: OccurrenceTarget): SeriesScope {
+  const coversSeries = event.repeat === null || (scope === 'following' && date <= event.timing.startDate);
+  return coversSeries ? 'all' : scope;
+}
+
+export function deleteOccurrences(context: CommandContext, target: OccurrenceTarget): Operation[] {
+  const { series, date } = target;
+  switch (getEffectiveScope(target)) {
+    case 'single':
+      return setException(context, series.event, { date, isCancelled: true });
+    case 'following':
+      return updateSeries(context, series, takeSeriesBefore(series, date));
+    case 'all':
+      return [deleteRecord(eventEntity, series.event)];
+  }
+}
+
+type EditCommand = (context: CommandContext, target: OccurrenceTarget, changes: EventChanges, spaceId: string) => Operation[];
+
+const editSingle: EditCommand = (context, { series, date }, changes, spaceId) => {
+  if (spaceId === series.event.spaceId) return setException(context, series.event, { ...changes, date });
+  const event = { ...findOccurrenceFields(series, date), ...changes };
+  return [
+    ...createSeries(context, spaceId, { event, exceptions: [] }),
+    ...setException(context, series.event, { date, isCancelled: true }),
+  ];
+};
+
+const editFollowing: EditCommand = (context, { series, date }, changes, spaceId) => [
+  ...createSeries(context, spaceId, changeSeries(takeSeriesFrom(series, date), date, changes)),
+  ...updateSeries(context, series, takeSeriesBefore(series, date)),
+];
+
+const editAll: EditCommand = (context, target, changes, spaceId) => {
+  const { series, date } = target;
+  const { event } = series;
+  const next = changeSeries(series, date, changes);
+  // A series from February cannot start on the 31st, so its earlier occurrences stay as they are.
+  const movedDate = changes.repeat === undefined ? changes.timing?.startDate : undefined;
+  const hasNewStart = next.event.timing.startDate !== event.timing.startDate;
+  if (event.repeat && movedDate && hasNewStart && date > event.timing.startDate && !isRuleDate(next.event, movedDate)) {
+    return editFollowing(context, target, changes, spaceId);
+  }
+  if (spaceId === event.spaceId) return updateSeries(context, series, next);
+  return [...createSeries(context, spaceId, next, event.id), deleteRecord(eventEntity, event, { purge: true })];
+};
+
+const EDIT_COMMANDS: Readonly<Record<SeriesScope, EditCommand>> = {
+  single: editSingle,
+  following: editFollowing,
+  all: editAll,
+};
+
+/** A `spaceId` other than the event's own moves the occurrences to that calendar. */
+export function editOccurrences(
+  context: CommandContext,
+  target: OccurrenceTarget,
+  changes: EventChanges,
+  spaceId = target.series.event.spaceId,
+): Operation[] {
+  return EDIT_COMMANDS[getEffectiveScope(target)](context, target, changes, spaceId);
+}
+
+/** The scopes to choose from. A single occurrence has no repeat of its own to change. */
+export function listScopes({ repeat }: StoredSeries['event'], changes: EventChanges = {}): SeriesScope[] {
+  if (repeat === null) return ['all'];
+  return changes.repeat === undefined ? ['single', 'following', 'all'] : ['following', 'all'];
+}
