@@ -1,4 +1,5 @@
 import { createSchema } from '@all-one/sync';
+import { calendarEntities } from './calendar/entities.ts';
 import { lastUsedEntity } from './common/last-used.ts';
 import { mealEntities } from './meals/entities.ts';
 import { moneyEntities } from './money/entities.ts';
@@ -12,6 +13,7 @@ export const schema = createSchema([
   settingsEntity,
   friendshipEntity,
   ...moneyEntities,
+  ...calendarEntities,
   ...mealEntities,
   ...shoppingEntities,
 ]);

@@ -23,7 +23,7 @@ export async function selectDate(page, date) {
   const [year, month, day] = date.split('-').map(Number);
   const targetIndex = year * 12 + month - 1;
   await expect.poll(() => readShownMonthIndex(page)).not.toBeNull();
-  for (let index = await readShownMonthIndex(page); index !== targetIndex; ) {
+  for (let index = await readShownMonthIndex(page); index !== targetIndex;) {
     await page.getByTestId(`react-native-paper-dates-${index < targetIndex ? 'next' : 'prev'}-month`).tap();
     index += Math.sign(targetIndex - index);
     await expect.poll(() => readShownMonthIndex(page)).toBe(index);

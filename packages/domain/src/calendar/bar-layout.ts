@@ -16,7 +16,11 @@ export interface BarLayout<Item> {
 }
 
 /** Stacks `items`, which are in start order, into at most `laneCount` lanes over the dates of `range`. */
-export function layOutBars<Item extends CalendarItem>(items: readonly Item[], range: DateRange, laneCount: number): BarLayout<Item> {
+export function layOutBars<Item extends CalendarItem>(
+  items: readonly Item[],
+  range: DateRange,
+  laneCount: number,
+): BarLayout<Item> {
   const dates = listDates(range);
   const spans = items
     .filter((item) => overlapsRange(item, range))
@@ -37,14 +41,18 @@ export function layOutBars<Item extends CalendarItem>(items: readonly Item[], ra
   ].flatMap((span) => {
     const spannedColumns = getColumns(span);
     for (const column of spannedColumns) column.itemCount += 1;
-    const laneIndex = laneIndexes.find((index) => spannedColumns.every(({ usedLanes }) => !usedLanes.has(index)));
+    const laneIndex = laneIndexes.find((index) =>
+      spannedColumns.every(({ usedLanes }) => !usedLanes.has(index)),
+    );
     if (laneIndex === undefined) return [];
     for (const column of spannedColumns) column.usedLanes.add(laneIndex);
     return { ...span, laneIndex };
   });
 
   const bars = placedBars.filter(
-    (bar) => bar.laneIndex < laneCount - 1 || getColumns(bar).every(({ usedLanes, itemCount }) => usedLanes.size === itemCount),
+    (bar) =>
+      bar.laneIndex < laneCount - 1 ||
+      getColumns(bar).every(({ usedLanes, itemCount }) => usedLanes.size === itemCount),
   );
   for (const column of bars.flatMap(getColumns)) column.barCount += 1;
   return { bars, hiddenCounts: columns.map(({ itemCount, barCount }) => itemCount - barCount) };

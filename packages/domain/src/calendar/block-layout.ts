@@ -46,7 +46,10 @@ function splitIntoClusters<Entry extends Interval>(intervals: readonly Entry[]):
   return clusters;
 }
 
-function layOutCluster<Item>(cluster: readonly (Interval & { item: Item })[], maxColumnCount: number): DayLayout<Item> {
+function layOutCluster<Item>(
+  cluster: readonly (Interval & { item: Item })[],
+  maxColumnCount: number,
+): DayLayout<Item> {
   const columnEnds: number[] = [];
   const entries = cluster.map((interval) => {
     const freeColumn = columnEnds.findIndex((endMinute) => endMinute <= interval.startMinute);
@@ -62,12 +65,17 @@ function layOutCluster<Item>(cluster: readonly (Interval & { item: Item })[], ma
     .map(({ column, ...entry }) => {
       // A block widens over the columns to its right that are free at its time.
       const blockingColumns = entries.filter((other) => other.column > column && overlaps(other, entry));
-      const endColumn = Math.min(columnCount, ...blockingColumns.map((other) => Math.min(other.column, overflowColumn)));
+      const endColumn = Math.min(
+        columnCount,
+        ...blockingColumns.map((other) => Math.min(other.column, overflowColumn)),
+      );
       return { ...entry, left: column / columnCount, width: (endColumn - column) / columnCount };
     });
 
   const overflows: DayLayout<Item>['overflows'][number][] = [];
-  for (const [first, ...others] of splitIntoClusters(entries.filter(({ column }) => column >= overflowColumn))) {
+  for (const [first, ...others] of splitIntoClusters(
+    entries.filter(({ column }) => column >= overflowColumn),
+  )) {
     if (!first) continue;
     const frame = {
       startMinute: first.startMinute,
@@ -82,14 +90,25 @@ function layOutCluster<Item>(cluster: readonly (Interval & { item: Item })[], ma
 }
 
 /** Puts the overlapping ones among `items`, which touch `date` and are in start order, side by side. */
-export function layOutDay<Item extends CalendarItem>(items: readonly Item[], date: string, maxColumnCount: number): DayLayout<Item> {
+export function layOutDay<Item extends CalendarItem>(
+  items: readonly Item[],
+  date: string,
+  maxColumnCount: number,
+): DayLayout<Item> {
   const intervals = items.map((item) => ({ item, ...getDrawnInterval(item, date) }));
   const layouts = splitIntoClusters(intervals).map((cluster) => layOutCluster(cluster, maxColumnCount));
-  return { blocks: layouts.flatMap(({ blocks }) => blocks), overflows: layouts.flatMap(({ overflows }) => overflows) };
+  return {
+    blocks: layouts.flatMap(({ blocks }) => blocks),
+    overflows: layouts.flatMap(({ overflows }) => overflows),
+  };
 }
 
 /** `fraction` is the position across the day's width, from 0 to 1. */
-export function findBlockAt<Item>({ blocks }: DayLayout<Item>, minute: number, fraction: number): Block<Item> | undefined {
+export function findBlockAt<Item>(
+  { blocks }: DayLayout<Item>,
+  minute: number,
+  fraction: number,
+): Block<Item> | undefined {
   return blocks.find(
     ({ startMinute, endMinute, left, width }) =>
       minute >= startMinute && minute < endMinute && fraction >= left && fraction < left + width,

@@ -1,9 +1,20 @@
 import {
-  buildSpaceId, createRecord, upsertRecord, type CommandContext, type Operation, type RecordRef,
+  buildSpaceId,
+  createRecord,
+  getSpaceRoot,
+  upsertRecord,
+  type CommandContext,
+  type Operation,
+  type RecordRef,
 } from '@all-one/sync';
 import { COLOR_NAMES, type ColorName } from '../common/index.ts';
 import {
-  calendarEntity, calendarPreferenceEntity, calendarSettingsEntity, type Calendar, type CalendarPreference, type CalendarView,
+  calendarEntity,
+  calendarPreferenceEntity,
+  calendarSettingsEntity,
+  type Calendar,
+  type CalendarPreference,
+  type CalendarView,
 } from './entities.ts';
 
 const DEFAULT_CALENDAR_ID = 'default';
@@ -11,6 +22,12 @@ const DEFAULT_CALENDAR_FIELDS = { name: 'Personal', color: 'blue' } as const;
 
 export function getDefaultCalendarSpaceId(userId: string): string {
   return buildSpaceId(userId, calendarEntity.name, DEFAULT_CALENDAR_ID);
+}
+
+export function getCalendarRef(spaceId: string): RecordRef {
+  const root = getSpaceRoot(spaceId);
+  if (!root) throw new Error('spaceId names a private space, not a calendar');
+  return root;
 }
 
 /** The first event creates the default calendar. Its id is fixed, so two offline devices make the same one. */
@@ -42,7 +59,11 @@ export function isCalendarHidden(preferences: readonly CalendarPreference[], spa
 }
 
 /** Applies to this user alone. */
-export function setCalendarHidden(context: CommandContext, { spaceId }: Pick<RecordRef, 'spaceId'>, isHidden: boolean): Operation[] {
+export function setCalendarHidden(
+  context: CommandContext,
+  { spaceId }: Pick<RecordRef, 'spaceId'>,
+  isHidden: boolean,
+): Operation[] {
   return upsertRecord(context, calendarPreferenceEntity, { isHidden }, { id: spaceId });
 }
 

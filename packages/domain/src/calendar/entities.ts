@@ -1,7 +1,15 @@
 import { defineEntity, type FieldsOf, type Row } from '@all-one/sync';
 import { type } from 'arktype';
 import {
-  colorType, countDaysBetween, createIntegerType, createNameType, createTextType, dateType, noteType, spaceIdType, timeType,
+  colorType,
+  countDaysBetween,
+  createIntegerType,
+  createNameType,
+  createTextType,
+  dateType,
+  noteType,
+  spaceIdType,
+  timeType,
 } from '../common/index.ts';
 import { repeatRuleType } from '../recurrence/rule-type.ts';
 import { eventTimingType, type EventTiming } from './timing.ts';
@@ -23,7 +31,9 @@ export const calendarEntity = defineEntity({
 /** Whether the event can show on dates far from its start date. */
 export function isLongRunning({ timing, repeat }: { timing: EventTiming; repeat?: string | null }): boolean {
   const { startDate, endDate } = timing;
-  return Boolean(repeat) || (startDate !== endDate && countDaysBetween(startDate, endDate) > MAX_SHORT_EVENT_DAYS);
+  return (
+    Boolean(repeat) || (startDate !== endDate && countDaysBetween(startDate, endDate) > MAX_SHORT_EVENT_DAYS)
+  );
 }
 
 /** With `repeat` it is a series, and `timing` is that of its first occurrence. */
@@ -96,7 +106,12 @@ export const calendarSettingsEntity = defineEntity({
 });
 
 export const calendarEntities = [
-  calendarEntity, eventEntity, eventExceptionEntity, savedEventEntity, calendarPreferenceEntity, calendarSettingsEntity,
+  calendarEntity,
+  eventEntity,
+  eventExceptionEntity,
+  savedEventEntity,
+  calendarPreferenceEntity,
+  calendarSettingsEntity,
 ];
 
 export type Calendar = Row<typeof calendarEntity>;

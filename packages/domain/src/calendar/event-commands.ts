@@ -1,8 +1,15 @@
 import { deleteRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
 import { setLastUsed } from '../common/index.ts';
+import { getCalendarRef } from './calendars.ts';
 import { calendarEntity, eventEntity } from './entities.ts';
 import {
-  alignSeriesStart, changeSeries, findOccurrenceFields, isRuleDate, takeSeriesBefore, takeSeriesFrom, type EventChanges,
+  alignSeriesStart,
+  changeSeries,
+  findOccurrenceFields,
+  isRuleDate,
+  takeSeriesBefore,
+  takeSeriesFrom,
+  type EventChanges,
 } from './series.ts';
 import { createSeries, setException, updateSeries, type StoredSeries } from './series-records.ts';
 
@@ -17,10 +24,14 @@ export interface OccurrenceTarget {
 }
 
 /** Adds an event to the calendar of `spaceId`, and makes that the one used last. */
-export function addEvent(context: CommandContext, spaceId: string, fields: InputOf<typeof eventEntity>): Operation[] {
+export function addEvent(
+  context: CommandContext,
+  spaceId: string,
+  fields: InputOf<typeof eventEntity>,
+): Operation[] {
   return [
     ...createSeries(context, spaceId, { event: alignSeriesStart(fields), exceptions: [] }),
-    ...setLastUsed(context, calendarEntity, { spaceId }),
+    ...setLastUsed(context, calendarEntity, getCalendarRef(spaceId)),
   ];
 }
 
@@ -41,7 +52,12 @@ export function deleteOccurrences(context: CommandContext, target: OccurrenceTar
   }
 }
 
-type EditCommand = (context: CommandContext, target: OccurrenceTarget, changes: EventChanges, spaceId: string) => Operation[];
+type EditCommand = (
+  context: CommandContext,
+  target: OccurrenceTarget,
+  changes: EventChanges,
+  spaceId: string,
+) => Operation[];
 
 const editSingle: EditCommand = (context, { series, date }, changes, spaceId) => {
   if (spaceId === series.event.spaceId) return setException(context, series.event, { ...changes, date });
@@ -64,11 +80,20 @@ const editAll: EditCommand = (context, target, changes, spaceId) => {
   // A series from February cannot start on the 31st, so its earlier occurrences stay as they are.
   const movedDate = changes.repeat === undefined ? changes.timing?.startDate : undefined;
   const hasNewStart = next.event.timing.startDate !== event.timing.startDate;
-  if (event.repeat && movedDate && hasNewStart && date > event.timing.startDate && !isRuleDate(next.event, movedDate)) {
+  if (
+    event.repeat &&
+    movedDate &&
+    hasNewStart &&
+    date > event.timing.startDate &&
+    !isRuleDate(next.event, movedDate)
+  ) {
     return editFollowing(context, target, changes, spaceId);
   }
   if (spaceId === event.spaceId) return updateSeries(context, series, next);
-  return [...createSeries(context, spaceId, next, event.id), deleteRecord(eventEntity, event, { purge: true })];
+  return [
+    ...createSeries(context, spaceId, next, event.id),
+    deleteRecord(eventEntity, event, { purge: true }),
+  ];
 };
 
 const EDIT_COMMANDS: Readonly<Record<SeriesScope, EditCommand>> = {

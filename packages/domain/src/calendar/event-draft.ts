@@ -43,7 +43,9 @@ export function validateEventDraft(input: object): ValidationResult<EventDraft> 
 /** For a new series. An occurrence of an existing one may be moved past the series' end. */
 export function findRepeatEndIssue({ repeat, startDate }: EventDraft): FieldIssue | null {
   const endDate = repeat && getRuleEndDate(repeat);
-  return endDate && endDate < startDate ? { field: 'repeat', message: 'The repeat ends before the event starts' } : null;
+  return endDate && endDate < startDate
+    ? { field: 'repeat', message: 'The repeat ends before the event starts' }
+    : null;
 }
 
 export function convertDraftToFields(draft: EventDraft): Required<EventChanges> {
@@ -59,9 +61,17 @@ export function convertFieldsToDraft(
 ): EventDraft {
   const { start, end, zone } = timing.time ?? { ...DEFAULT_TIMES, zone: viewerZone };
   return {
-    title, calendarSpaceId, isAllDay: timing.time === null,
-    startDate: timing.startDate, startTime: start, endDate: timing.endDate, endTime: end, timeZone: zone,
-    repeat, place, notes,
+    title,
+    calendarSpaceId,
+    isAllDay: timing.time === null,
+    startDate: timing.startDate,
+    startTime: start,
+    endDate: timing.endDate,
+    endTime: end,
+    timeZone: zone,
+    repeat,
+    place,
+    notes,
   };
 }
 
@@ -74,10 +84,18 @@ function getDefaultStartTime(date: string, now: LocalTime): string {
 export function createEventDraft(
   calendarSpaceId: string,
   now: LocalTime,
-  { date = now.date, time = getDefaultStartTime(date, now), title = '' }: Partial<WallTime & { title: string }> = {},
+  {
+    date = now.date,
+    time = getDefaultStartTime(date, now),
+    title = '',
+  }: Partial<WallTime & { title: string }> = {},
 ): EventDraft {
   const timing = buildTimedTiming(date, time, DEFAULT_DURATION_MIN, now.timeZone);
-  return convertFieldsToDraft({ title, timing, repeat: null, place: '', notes: '' }, calendarSpaceId, now.timeZone);
+  return convertFieldsToDraft(
+    { title, timing, repeat: null, place: '', notes: '' },
+    calendarSpaceId,
+    now.timeZone,
+  );
 }
 
 /** The end that keeps the length which `draft` had when it started at `previousStart`. */

@@ -60,7 +60,10 @@ export function compareItems(left: CalendarItem, right: CalendarItem): number {
 }
 
 /** Lists each item under every date of `range` that it touches. Dates without items are absent. */
-export function groupItemsByDate<Item extends CalendarItem>(items: readonly Item[], range: DateRange): Map<string, Item[]> {
+export function groupItemsByDate<Item extends CalendarItem>(
+  items: readonly Item[],
+  range: DateRange,
+): Map<string, Item[]> {
   const itemsByDate = new Map<string, Item[]>();
   for (const item of items) {
     if (!overlapsRange(item, range)) continue;

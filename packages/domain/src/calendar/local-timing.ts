@@ -14,7 +14,10 @@ function resolveZone(zone: string | null, viewerZone: string): string {
   return zone !== null && isSupportedTimeZone(zone) ? zone : viewerZone;
 }
 
-export function convertToLocalTiming({ startDate, endDate, time }: EventTiming, viewerZone: string): LocalTiming {
+export function convertToLocalTiming(
+  { startDate, endDate, time }: EventTiming,
+  viewerZone: string,
+): LocalTiming {
   if (!time) return { ...buildAllDaySpan(startDate, endDate), startMs: null, endMs: null };
   const zone = resolveZone(time.zone, viewerZone);
   const startWallMs = convertToWallMs(startDate, time.start);
@@ -41,7 +44,11 @@ export function convertToLocalTiming({ startDate, endDate, time }: EventTiming, 
 }
 
 /** Moves `timing` to a start on the viewer's clock. It keeps its length and its own zone. */
-export function moveTimingToLocalStart(timing: EventTiming, start: WallTime, viewerZone: string): EventTiming {
+export function moveTimingToLocalStart(
+  timing: EventTiming,
+  start: WallTime,
+  viewerZone: string,
+): EventTiming {
   if (!timing.time) return moveTimingToDate(timing, start.date);
   const { zone } = timing.time;
   const startMs = convertWallToEpochMs(convertToWallMs(start.date, start.time), viewerZone);

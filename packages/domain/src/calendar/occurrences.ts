@@ -23,7 +23,11 @@ export interface OccurrenceRows {
   readonly exceptions: readonly EventException[];
 }
 
-export function getOccurrenceFields(event: EventFields, date: string, exception: ExceptionFields | undefined): OccurrenceFields {
+export function getOccurrenceFields(
+  event: EventFields,
+  date: string,
+  exception: ExceptionFields | undefined,
+): OccurrenceFields {
   return {
     title: exception?.title ?? event.title,
     timing: exception?.timing ?? moveTimingToDate(event.timing, date),
@@ -52,28 +56,37 @@ function listCandidates(
 }
 
 /** The occurrences that touch `range` for a viewer in `viewerZone`, in order of their start. */
-export function listOccurrences({ calendars, events, exceptions }: OccurrenceRows, range: DateRange, viewerZone: string): Occurrence[] {
+export function listOccurrences(
+  { calendars, events, exceptions }: OccurrenceRows,
+  range: DateRange,
+  viewerZone: string,
+): Occurrence[] {
   const colorsBySpace = new Map(calendars.map(({ spaceId, color }) => [spaceId, color]));
   const exceptionsByEvent = groupBy(exceptions, ({ spaceId, parentId }) => `${spaceId}/${parentId}`);
-  const paddedRange = { from: addDays(range.from, -MAX_ZONE_SHIFT_DAYS), to: addDays(range.to, MAX_ZONE_SHIFT_DAYS) };
+  const paddedRange = {
+    from: addDays(range.from, -MAX_ZONE_SHIFT_DAYS),
+    to: addDays(range.to, MAX_ZONE_SHIFT_DAYS),
+  };
 
   function listEventOccurrences(event: CalendarEvent): Occurrence[] {
     const color = colorsBySpace.get(event.spaceId);
     if (!color) return [];
     const eventKey = `${event.spaceId}/${event.id}`;
-    return listCandidates(event, exceptionsByEvent.get(eventKey) ?? [], paddedRange).map(([date, exception]) => {
-      const fields = getOccurrenceFields(event, date, exception);
-      return {
-        ...convertToLocalTiming(fields.timing, viewerZone),
-        ...fields,
-        key: event.repeat === null ? eventKey : `${eventKey}/${date}`,
-        color,
-        detail: fields.place,
-        icon: event.repeat === null ? undefined : 'repeat',
-        event,
-        occurrenceDate: date,
-      };
-    });
+    return listCandidates(event, exceptionsByEvent.get(eventKey) ?? [], paddedRange).map(
+      ([date, exception]) => {
+        const fields = getOccurrenceFields(event, date, exception);
+        return {
+          ...convertToLocalTiming(fields.timing, viewerZone),
+          ...fields,
+          key: event.repeat === null ? eventKey : `${eventKey}/${date}`,
+          color,
+          detail: fields.place,
+          icon: event.repeat === null ? undefined : 'repeat',
+          event,
+          occurrenceDate: date,
+        };
+      },
+    );
   }
 
   return events

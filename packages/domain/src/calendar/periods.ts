@@ -1,4 +1,12 @@
-import { addDays, addMonths, dateType, getMonth, getMonthRange, getWeekStart, type DateRange } from '../common/index.ts';
+import {
+  addDays,
+  addMonths,
+  dateType,
+  getMonth,
+  getMonthRange,
+  getWeekStart,
+  type DateRange,
+} from '../common/index.ts';
 
 export type PeriodUnit = 'month' | 'week' | 'day';
 

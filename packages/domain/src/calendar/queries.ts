@@ -22,6 +22,8 @@ export function selectOccurrenceRows({ from, to }: DateRange): OccurrenceQueries
     }),
     // Unbounded, because an occurrence can be moved outside its series' own dates.
     longRunningEvents: selectRange(eventEntity, 'longRunningStartDate', {}),
-    exceptions: selectRange(eventExceptionEntity, 'latestDate', { from: addDays(from, -MAX_OCCURRENCE_DAYS) }),
+    exceptions: selectRange(eventExceptionEntity, 'latestDate', {
+      from: addDays(from, -MAX_OCCURRENCE_DAYS),
+    }),
   };
 }

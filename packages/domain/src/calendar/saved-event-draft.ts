@@ -25,7 +25,9 @@ export function convertToSavedEventDraft(saved: SavedEventFields = NEW_SAVED_EVE
 export function validateSavedEventDraft(input: Partial<SavedEventDraft>): ValidationResult<SavedEventDraft> {
   const length = validateWith(
     lengthType,
-    input.isAllDay ? { days: input.days, hours: 0, minutes: 0 } : { days: 1, hours: input.hours ?? 0, minutes: input.minutes ?? 0 },
+    input.isAllDay
+      ? { days: input.days, hours: 0, minutes: 0 }
+      : { days: 1, hours: input.hours ?? 0, minutes: input.minutes ?? 0 },
   );
   const fields = savedEventEntity.validateFields(input);
   if (fields.issues || length.issues) return { issues: [...(fields.issues ?? []), ...(length.issues ?? [])] };

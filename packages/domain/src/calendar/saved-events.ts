@@ -12,7 +12,11 @@ export function countSavedDays({ durationMin }: Pick<SavedEventFields, 'duration
 }
 
 /** Updates the saved event with the same title, start time and length, if `savedEvents` has one. */
-export function saveAsReusable(context: CommandContext, draft: EventDraft, savedEvents: readonly SavedEvent[]): Operation[] {
+export function saveAsReusable(
+  context: CommandContext,
+  draft: EventDraft,
+  savedEvents: readonly SavedEvent[],
+): Operation[] {
   const { timing, ...textFields } = convertDraftToFields(draft);
   const fields: SavedEventFields = {
     ...textFields,
@@ -23,7 +27,9 @@ export function saveAsReusable(context: CommandContext, draft: EventDraft, saved
   };
   const existing = savedEvents.find(
     ({ title, startTime, durationMin }) =>
-      normalizeText(title) === normalizeText(fields.title) && startTime === fields.startTime && durationMin === fields.durationMin,
+      normalizeText(title) === normalizeText(fields.title) &&
+      startTime === fields.startTime &&
+      durationMin === fields.durationMin,
   );
   return [
     existing

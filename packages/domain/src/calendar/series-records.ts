@@ -1,11 +1,22 @@
 import {
-  createRecord, deleteRecord, editRecord, getSpaceRoot, upsertRecord,
-  type CommandContext, type InputOf, type Operation, type RecordRef,
+  createRecord,
+  deleteRecord,
+  editRecord,
+  upsertRecord,
+  type CommandContext,
+  type InputOf,
+  type Operation,
+  type RecordRef,
 } from '@all-one/sync';
 import { dequal } from 'dequal/lite';
-import { ensureCalendar } from './calendars.ts';
+import { ensureCalendar, getCalendarRef } from './calendars.ts';
 import {
-  eventEntity, eventExceptionEntity, isLongRunning, type CalendarEvent, type EventException, type ExceptionFields,
+  eventEntity,
+  eventExceptionEntity,
+  isLongRunning,
+  type CalendarEvent,
+  type EventException,
+  type ExceptionFields,
 } from './entities.ts';
 import type { Series } from './series.ts';
 
@@ -14,7 +25,9 @@ export type NewSeries = Series<InputOf<typeof eventEntity>, InputOf<typeof event
 
 /** The entries of `after` whose value differs in `before`. */
 export function pickChangedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
-  const entries = Object.entries(after).filter(([name, value]) => !dequal(value, before[name as keyof Fields]));
+  const entries = Object.entries(after).filter(
+    ([name, value]) => !dequal(value, before[name as keyof Fields]),
+  );
   return Object.fromEntries(entries) as Partial<Fields>;
 }
 
@@ -22,7 +35,14 @@ export function pickChangedFields<Fields extends object>(before: Fields, after: 
 export function setException(
   context: CommandContext,
   event: RecordRef,
-  { date, isCancelled, title, timing, place, notes }: Pick<ExceptionFields, 'date'> & Partial<ExceptionFields>,
+  {
+    date,
+    isCancelled,
+    title,
+    timing,
+    place,
+    notes,
+  }: Pick<ExceptionFields, 'date'> & Partial<ExceptionFields>,
 ): Operation[] {
   const fields = { date, isCancelled, title, timing, place, notes };
   return upsertRecord(context, eventExceptionEntity, fields, { parent: event, id: `${date}~${event.id}` });
@@ -39,10 +59,14 @@ export function createSeries(
   { event, exceptions }: NewSeries,
   id = generateEventId(context, event),
 ): Operation[] {
-  const parent = getSpaceRoot(spaceId);
-  if (!parent) throw new Error(`spaceId "${spaceId}" is not a calendar's space`);
+  const parent = getCalendarRef(spaceId);
   const { title, timing, repeat, place, notes, uid } = event;
-  const creation = createRecord(context, eventEntity, { title, timing, repeat, place, notes, uid }, { parent, id });
+  const creation = createRecord(
+    context,
+    eventEntity,
+    { title, timing, repeat, place, notes, uid },
+    { parent, id },
+  );
   return [
     ...ensureCalendar(context, spaceId),
     creation,
@@ -64,7 +88,9 @@ export function updateSeries(context: CommandContext, stored: StoredSeries, next
 
   return [
     editRecord(eventEntity, stored.event, pickChangedFields<Series['event']>(stored.event, next.event)),
-    ...stored.exceptions.filter(({ date }) => !nextDates.has(date)).map((row) => deleteRecord(eventExceptionEntity, row)),
+    ...stored.exceptions
+      .filter(({ date }) => !nextDates.has(date))
+      .map((row) => deleteRecord(eventExceptionEntity, row)),
     ...next.exceptions.flatMap(writeException),
   ];
 }

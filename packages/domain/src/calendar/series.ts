@@ -1,5 +1,14 @@
 import {
-  alignStartDate, continueRuleFrom, endRuleBefore, extendRuleTo, listOccurrenceDates, moveOccurrenceDate, moveRuleDays, moveStartDate, parseRule, type DateMove,
+  alignStartDate,
+  continueRuleFrom,
+  endRuleBefore,
+  extendRuleTo,
+  listOccurrenceDates,
+  moveOccurrenceDate,
+  moveRuleDays,
+  moveStartDate,
+  parseRule,
+  type DateMove,
 } from '../recurrence/index.ts';
 import type { EventFields, ExceptionFields } from './entities.ts';
 import { getOccurrenceFields, type OccurrenceFields } from './occurrences.ts';
@@ -16,18 +25,33 @@ export type EventChanges = Partial<OccurrenceFields & Pick<EventFields, 'repeat'
 
 export function findOccurrenceFields({ event, exceptions }: Series, date: string): OccurrenceFields {
   if (event.repeat === null) return getOccurrenceFields(event, event.timing.startDate, undefined);
-  return getOccurrenceFields(event, date, exceptions.find((exception) => exception.date === date));
+  return getOccurrenceFields(
+    event,
+    date,
+    exceptions.find((exception) => exception.date === date),
+  );
 }
 
-export function isRuleDate({ repeat, timing }: Pick<EventFields, 'repeat' | 'timing'>, date: string): boolean {
-  return repeat !== null && listOccurrenceDates(repeat, timing.startDate, { from: date, to: date }).length > 0;
+export function isRuleDate(
+  { repeat, timing }: Pick<EventFields, 'repeat' | 'timing'>,
+  date: string,
+): boolean {
+  return (
+    repeat !== null && listOccurrenceDates(repeat, timing.startDate, { from: date, to: date }).length > 0
+  );
 }
 
 /** Starts a series on the first day that its rule selects, and makes sure that it occurs at least then. */
-export function alignSeriesStart<Event extends Pick<EventFields, 'timing'> & { repeat?: string | null }>(event: Event): Event {
+export function alignSeriesStart<Event extends Pick<EventFields, 'timing'> & { repeat?: string | null }>(
+  event: Event,
+): Event {
   if (!event.repeat) return event;
   const startDate = alignStartDate(event.repeat, event.timing.startDate);
-  return { ...event, timing: moveTimingToDate(event.timing, startDate), repeat: extendRuleTo(event.repeat, startDate) };
+  return {
+    ...event,
+    timing: moveTimingToDate(event.timing, startDate),
+    repeat: extendRuleTo(event.repeat, startDate),
+  };
 }
 
 export function takeSeriesBefore({ event, exceptions }: Series, date: string): Series {
@@ -56,7 +80,10 @@ function moveSeriesDates({ event, exceptions }: Series, rule: string, move: Date
   const startDate = moveStartDate(event.timing.startDate, rule, move);
   return {
     event: { ...event, repeat: rule, timing: moveTimingToDate(event.timing, startDate) },
-    exceptions: exceptions.map((exception) => ({ ...exception, date: moveOccurrenceDate(exception.date, rule, move) })),
+    exceptions: exceptions.map((exception) => ({
+      ...exception,
+      date: moveOccurrenceDate(exception.date, rule, move),
+    })),
   };
 }
 
@@ -70,7 +97,11 @@ export function changeSeries(series: Series, date: string, changes: EventChanges
   }
 
   const changed = {
-    event: { ...event, ...changes, timing: moveTimingToDate(changes.timing ?? event.timing, event.timing.startDate) },
+    event: {
+      ...event,
+      ...changes,
+      timing: moveTimingToDate(changes.timing ?? event.timing, event.timing.startDate),
+    },
     exceptions: series.exceptions.map((exception) =>
       exception.date === date ? updateOverrides(exception, changes) : exception,
     ),

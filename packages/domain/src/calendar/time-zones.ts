@@ -15,7 +15,8 @@ function readOffsetMs(timeZone: string, epochMs: number): number {
   return getOrInsert(
     getOrInsert(offsetsByZone, timeZone, () => new Map()),
     epochMs,
-    () => Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timeZone).offsetNanoseconds / 1e6,
+    () =>
+      Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timeZone).offsetNanoseconds / 1e6,
   );
 }
 

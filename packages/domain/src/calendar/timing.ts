@@ -27,7 +27,12 @@ export function getDurationMin({ startDate, endDate, time }: EventTiming): numbe
   return (convertToWallMs(endDate, time.end) - convertToWallMs(startDate, time.start)) / MS_PER_MINUTE;
 }
 
-export function buildTimedTiming(date: string, time: string, durationMin: number, zone: string | null): EventTiming {
+export function buildTimedTiming(
+  date: string,
+  time: string,
+  durationMin: number,
+  zone: string | null,
+): EventTiming {
   const end = addMinutes({ date, time }, durationMin);
   return { startDate: date, endDate: end.date, time: { start: time, end: end.time, zone } };
 }

@@ -1,4 +1,11 @@
-import { addDays, addMonths, countDaysBetween, getMonth, getMonthRange, getWeekdayIndex } from '../common/dates.ts';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getMonth,
+  getMonthRange,
+  getWeekdayIndex,
+} from '../common/dates.ts';
 import { getMonthPattern, getMonthPatternDays, listMonthPatterns } from './custom-repeat.ts';
 import { buildRule, hasAdvancedParts, parseRule } from './rule-options.ts';
 import { alignStartDate } from './series-bounds.ts';
@@ -59,6 +66,7 @@ export function moveStartDate(startDate: string, movedRule: string, move: DateMo
     return addDays(movedDate, (getWeekdayIndex(move.toDate) - getWeekdayIndex(movedDate) + 7) % 7);
   }
   // Moving Monday to Thursday makes the Wednesday between them the first occurrence.
-  const mayPassOtherWeekday = weekdays.length > 1 && movedDate > startDate && movedDate < addDays(startDate, 7);
+  const mayPassOtherWeekday =
+    weekdays.length > 1 && movedDate > startDate && movedDate < addDays(startDate, 7);
   return alignStartDate(movedRule, mayPassOtherWeekday ? startDate : movedDate);
 }

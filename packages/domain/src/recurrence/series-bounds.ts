@@ -18,7 +18,9 @@ export function endRuleBefore(rule: string, date: string): string {
 /** Moves an end date that is before `date` to `date`. */
 export function extendRuleTo(rule: string, date: string): string {
   const endDate = getRuleEndDate(rule);
-  return endDate !== null && endDate < date ? joinRule({ ...splitRule(rule), UNTIL: formatUntil(date) }) : rule;
+  return endDate !== null && endDate < date
+    ? joinRule({ ...splitRule(rule), UNTIL: formatUntil(date) })
+    : rule;
 }
 
 /** Names the day of `startDate` when `date` was clamped from it, so that the 31st does not become the 28th. */
