@@ -1,10 +1,14 @@
 import { sortByOrder } from '@all-one/domain/common';
 import { categoryEntity, transactionEntity } from '@all-one/domain/money';
 import { editRecord } from '@all-one/sync';
-import { buildPounds, buildSpending } from '../support/money-records.ts';
+import { makeFriends, shareItem } from '../support/device.ts';
+import { buildPounds, buildSpending, getPersonalBudget } from '../support/money-records.ts';
+import { signUpUser } from '../support/server.ts';
 import { expect, test, TODAY } from './support/fixtures.ts';
 import {
   chooseOption,
+  countTaps,
+  openTab,
   dragHandleTo,
   dragTouch,
   getButton,
@@ -134,3 +138,92 @@ test("saving a form keeps another device's edit of a different field", async ({ 
     .poll(() => device.readAll(transactionEntity))
     .toMatchObject([{ note: 'Brunch', amount: buildPounds(900) }]);
 });
+
+test('spending takes three taps, and two once its note has been seen', async ({ page, device }) => {
+  await page.goto('/money');
+  async function typeSpending(amount, note) {
+    await tapButton(page, 'Add transaction');
+    await expect(getField(page, 'Amount')).toBeFocused();
+    await page.keyboard.type(`${amount}\n`);
+    await expect(getField(page, 'Note')).toBeFocused();
+    await page.keyboard.type(note);
+  }
+
+  const firstTapCount = await countTaps(page, async () => {
+    await typeSpending('3.20', 'Coffee');
+    await chooseOption(page, 'Food');
+    await tapButton(page, 'Save');
+  });
+  const repeatTapCount = await countTaps(page, async () => {
+    await typeSpending('3,40', 'coffee');
+    await tapButton(page, 'Save');
+  });
+
+  expect([firstTapCount, repeatTapCount]).toEqual([3, 2]);
+  await expect
+    .poll(() => device.readAll(transactionEntity))
+    .toMatchObject([
+      { categoryId: 'food', amount: buildPounds(320) },
+      { categoryId: 'food', amount: buildPounds(340) },
+    ]);
+});
+
+test('tapping a slice of the donut filters the list', async ({ page, device }) => {
+  await seedSpending(device, { note: 'Lunch', categoryId: 'food' }, { note: 'Cinema', categoryId: 'fun' });
+  await page.goto('/money');
+  // The second of two equal slices is the left half.
+  await page.getByRole('img', { name: /Food.*Fun/ }).tap({ position: { x: 10, y: 48 } });
+  await expect(getRow(page, 'Lunch')).toBeHidden();
+  await expect(getRow(page, 'Cinema')).toBeVisible();
+});
+
+test('a new monthly bill counts today and is still to come next month', async ({ page }) => {
+  await page.goto('/money/bills');
+  await tapButton(page, 'Add bill or income');
+  await getField(page, 'Name').fill('Rent');
+  await getField(page, 'Amount').fill('800');
+  await chooseOption(page, 'Housing');
+  await tapButton(page, 'Save');
+  await openTab(page, 'Money');
+  await expect(page.getByRole('group', { name: 'Housing' })).toContainText('£800.00');
+  await tapButton(page, 'Next month');
+  await expect(getRow(page, 'Still to come')).toContainText('£800.00');
+});
+
+test('a shared budget shows who spent what', async ({ page, server, device, openDevice }) => {
+  const friendDevice = await openDevice(await signUpUser(server, 'User B'));
+  const budget = getPersonalBudget(device.context);
+  await makeFriends(device, friendDevice);
+  await shareItem(device, budget, friendDevice);
+  await friendDevice.transact(
+    buildSpending(friendDevice.context, { date: TODAY, note: 'Paint' }, { parent: budget }),
+  );
+  await page.goto('/money');
+  await expect(getRow(page, 'Paint')).toContainText('User B');
+});
+
+for (const { timezoneId, startTime, expectedDate, expectedMonth } of [
+  {
+    timezoneId: 'America/New_York',
+    startTime: '2027-02-01T02:30:00Z',
+    expectedDate: '2027-01-31',
+    expectedMonth: 'January 2027',
+  },
+  {
+    timezoneId: 'Pacific/Auckland',
+    startTime: '2027-01-31T19:00:00Z',
+    expectedDate: '2027-02-01',
+    expectedMonth: 'February 2027',
+  },
+]) {
+  test.describe(() => {
+    test.use({ timezoneId, startTime });
+    test(`spending in ${timezoneId} takes the local date, not that of UTC`, async ({ page, device }) => {
+      await page.goto('/money');
+      await addTransaction(page, '10');
+      await expect(getVisibleText(page, expectedMonth)).toBeVisible();
+      await expect(page.getByRole('group', { name: 'Food' })).toContainText('£10.00');
+      await expect.poll(() => device.readAll(transactionEntity)).toMatchObject([{ date: expectedDate }]);
+    });
+  });
+}

@@ -68,3 +68,14 @@ export async function dragHandleTo(handle, target) {
   const from = await getCenter(handle);
   await dragTouch(handle.page(), from, { x: from.x, y: (await getCenter(target)).y }, { holdMs: 600 });
 }
+
+/** Returns how many times a finger touched the page during `action`. */
+export async function countTaps(page, action) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    window.addEventListener('touchstart', () => (state.tapCount += 1), true);
+    return state;
+  });
+  await action();
+  return (await counter.jsonValue()).tapCount;
+}

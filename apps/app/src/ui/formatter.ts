@@ -19,6 +19,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   shortMonth: { month: 'short' },
+  narrowMonth: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -1,4 +1,7 @@
 export * from './amount.ts';
+export * from './bill-commands.ts';
+export * from './bill-occurrences.ts';
+export * from './budget-month.ts';
 export * from './categories.ts';
 export * from './commands.ts';
 export * from './currency.ts';
@@ -7,3 +10,6 @@ export * from './limit-usage.ts';
 export * from './month-summary.ts';
 export * from './queries.ts';
 export * from './relabel.ts';
+export * from './search.ts';
+export * from './suggestions.ts';
+export * from './trend.ts';

@@ -2,10 +2,11 @@ import { deleteRecord } from '@all-one/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { createMemoryAccount } from '../../../../test/support/memory-account.ts';
 import { buildPounds, buildSpending, getPersonalBudget } from '../../../../test/support/money-records.ts';
+import { getMonthRange } from '../common/index.ts';
 import {
   categoryEntity,
   categoryLimitEntity,
-  selectMonthTransactions,
+  selectTransactions,
   setCategoryLimit,
   summarizeMonth,
 } from './index.ts';
@@ -23,7 +24,9 @@ function addFoodTransaction(minorUnits, fields) {
 }
 
 function readSummary(month = '2027-01') {
-  const transactions = account.readQuery(selectMonthTransactions(getPersonalBudget(account.context), month));
+  const transactions = account.readQuery(
+    selectTransactions(getPersonalBudget(account.context), getMonthRange(month)),
+  );
   return summarizeMonth(
     {
       transactions,

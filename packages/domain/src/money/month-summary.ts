@@ -25,7 +25,7 @@ export interface MonthSummary {
   readonly foreignSpend: readonly Amount[];
 }
 
-interface MonthRecords {
+export interface MonthRecords {
   readonly transactions: readonly MoneyTransaction[];
   readonly categories: readonly Category[];
   readonly limits: readonly CategoryLimit[];
@@ -38,8 +38,20 @@ const SPEND_SIGNS: Readonly<Record<TransactionKind, number>> = {
   transfer: 0,
 };
 
-function sumSpend(transactions: readonly MoneyTransaction[]): number {
+export function sumSpend(transactions: readonly MoneyTransaction[]): number {
   return transactions.reduce((total, { kind, amount }) => total + SPEND_SIGNS[kind] * amount.minorUnits, 0);
+}
+
+export function sumIncome(transactions: readonly MoneyTransaction[]): number {
+  return transactions.reduce(
+    (total, { kind, amount }) => total + (kind === 'income' ? amount.minorUnits : 0),
+    0,
+  );
+}
+
+/** Income and transfers belong to no category, not even "Uncategorised". */
+export function isCategorized(kind: TransactionKind): boolean {
+  return SPEND_SIGNS[kind] !== 0;
 }
 
 /** Returns each currency's spend, leaving out those that come to zero. */
@@ -95,10 +107,7 @@ export function summarizeMonth(
   return {
     currency,
     spend: sumSpend(domestic),
-    income: domestic.reduce(
-      (total, { kind, amount }) => total + (kind === 'income' ? amount.minorUnits : 0),
-      0,
-    ),
+    income: sumIncome(domestic),
     usage: sumUsage(summaries),
     categories: summaries.filter(({ spend, usage }) => spend !== 0 || usage),
     foreignSpend: sumSpendByCurrency(transactions).filter((amount) => amount.currency !== currency),

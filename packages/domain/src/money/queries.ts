@@ -1,12 +1,15 @@
 import { compareStrings, groupBy, selectRange, type Query } from '@all-one/sync';
-import { getMonthRange } from '../common/index.ts';
+import type { DateRange } from '../common/index.ts';
 import type { Amount } from './amount.ts';
 import { DEFAULT_BUDGET_ID } from './commands.ts';
 import { transactionEntity, type Budget, type MoneyTransaction } from './entities.ts';
 import { sumSpendByCurrency } from './month-summary.ts';
 
-export function selectMonthTransactions(budget: Budget, month: string): Query<typeof transactionEntity> {
-  return selectRange(transactionEntity, 'date', getMonthRange(month), budget.spaceId);
+export function selectTransactions(
+  budget: Budget,
+  range: Partial<DateRange>,
+): Query<typeof transactionEntity> {
+  return selectRange(transactionEntity, 'date', range, budget.spaceId);
 }
 
 /** The budget that came with the account. It holds the currency in Settings and cannot be deleted. */

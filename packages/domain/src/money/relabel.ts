@@ -2,8 +2,10 @@ import { editRecord, type Operation } from '@all-one/sync';
 import type { Amount } from './amount.ts';
 import { getFractionDigits } from './currency.ts';
 import {
+  billTermsEntity,
   categoryLimitEntity,
   transactionEntity,
+  type BillTerms,
   type CategoryLimit,
   type MoneyTransaction,
 } from './entities.ts';
@@ -21,12 +23,17 @@ function relabelAmount({ minorUnits, currency: previousCurrency }: Amount, curre
  * that `to` cannot hold exactly is left as it is and counted in `skippedCount`.
  */
 export function relabelCurrency(
-  records: { transactions: readonly MoneyTransaction[]; limits: readonly CategoryLimit[] },
+  records: {
+    transactions: readonly MoneyTransaction[];
+    limits: readonly CategoryLimit[];
+    terms: readonly BillTerms[];
+  },
   { from, to }: { from: string; to: string },
 ): { operations: Operation[]; skippedCount: number } {
   const candidates = [
     ...records.transactions.map((row) => ({ entity: transactionEntity, row })),
     ...records.limits.map((row) => ({ entity: categoryLimitEntity, row })),
+    ...records.terms.map((row) => ({ entity: billTermsEntity, row })),
   ].filter(({ row }) => row.amount?.currency === from);
   const operations = candidates.flatMap(({ entity, row }) => {
     const amount = row.amount && relabelAmount(row.amount, to);

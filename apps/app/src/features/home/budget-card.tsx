@@ -1,16 +1,15 @@
-import { getMonth } from '@all-one/domain/common';
-import { budgetEntity, type Budget } from '@all-one/domain/money';
+import { budgetEntity, getBudgetMonth, type Budget } from '@all-one/domain/money';
 import { selectAll } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useQuery, useToday } from '../../services';
 import { Text, useFormatter } from '../../ui';
 import { LimitBar } from '../../ui/money/limit-bar';
-import { useBudgetMonth } from '../../ui/money/use-budget-month';
+import { useBudgetMonth } from '../../ui/money/use-ledger';
 import { HomeCard } from './home-card';
 
 function BudgetSummary({ budget }: { budget: Budget }): ReactNode {
   const { formatAmount } = useFormatter();
-  const data = useBudgetMonth(budget, getMonth(useToday()));
+  const data = useBudgetMonth(budget, getBudgetMonth(budget, useToday()));
   if (!data) return null;
   const { spend, currency, foreignSpend, usage } = data.summary;
   return (

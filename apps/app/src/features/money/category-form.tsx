@@ -144,7 +144,7 @@ function EditCategoryLoader({ category }: { category: Category }): ReactNode {
 }
 
 export function NewCategoryScreen(): ReactNode {
-  return <CurrentBudget>{(budget) => <NewCategoryLoader budget={budget} />}</CurrentBudget>;
+  return <CurrentBudget isPinned>{(budget) => <NewCategoryLoader budget={budget} />}</CurrentBudget>;
 }
 
 export function EditCategoryScreen(): ReactNode {

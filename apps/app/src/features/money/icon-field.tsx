@@ -10,8 +10,35 @@ import {
   useField,
   usePalette,
   type FieldProps,
+  type IconName,
 } from '../../ui';
-import { CATEGORY_ICONS } from './category-appearance';
+
+const CATEGORY_ICONS: readonly IconName[] = [
+  'tag-outline',
+  'silverware-fork-knife',
+  'cart-outline',
+  'coffee-outline',
+  'glass-cocktail',
+  'bus',
+  'car-outline',
+  'airplane',
+  'home-outline',
+  'lightning-bolt-outline',
+  'cellphone',
+  'shopping-outline',
+  'tshirt-crew-outline',
+  'heart-outline',
+  'dumbbell',
+  'ticket-outline',
+  'school-outline',
+  'gift-outline',
+  'paw',
+  'baby-carriage',
+  'hammer-wrench',
+  'piggy-bank-outline',
+  'briefcase-outline',
+  'autorenew',
+];
 
 export function IconField<Values>({ form, name, label }: FieldProps<Values>): ReactNode {
   const palette = usePalette();

@@ -1,44 +1,59 @@
-import { addMonths, getMonth } from '@all-one/domain/common';
-import { groupTransactionsByDay, type Budget, type DayGroup } from '@all-one/domain/money';
+import { addMonths } from '@all-one/domain/common';
+import { getBudgetMonth, type Budget, type MoneyTransaction } from '@all-one/domain/money';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../services';
-import {
-  Button,
-  ItemList,
-  MenuButton,
-  PeriodSwitcher,
-  Screen,
-  SectionHeader,
-  Text,
-  useFormatter,
-  useSharingLabel,
-} from '../../ui';
-import { useBudgetMonth } from '../../ui/money/use-budget-month';
+import { Button, IconButton, PeriodSwitcher, Screen, useFormatter, useSharingLabel } from '../../ui';
+import { getCategoryLabel, UNCATEGORISED } from '../../ui/money/category-label';
+import { useBudgetMonth } from '../../ui/money/use-ledger';
 import { CurrentBudget } from './current-budget';
+import { formatBudgetMonth } from './format-budget-month';
+import { LedgerList } from './ledger-list';
+import { MoneyMenu } from './money-menu';
 import { MonthOverview } from './month-overview';
-import { TransactionRow } from './transaction-row';
+import { UpcomingBills } from './upcoming-bills';
 
-function DayHeader({ day: { date, spend } }: { day: DayGroup }): ReactNode {
-  const { formatAmount, formatRelativeDate } = useFormatter();
+function MonthLedger({ budget, month }: { budget: Budget; month: string }): ReactNode {
+  const data = useBudgetMonth(budget, month);
+  const [filterId, setFilterId] = useState<string | null>(null);
+  if (!data) return null;
+
+  // In a month that has no bar for the category, there would be no way to clear the filter.
+  const selectedId = data.summary.categories.some(
+    ({ category }) => (category ?? UNCATEGORISED).id === filterId,
+  )
+    ? filterId
+    : null;
+  const matchesFilter = (entry: MoneyTransaction): boolean =>
+    selectedId === null || getCategoryLabel(entry, data.categories).id === selectedId;
   return (
-    <SectionHeader title={formatRelativeDate(date, useToday())}>
-      <Text tone="mutedText">{spend.map(formatAmount).join(' · ')}</Text>
-    </SectionHeader>
+    <LedgerList
+      spaceId={budget.spaceId}
+      entries={data.entries.filter(matchesFilter)}
+      categories={data.categories}
+      header={
+        <>
+          <MonthOverview
+            spaceId={budget.spaceId}
+            month={data}
+            selectedId={selectedId}
+            onToggle={(id) => setFilterId(id === selectedId ? null : id)}
+          />
+          <UpcomingBills entries={data.upcoming.filter(matchesFilter)} categories={data.categories} />
+        </>
+      }
+      empty={{ icon: 'receipt-text-outline', message: 'Nothing recorded this month.' }}
+      addAction={{ label: 'Add transaction', onPress: () => router.navigate('/money/new-transaction') }}
+    />
   );
 }
 
 function MonthView({ budget, budgetCount }: { budget: Budget; budgetCount: number }): ReactNode {
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const sharingLabel = useSharingLabel(budget.spaceId);
   // An offset, so that the screen moves on with the calendar at the end of the month.
   const [monthOffset, setMonthOffset] = useState(0);
-  const month = addMonths(getMonth(useToday()), monthOffset);
-  const data = useBudgetMonth(budget, month);
-  const items =
-    data &&
-    groupTransactionsByDay(data.transactions).flatMap((day) => [{ id: day.date, day }, ...day.transactions]);
-
+  const month = addMonths(getBudgetMonth(budget, useToday()), monthOffset);
   return (
     <Screen
       variant="tab"
@@ -47,46 +62,28 @@ function MonthView({ budget, budgetCount }: { budget: Budget; budgetCount: numbe
       headerActions={
         <>
           <Button
+            compact
             label="Budgets"
-            icon="tune-variant"
             onPress={() => router.navigate({ pathname: '/money/limits', params: { month } })}
           />
-          <MenuButton
-            title="Money"
-            actions={[
-              {
-                label: 'Share or switch budget',
-                icon: 'account-multiple-outline',
-                onPress: () => router.navigate('/money/budgets'),
-              },
-            ]}
-          />
+          {budgetCount > 1 && (
+            <IconButton
+              icon="swap-horizontal"
+              label="Switch budget"
+              onPress={() => router.navigate('/money/budgets')}
+            />
+          )}
+          <MoneyMenu budget={budget} />
         </>
       }
     >
       <PeriodSwitcher
         unit="month"
-        title={formatDate(`${month}-01`, 'monthYear')}
+        title={formatBudgetMonth(formatter, budget, month)}
         onStep={(direction) => setMonthOffset(monthOffset + direction)}
         onReset={monthOffset === 0 ? undefined : () => setMonthOffset(0)}
       />
-      <ItemList
-        key={month}
-        items={items}
-        renderItem={(item) =>
-          'day' in item ? (
-            <DayHeader day={item.day} />
-          ) : (
-            <TransactionRow
-              transaction={item}
-              category={data?.categories.find(({ id }) => id === item.categoryId)}
-            />
-          )
-        }
-        header={data && <MonthOverview summary={data.summary} />}
-        empty={{ icon: 'receipt-text-outline', message: 'Nothing recorded this month.' }}
-        addAction={{ label: 'Add transaction', onPress: () => router.navigate('/money/new-transaction') }}
-      />
+      <MonthLedger budget={budget} month={month} />
     </Screen>
   );
 }
@@ -94,7 +91,7 @@ function MonthView({ budget, budgetCount }: { budget: Budget; budgetCount: numbe
 export function MoneyScreen(): ReactNode {
   return (
     <CurrentBudget>
-      {(budget, budgetCount) => <MonthView budget={budget} budgetCount={budgetCount} />}
+      {(budget, budgetCount) => <MonthView key={budget.spaceId} budget={budget} budgetCount={budgetCount} />}
     </CurrentBudget>
   );
 }

@@ -1,14 +1,18 @@
-import { sortByOrder } from '@all-one/domain/common';
+import { addDays, dateType, noteType, recordIdType } from '@all-one/domain/common';
 import {
   addTransaction,
   categoryEntity,
+  changeOccurrence,
+  isBillOccurrence,
+  listBillOccurrences,
+  listEarlierNotes,
+  sortCategoriesByUse,
   transactionEntity,
   type Budget,
   type MoneyTransaction,
-  type TransactionKind,
 } from '@all-one/domain/money';
-import { editRecord, selectAll, type FieldsOf } from '@all-one/sync';
-import type { ReactNode } from 'react';
+import { editRecord, selectAll, selectRange } from '@all-one/sync';
+import { useState, type ReactNode } from 'react';
 import { useCommandContext, useQuery, useToday } from '../../services';
 import {
   AmountField,
@@ -16,50 +20,55 @@ import {
   DateField,
   FormScreen,
   MoreOptions,
+  NotFoundScreen,
   RecordLoader,
-  TextField,
-  useFieldValue,
   useMutations,
+  useRecordParams,
   useValidatedForm,
+  useValidParam,
   VisibilityNotice,
-  type Form,
-  type Option,
 } from '../../ui';
+import { useBillRecords } from '../../ui/money/use-ledger';
 import { CurrentBudget } from './current-budget';
-import { useDeleteTransaction } from './transaction-row';
+import { NoteField, type TransactionForm } from './note-field';
+import { CategoryField, KIND_OPTIONS } from './payment-fields';
+import { useDeleteTransaction } from '../../ui/money/transaction-row';
 
-const KIND_OPTIONS: readonly Option<TransactionKind>[] = [
-  { value: 'spending', label: 'Spending' },
-  { value: 'refund', label: 'Refund' },
-  { value: 'income', label: 'Income' },
-  { value: 'transfer', label: 'Transfer' },
-];
+const SUGGESTION_HISTORY_DAYS = 400;
 
-interface TransactionFieldsProps {
-  readonly form: Form<FieldsOf<typeof transactionEntity>>;
-  readonly spaceId: string;
-  readonly currency: string;
-}
-
-function TransactionFields({ form, spaceId, currency }: TransactionFieldsProps): ReactNode {
+function TransactionFields({
+  form,
+  spaceId,
+  currency,
+}: {
+  form: TransactionForm;
+  spaceId: string;
+  currency: string;
+}): ReactNode {
+  const today = useToday();
   const categories = useQuery(selectAll(categoryEntity, spaceId)) ?? [];
-  const categoryOptions = sortByOrder(categories).map(({ id, name, icon, color }) => ({
-    value: id,
-    label: name,
-    icon,
-    color,
-  }));
-  const kind = useFieldValue(form, 'kind');
+  const history =
+    useQuery(
+      selectRange(transactionEntity, 'date', { from: addDays(today, -SUGGESTION_HISTORY_DAYS) }, spaceId),
+    ) ?? [];
   return (
     <>
-      <AmountField form={form} name="amount" label="Amount" currency={currency} isProminent autoFocus />
-      {(kind === 'spending' || kind === 'refund') && (
-        <ChoiceField form={form} name="categoryId" label="Category" options={categoryOptions} />
-      )}
+      <AmountField
+        form={form}
+        name="amount"
+        label="Amount"
+        currency={currency}
+        isProminent
+        autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.focusField('note')}
+      />
+      <NoteField form={form} earlierNotes={listEarlierNotes(history, categories)} />
+      <CategoryField form={form} categories={sortCategoriesByUse(categories, history)} />
       <DateField form={form} name="date" label="Date" />
-      <TextField form={form} name="note" label="Note" />
       <VisibilityNotice spaceId={spaceId} />
-      <MoreOptions isInitiallyOpen={kind !== 'spending'}>
+      <MoreOptions isInitiallyOpen={form.getValues().kind !== 'spending'}>
         <ChoiceField form={form} name="kind" label="Type" options={KIND_OPTIONS} variant="segments" />
       </MoreOptions>
     </>
@@ -71,7 +80,13 @@ function NewTransactionForm({ budget }: { budget: Budget }): ReactNode {
   const { transact } = useMutations();
   const form = useValidatedForm({
     validate: transactionEntity.validateFields,
-    initialValues: { kind: 'spending', amount: null, categoryId: null, date: useToday(), note: '' },
+    initialValues: {
+      kind: 'spending',
+      amount: null,
+      categoryId: useValidParam('categoryId', recordIdType) ?? null,
+      date: useToday(),
+      note: useValidParam('note', noteType) ?? '',
+    },
     onSubmit: (values) => transact(addTransaction(context, budget, values)),
   });
   return (
@@ -81,28 +96,60 @@ function NewTransactionForm({ budget }: { budget: Budget }): ReactNode {
   );
 }
 
-function EditTransactionForm({ transaction }: { transaction: MoneyTransaction }): ReactNode {
+function EditTransactionForm({ entry }: { entry: MoneyTransaction }): ReactNode {
+  const context = useCommandContext();
   const { transact } = useMutations();
   const form = useValidatedForm({
     validate: transactionEntity.validateFields,
-    initialValues: transaction,
-    onSubmit: (_values, changes) => transact([editRecord(transactionEntity, transaction, changes)]),
+    initialValues: entry,
+    onSubmit: (_values, changes) =>
+      transact(
+        isBillOccurrence(entry)
+          ? changeOccurrence(context, entry, changes)
+          : [editRecord(transactionEntity, entry, changes)],
+      ),
   });
   return (
-    <FormScreen title="Transaction" form={form} onDelete={useDeleteTransaction(transaction)}>
-      <TransactionFields form={form} spaceId={transaction.spaceId} currency={transaction.amount.currency} />
+    <FormScreen
+      title={entry.billId ? 'This payment only' : 'Transaction'}
+      form={form}
+      onDelete={useDeleteTransaction(entry)}
+    >
+      <TransactionFields form={form} spaceId={entry.spaceId} currency={entry.amount.currency} />
     </FormScreen>
   );
 }
 
 export function NewTransactionScreen(): ReactNode {
-  return <CurrentBudget>{(budget) => <NewTransactionForm budget={budget} />}</CurrentBudget>;
+  return <CurrentBudget isPinned>{(budget) => <NewTransactionForm budget={budget} />}</CurrentBudget>;
 }
 
 export function EditTransactionScreen(): ReactNode {
   return (
     <RecordLoader entity={transactionEntity}>
-      {(transaction) => <EditTransactionForm transaction={transaction} />}
+      {(transaction) => <EditTransactionForm entry={transaction} />}
     </RecordLoader>
+  );
+}
+
+/** Keeps its first occurrence, because saving replaces that with a transaction before the form closes. */
+function OccurrenceForm({ occurrence }: { occurrence: MoneyTransaction | undefined }): ReactNode {
+  const [entry] = useState(occurrence);
+  return entry ? <EditTransactionForm entry={entry} /> : <NotFoundScreen />;
+}
+
+export function EditOccurrenceScreen(): ReactNode {
+  const bill = useRecordParams();
+  const date = useValidParam('date', dateType);
+  const billRecords = useBillRecords(bill?.spaceId);
+  if (!bill || !date) return <NotFoundScreen />;
+  return (
+    billRecords && (
+      <OccurrenceForm
+        occurrence={listBillOccurrences(billRecords, { from: date, to: date }).find(
+          ({ billId }) => billId === bill.id,
+        )}
+      />
+    )
   );
 }

@@ -1,5 +1,6 @@
 import { formatCount, normalizeText } from '@all-one/domain/common';
 import {
+  billTermsEntity,
   budgetEntity,
   categoryLimitEntity,
   CURRENCIES,
@@ -55,7 +56,8 @@ function CurrencyList({ budget, searchText }: { budget: Budget; searchText: stri
     const from = budget.currency;
     const transactions = await readRows(store, selectAll(transactionEntity, budget.spaceId));
     const limits = await readRows(store, selectAll(categoryLimitEntity, budget.spaceId));
-    const change = { from, to, ...relabelCurrency({ transactions, limits }, { from, to }) };
+    const terms = await readRows(store, selectAll(billTermsEntity, budget.spaceId));
+    const change = { from, to, ...relabelCurrency({ transactions, limits, terms }, { from, to }) };
     if (to !== from && change.operations.length + change.skippedCount > 0) setPendingChange(change);
     else changeCurrency(to);
   }

@@ -1,0 +1,84 @@
+import { formatCount } from '@all-one/domain/common';
+import {
+  buildLedger,
+  categoryEntity,
+  createTransactionSearch,
+  sumIncome,
+  transactionEntity,
+  type Budget,
+  type MoneyTransaction,
+} from '@all-one/domain/money';
+import { selectAll } from '@all-one/sync';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useQuery, useToday } from '../../services';
+import { Screen, SearchBar, SummaryPanel, Text, useFormatter, VStack } from '../../ui';
+import { useBillRecords } from '../../ui/money/use-ledger';
+import { CurrentBudget } from './current-budget';
+import { LedgerList, SpendTotal } from './ledger-list';
+
+function ResultSummary({
+  entries,
+  currency,
+}: {
+  entries: readonly MoneyTransaction[];
+  currency: string;
+}): ReactNode {
+  const { formatAmount } = useFormatter();
+  const income = sumIncome(entries.filter(({ amount }) => amount.currency === currency));
+  return (
+    <SummaryPanel>
+      <VStack>
+        <Text tone="mutedText">{formatCount(entries.length, 'transaction')}</Text>
+        <SpendTotal entries={entries} variant="headlineSmall" />
+        {income > 0 && (
+          <Text
+            variant="titleMedium"
+            tone="accent"
+          >{`${formatAmount({ minorUnits: income, currency })} income`}</Text>
+        )}
+      </VStack>
+    </SummaryPanel>
+  );
+}
+
+function SearchResults({ budget, query }: { budget: Budget; query: string }): ReactNode {
+  const { separators } = useFormatter();
+  const today = useToday();
+  const transactions = useQuery(selectAll(transactionEntity, budget.spaceId));
+  const categories = useQuery(selectAll(categoryEntity, budget.spaceId));
+  const billRecords = useBillRecords(budget.spaceId);
+  const searchEntries = useMemo(() => {
+    if (!transactions || !categories || !billRecords) return undefined;
+    return createTransactionSearch(
+      buildLedger(transactions, billRecords, { from: '0001-01-01', to: today }, today).entries,
+      categories,
+      separators,
+    );
+  }, [transactions, categories, billRecords, today, separators]);
+  const entries = searchEntries?.(query);
+  return (
+    <LedgerList
+      spaceId={budget.spaceId}
+      entries={entries}
+      categories={categories ?? []}
+      header={entries?.length ? <ResultSummary entries={entries} currency={budget.currency} /> : undefined}
+      empty={{
+        icon: 'magnify',
+        message: query.trim() ? 'No results' : 'Find any transaction, from any month.',
+      }}
+    />
+  );
+}
+
+export function MoneySearchScreen(): ReactNode {
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text);
+  return (
+    <Screen
+      title="Search"
+      footer={<SearchBar label="Note, category or amount" value={text} onChangeText={setText} autoFocus />}
+    >
+      <CurrentBudget>{(budget) => <SearchResults budget={budget} query={query} />}</CurrentBudget>
+    </Screen>
+  );
+}

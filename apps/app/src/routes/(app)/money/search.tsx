@@ -1,0 +1,1 @@
+export { MoneySearchScreen as default } from '../../../features/money/search-screen';
