@@ -3,6 +3,7 @@ import { calendarEntities } from './calendar/entities.ts';
 import { lastUsedEntity } from './common/last-used.ts';
 import { mealEntities } from './meals/entities.ts';
 import { moneyEntities } from './money/entities.ts';
+import { planEntities } from './plan/entities.ts';
 import { settingsEntity } from './settings/index.ts';
 import { shoppingEntities } from './shopping/entities.ts';
 import { friendshipEntity } from './social/index.ts';
@@ -13,6 +14,7 @@ export const schema = createSchema([
   settingsEntity,
   friendshipEntity,
   ...moneyEntities,
+  ...planEntities,
   ...calendarEntities,
   ...mealEntities,
   ...shoppingEntities,

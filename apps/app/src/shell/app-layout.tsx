@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { FirstSyncScreen } from '../features/account/first-sync-screen';
+import { MergedItemCompleter } from '../features/plan/merged-item-completer';
 import { SessionContext, useObservable, useObservableProperty, useServices, useSession } from '../services';
 import { SnackbarHost, SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
 import { ConnectionBanner } from './connection-banner';
@@ -36,6 +37,7 @@ function AppFrame(): ReactNode {
   const showsBottomBars = isInitialized && !isKeyboardVisible && !segments.includes(MODAL_GROUP);
   return (
     <View style={styles.frame}>
+      {isInitialized && <MergedItemCompleter />}
       {isInitialized && isWide && <NavigationBar isRail />}
       <VStack fill>
         <VStack fill>{isInitialized ? <AppStack /> : <FirstSyncScreen />}</VStack>

@@ -13,6 +13,7 @@ export function TabsLayout(): ReactNode {
       unstable_screenErrorBoundary={ErrorScreen}
     >
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="plan" />
       <Tabs.Screen name="money" />
       <Tabs.Screen name="more" />
     </Tabs>

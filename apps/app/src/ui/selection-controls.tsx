@@ -28,6 +28,8 @@ export interface ChoiceProps<Value> {
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
   readonly role?: 'button' | 'radio' | 'checkbox';
   readonly isSelected?: boolean;
+  /** Shows that pressing the chip removes it. */
+  readonly isRemovable?: boolean;
   readonly onPress: () => void;
 }
 
@@ -37,6 +39,7 @@ export function Chip({
   color,
   role = 'button',
   isSelected = false,
+  isRemovable = false,
   onPress,
 }: ChipProps): ReactNode {
   const palette = usePalette();
@@ -50,6 +53,7 @@ export function Chip({
     <TouchableRipple
       borderless
       role={role}
+      aria-label={isRemovable ? `Remove ${label}` : undefined}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={[styles.chip, colors]}
@@ -59,6 +63,7 @@ export function Chip({
         <Text variant="labelLarge" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {isRemovable && <Icon name="close" size={18} />}
       </HStack>
     </TouchableRipple>
   );

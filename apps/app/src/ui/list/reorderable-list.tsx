@@ -19,6 +19,8 @@ interface ReorderableListProps<Item> {
   readonly onMove: MoveHandler;
   readonly header?: ReactNode;
   readonly footer?: ReactNode;
+  /** Keeps the end in view as the list grows, for a screen that adds rows with the keyboard up. */
+  readonly followsEnd?: boolean;
 }
 
 /** Pressing the handle opens a menu that does the same as dragging, for keyboards and screen readers. */
@@ -77,6 +79,7 @@ export function ReorderableList<Item extends ListItem>({
   onMove,
   header,
   footer,
+  followsEnd,
 }: ReorderableListProps<Item>): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
@@ -84,6 +87,9 @@ export function ReorderableList<Item extends ListItem>({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      onContentSizeChange={() => {
+        if (followsEnd) scrollRef.current?.scrollToEnd();
+      }}
     >
       {header}
       <Sortable.Grid

@@ -1,0 +1,39 @@
+import { isDone, type PlanEntry } from '@all-one/domain/plan';
+import { dequal } from 'dequal/lite';
+import { memo, useState, type ReactNode } from 'react';
+import { IconButton, SwipeRow } from '../../ui';
+import { PlanEntryRow } from '../../ui/plan/plan-entry-row';
+import { useEntryActions } from '../../ui/plan/use-entry-actions';
+import { PostponeSheet } from './postpone-sheet';
+
+function PostponeButton({ entry }: { entry: PlanEntry }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        isMuted
+        icon={entry.deadline ? 'calendar-arrow-right' : 'calendar-plus-outline'}
+        label={`${entry.deadline ? 'Postpone' : 'Schedule'} ${entry.title}`}
+        disabled={isDone(entry)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <PostponeSheet entry={entry} onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+// Entries are derived afresh on every change, so they are compared by value: a tick redraws one row.
+export const PlanListRow = memo(function PlanListRow({
+  entry,
+  impliedDate,
+}: {
+  entry: PlanEntry;
+  impliedDate?: string;
+}): ReactNode {
+  const { removeEntry } = useEntryActions();
+  return (
+    <SwipeRow onDelete={() => removeEntry(entry)}>
+      <PlanEntryRow entry={entry} impliedDate={impliedDate} endControl={<PostponeButton entry={entry} />} />
+    </SwipeRow>
+  );
+}, dequal);
