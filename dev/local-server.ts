@@ -4,11 +4,13 @@ import { readSettings } from '@all-one/server/settings';
 import { createDatabaseIfMissing } from './database.ts';
 import { startMailCatcher, type CaughtMessage } from './mail-catcher.ts';
 import { PushReceiver } from './push-receiver.ts';
+import { startTitleSourceStandIn, type TitleSourceStandIn } from './titles/source-stand-in.ts';
 
 export interface LocalServer extends RunningServer {
   readonly url: string;
   readonly inboxUrl: string;
   readonly pushReceiver: PushReceiver;
+  readonly titleSources: TitleSourceStandIn;
 }
 
 interface LocalServerOptions {
@@ -33,6 +35,8 @@ export async function startLocalServer({
   const pushReceiver = new PushReceiver();
   const pushClient = await pushReceiver.start();
   resources.defer(() => pushReceiver.stop());
+  const titleSources = await startTitleSourceStandIn();
+  resources.defer(() => titleSources.stop());
 
   const settings = readSettings({
     HOST: '127.0.0.1',
@@ -43,6 +47,7 @@ export async function startLocalServer({
     MAIL_FROM: 'All One <no-reply@example.com>',
     PUSH_DELAY_SECONDS: '0',
     LOG_LEVEL: 'warn',
+    ...titleSources.environment,
     ...environment,
   });
   const server = await startServer(
@@ -58,6 +63,7 @@ export async function startLocalServer({
     url: `http://127.0.0.1:${server.port}`,
     inboxUrl: mailCatcher.inboxUrl,
     pushReceiver,
+    titleSources,
     stop: () => runningResources.disposeAsync(),
   };
 }

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { exitUnlessDatabaseAvailable, getDatabaseUrl } from './database.ts';
 import { startLocalServer } from './local-server.ts';
 import { startPrintingPushes } from './print-pushes.ts';
+import { loadStarterTitles } from './titles/load-starter-titles.ts';
 
 const serverPort = process.env.PORT || '3000';
 const appPort = process.env.APP_PORT || '8081';
@@ -21,6 +22,7 @@ const server = await startLocalServer({
   },
   onMail: ({ to, subject }) => console.log(`\nMail to ${to}: ${subject}\n`),
 });
+await loadStarterTitles(server.services.database);
 const stopPrintingPushes = startPrintingPushes(server, `http://localhost:${appPort}`, (line) =>
   console.log(`\n${line}\n`),
 );

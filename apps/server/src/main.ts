@@ -4,6 +4,7 @@ import { createSmtpMailSender } from './mail/mail-sender.ts';
 import { createPushClient } from './push/push-client.ts';
 import { startServer } from './server.ts';
 import { readSettings, SettingsError } from './settings.ts';
+import { hasTitles } from './titles/title-table.ts';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist/web', import.meta.url));
 
@@ -17,6 +18,8 @@ try {
     WEB_DIRECTORY,
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  if (!(await hasTitles(server.services.database)))
+    server.services.logger.warn('The title catalogue is empty. Run `npm run titles` to load it.');
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;
   console.error(error.message);

@@ -1,7 +1,16 @@
-import { type } from 'arktype';
+import { type, type Type } from 'arktype';
+import type { TitleSourceUrls } from './titles/sources.ts';
 
-const environmentType = type({
+const baseUrlType = type('string.url').pipe((url) => url.replace(/\/+$/, ''));
+
+const titleLoaderEnvironmentType = type({
   DATABASE_URL: 'string > 0',
+  OMDB_URL: baseUrlType.default('https://www.omdb.org'),
+  TVMAZE_API_URL: baseUrlType.default('https://api.tvmaze.com'),
+  TVMAZE_IMAGES_URL: baseUrlType.default('https://static.tvmaze.com'),
+});
+
+const environmentType = titleLoaderEnvironmentType.merge({
   PUBLIC_URL: 'string.url',
   AUTH_SECRET: 'string >= 32',
   SMTP_URL: 'string.url',
@@ -12,11 +21,16 @@ const environmentType = type({
   EXTRA_ORIGINS: "string = ''",
   'EXPO_ACCESS_TOKEN?': 'string',
   PUSH_DELAY_SECONDS: type('string.integer.parse').to('0 <= number <= 600').default('20'),
+  TITLES_REFRESH: "'off' | 'weekly' = 'off'",
   LOG_LEVEL: "'silent' | 'error' | 'warn' | 'info' | 'debug' = 'info'",
 });
 
-export interface Settings {
+export interface TitleLoaderSettings {
   readonly databaseUrl: string;
+  readonly titleSources: TitleSourceUrls;
+}
+
+export interface Settings extends TitleLoaderSettings {
   readonly publicUrl: string;
   readonly authSecret: string;
   readonly smtpUrl: string;
@@ -30,8 +44,11 @@ export interface Settings {
   readonly expoAccessToken: string | undefined;
   /** How long changes to a shared item are collected before one job pushes them. */
   readonly pushDelaySeconds: number;
+  readonly refreshesTitlesWeekly: boolean;
   readonly logLevel: string;
 }
+
+type Environment = Readonly<Record<string, string | undefined>>;
 
 export class SettingsError extends Error {}
 
@@ -40,10 +57,8 @@ function splitList(text: string): string[] {
 }
 
 /** Throws a `SettingsError` that names each missing or invalid variable, but never its value. */
-export function readSettings(environment: Readonly<Record<string, string | undefined>>): Settings {
-  const values = environmentType(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
-  );
+function parseEnvironment<T extends Type>(variablesType: T, environment: Environment): T['infer'] {
+  const values = variablesType(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
   if (values instanceof type.errors) {
     const lines = values.issues.map(
       ({ path, code, expected }) =>
@@ -51,8 +66,26 @@ export function readSettings(environment: Readonly<Record<string, string | undef
     );
     throw new SettingsError(lines.join('\n'));
   }
+  return values;
+}
+
+/** The part of the settings that `npm run titles` needs. */
+export function readTitleLoaderSettings(environment: Environment): TitleLoaderSettings {
+  const values = parseEnvironment(titleLoaderEnvironmentType, environment);
   return {
     databaseUrl: values.DATABASE_URL,
+    titleSources: {
+      omdb: values.OMDB_URL,
+      tvmazeApi: values.TVMAZE_API_URL,
+      tvmazeImages: values.TVMAZE_IMAGES_URL,
+    },
+  };
+}
+
+export function readSettings(environment: Environment): Settings {
+  const values = parseEnvironment(environmentType, environment);
+  return {
+    ...readTitleLoaderSettings(environment),
     publicUrl: values.PUBLIC_URL,
     authSecret: values.AUTH_SECRET,
     smtpUrl: values.SMTP_URL,
@@ -63,6 +96,7 @@ export function readSettings(environment: Readonly<Record<string, string | undef
     allowedOrigins: [new URL(values.PUBLIC_URL).origin, ...splitList(values.EXTRA_ORIGINS)],
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
     pushDelaySeconds: values.PUSH_DELAY_SECONDS,
+    refreshesTitlesWeekly: values.TITLES_REFRESH === 'weekly',
     logLevel: values.LOG_LEVEL,
   };
 }

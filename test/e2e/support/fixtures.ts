@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
+import { loadStarterTitles } from '../../../dev/titles/load-starter-titles.ts';
 import { TestDevice } from '../../support/device.ts';
 import { generateClientAddress, signUpUser, startTestServer } from '../../support/server.ts';
 import { startNetworkLink } from './network-link.ts';
@@ -36,6 +37,7 @@ export const test = base.extend({
   server: [
     async ({}, provide) => {
       const server = await startTestServer({ webDirectory: WEB_DIRECTORY });
+      await loadStarterTitles(server.services.database);
       await provide(server);
       await server.stop();
     },

@@ -41,14 +41,25 @@ export interface Tables {
   push_cooldowns: { space_id: string; actor_id: string; recipient_id: string; expires_at: Date };
   titles: {
     external_id: string;
+    source: string;
     type: 'movie' | 'series';
     title: string;
     year: number | null;
     runtime_minutes: number | null;
-    rating: ColumnType<string | null, number | null, number | string | null>;
-    rating_source: string | null;
+    rating: number | null;
+    vote_count: number | null;
+    imdb_id: string | null;
+    poster_path: string | null;
     popularity: number;
     compact_title: string;
     search_words: string;
+  };
+  posters: {
+    external_id: string;
+    source_path: string;
+    status: 'fetching' | 'stored' | 'failed';
+    content_type: string | null;
+    content: Buffer | null;
+    retry_at: Date | null;
   };
 }

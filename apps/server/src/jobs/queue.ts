@@ -7,6 +7,7 @@ export interface JobPayloads {
   'send-code': { email: string };
   'send-push': PushEvent;
   'erase-expired-data': object;
+  'refresh-titles': object;
 }
 
 interface JobOptions {

@@ -1,10 +1,20 @@
-import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
+import {
+  Logger,
+  run,
+  type JobHelpers,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
 import { sendCode } from '../accounts/send-code.ts';
 import type { CoreServices, Services } from '../services.ts';
+import { refreshTitles, TITLE_REFRESH_SCHEDULE } from '../titles/refresh-titles.ts';
 import { eraseExpiredData } from './erase-expired-data.ts';
 import type { JobPayloads } from './queue.ts';
 
-type JobHandlers = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
+type JobHandlers = {
+  [Name in keyof JobPayloads]: (payload: JobPayloads[Name], helpers: JobHelpers) => Promise<void>;
+};
 
 /** Migrates the queue's own schema, then runs jobs until the runner is stopped. */
 export async function startRunner(
@@ -30,9 +40,12 @@ export function startWorker(services: Services): Promise<Runner> {
   const handlers: Omit<JobHandlers, 'send-push'> = {
     'send-code': ({ email }) => sendCode(services, email),
     'erase-expired-data': () => eraseExpiredData(services),
+    'refresh-titles': (_payload, { abortSignal }) => refreshTitles(services, abortSignal),
   };
+  const schedules = ['17 * * * * erase-expired-data ?max=1'];
+  if (services.settings.refreshesTitlesWeekly) schedules.push(TITLE_REFRESH_SCHEDULE);
   return startRunner(services, {
     taskList: handlers as TaskList,
-    crontab: '17 * * * * erase-expired-data ?max=1',
+    crontab: schedules.join('\n'),
   });
 }

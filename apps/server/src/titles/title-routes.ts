@@ -10,7 +10,13 @@ import type { FastifyInstance } from 'fastify';
 import { requireSession } from '../accounts/session.ts';
 import { HttpError, parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
-import { createTableCatalog } from './title-table.ts';
+import { getPosterImage } from './poster-store.ts';
+import { searchTitles } from './search-titles.ts';
+import { convertRowToDetail, findTitleRow } from './title-table.ts';
+
+const POSTER_MAX_AGE_SECONDS = 7 * 24 * 60 * 60;
+/** For a drawn poster that replaces artwork whose download failed. */
+const FALLBACK_MAX_AGE_SECONDS = 60 * 60;
 
 const searchType = type({
   query: type.string.atLeastLength(MIN_TITLE_QUERY_LENGTH).atMostLength(MAX_TITLE_QUERY_LENGTH),
@@ -18,27 +24,33 @@ const searchType = type({
 });
 const titleParametersType = type({ externalId: externalIdType });
 
-export function registerTitleRoutes(app: FastifyInstance, { auth, database }: Services): void {
-  const catalog = createTableCatalog(database);
+export function registerTitleRoutes(app: FastifyInstance, services: Services): void {
+  const { auth, database } = services;
 
   app.get('/api/titles', async (request) => {
     await requireSession(auth, request.headers.authorization);
     const search = parseInput(searchType, request.query);
-    return { titles: await catalog.search(search.query, search.type) };
+    return { titles: await searchTitles(database, search.query, search.type) };
   });
 
   app.get('/api/titles/:externalId', async (request) => {
     await requireSession(auth, request.headers.authorization);
-    return { title: await catalog.detail(parseInput(titleParametersType, request.params).externalId) };
+    const row = await findTitleRow(database, parseInput(titleParametersType, request.params).externalId);
+    return { title: row ? convertRowToDetail(row) : null };
   });
 
   // Public, because an image element cannot send a bearer token.
   app.get('/api/posters/:externalId', async (request, reply) => {
-    const title = await catalog.detail(parseInput(titleParametersType, request.params).externalId);
-    if (!title) throw new HttpError(404, 'NOT_FOUND', 'No title has the given externalId');
+    const row = await findTitleRow(database, parseInput(titleParametersType, request.params).externalId);
+    if (!row) throw new HttpError(404, 'NOT_FOUND', 'No title has the given externalId');
+    const image = await getPosterImage(services, row);
+    const maxAge = image || row.poster_path === null ? POSTER_MAX_AGE_SECONDS : FALLBACK_MAX_AGE_SECONDS;
     return reply
-      .headers({ 'cache-control': 'public, max-age=604800', 'cross-origin-resource-policy': 'cross-origin' })
-      .type('image/svg+xml')
-      .send(drawPoster(title));
+      .headers({
+        'cache-control': `public, max-age=${maxAge}`,
+        'cross-origin-resource-policy': 'cross-origin',
+      })
+      .type(image?.contentType ?? 'image/svg+xml')
+      .send(image?.content ?? drawPoster(convertRowToDetail(row)));
   });
 }

@@ -1,97 +1,78 @@
-import { normalizeText } from '@all-one/domain/common';
-import {
-  MAX_TITLE_RESULTS,
-  type TitleCatalog,
-  type TitleDetail,
-  type TitleKind,
-} from '@all-one/domain/titles';
-import { sql, type Selectable } from 'kysely';
+import { compactTitle, convertToDetail, type TitleDetail, type TitleRecord } from '@all-one/domain/titles';
+import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
+import { buildSearchVector } from './search-lexemes.ts';
 
-export interface TitleInput {
-  readonly externalId: string;
-  readonly type: TitleKind;
-  readonly title: string;
-  readonly year: number | null;
-  readonly runtimeMinutes: number | null;
-  readonly rating: number | null;
-  readonly ratingSource: string | null;
+export interface TitleInput extends TitleRecord {
+  /** Original and translated names, which search also matches. */
+  readonly otherNames?: readonly string[];
+  readonly imdbId?: string | null;
+  readonly posterPath?: string | null;
+  /** From 0 to 100. */
   readonly popularity: number;
 }
 
-function splitWords(text: string): string[] {
-  return normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+export type TitleRow = Tables['titles'];
+
+export function getPosterUrl(externalId: string): string {
+  return `/api/posters/${externalId}`;
 }
 
-/** Words both split at punctuation and with it removed, so "spider man" and "spiderman" both match. */
-function listSearchWords(title: string): string[] {
-  const joinedWords = title.split(/\s+/).map((word) => splitWords(word).join(''));
-  return [...splitWords(title), ...joinedWords].filter(Boolean);
+function convertToRow(input: TitleInput): TitleRow {
+  return {
+    external_id: input.externalId,
+    source: input.source,
+    type: input.type,
+    title: input.title,
+    year: input.year,
+    runtime_minutes: input.runtimeMinutes,
+    rating: input.rating,
+    vote_count: input.voteCount,
+    imdb_id: input.imdbId ?? null,
+    poster_path: input.posterPath ?? null,
+    popularity: input.popularity,
+    compact_title: compactTitle(input.title),
+    search_words: buildSearchVector([input.title, ...(input.otherNames ?? [])], input.year),
+  };
 }
 
+/** Inserts or updates `titles` in one statement. Call `refreshPopularTitles` after the last batch. */
 export async function upsertTitles(database: Database, titles: readonly TitleInput[]): Promise<void> {
-  const rows = titles.map((title) => ({
-    external_id: title.externalId,
-    type: title.type,
-    title: title.title,
-    year: title.year,
-    runtime_minutes: title.runtimeMinutes,
-    rating: title.rating,
-    rating_source: title.ratingSource,
-    popularity: title.popularity,
-    compact_title: splitWords(title.title).join(''),
-    search_words: sql<string>`array_to_tsvector(${listSearchWords(title.title)}::text[])`,
-  }));
-  const updates = Object.fromEntries(
-    Object.keys(rows[0] ?? {}).map((column) => [column, sql.ref(`excluded.${column}`)]),
-  );
+  // One statement cannot write a row twice.
+  const rows = [...new Map(titles.map((title) => [title.externalId, convertToRow(title)])).values()];
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const listColumns = (table: string): unknown => sql.join(columns.map((column) => sql.id(table, column)));
   await database
     .insertInto('titles')
     .values(rows)
-    .onConflict((conflict) => conflict.column('external_id').doUpdateSet(updates))
+    .onConflict((conflict) =>
+      conflict
+        .column('external_id')
+        .doUpdateSet(Object.fromEntries(columns.map((column) => [column, sql.id('excluded', column)])))
+        .where(sql<boolean>`(${listColumns('titles')}) is distinct from (${listColumns('excluded')})`),
+    )
     .execute();
 }
 
-function convertToDetail(row: Selectable<Tables['titles']>): TitleDetail {
-  return {
-    externalId: row.external_id,
-    title: row.title,
-    year: String(row.year ?? ''),
-    type: row.type,
-    posterUrl: `/api/posters/${row.external_id}`,
-    runtime: row.runtime_minutes ? `${row.runtime_minutes} min` : null,
-    rating: row.rating,
-    ratingSource: row.rating_source,
-  };
+/** Searches keep running meanwhile. */
+export async function refreshPopularTitles(database: Database): Promise<void> {
+  await sql`refresh materialized view concurrently popular_titles`.execute(database);
+  await sql`analyze titles, popular_titles`.execute(database);
 }
 
-export function createTableCatalog(database: Database): TitleCatalog {
-  return {
-    async search(query, type) {
-      const words = splitWords(query);
-      if (words.length === 0) return [];
-      // The words hold only letters and digits, so none can act as a tsquery operator.
-      const prefixQuery = words.map((word) => `${word}:*`).join(' & ');
-      const rows = await database
-        .selectFrom('titles')
-        .selectAll()
-        .where(sql<boolean>`search_words @@ ${prefixQuery}::tsquery`)
-        .where('type', 'in', type ? [type] : ['movie', 'series'])
-        .orderBy(sql`compact_title = ${words.join('')}`, 'desc')
-        .orderBy('popularity', 'desc')
-        .orderBy('external_id')
-        .limit(MAX_TITLE_RESULTS)
-        .execute();
-      return rows.map(convertToDetail);
-    },
-    async detail(externalId) {
-      const row = await database
-        .selectFrom('titles')
-        .selectAll()
-        .where('external_id', '=', externalId)
-        .executeTakeFirst();
-      return row ? convertToDetail(row) : null;
-    },
-  };
+export async function hasTitles(database: Database): Promise<boolean> {
+  return (await database.selectFrom('titles').select('external_id').limit(1).execute()).length > 0;
+}
+
+export function findTitleRow(database: Database, externalId: string): Promise<TitleRow | undefined> {
+  return database.selectFrom('titles').selectAll().where('external_id', '=', externalId).executeTakeFirst();
+}
+
+export function convertRowToDetail(row: TitleRow): TitleDetail {
+  return convertToDetail(
+    { ...row, externalId: row.external_id, runtimeMinutes: row.runtime_minutes, voteCount: row.vote_count },
+    getPosterUrl(row.external_id),
+  );
 }
