@@ -1,0 +1,79 @@
+import { deleteWorkout, readSourceDrafts, startWorkout, type WorkoutSource } from '@all-one/domain/fitness';
+import { useRef, useState, type ReactNode } from 'react';
+import { useCommandContext, useServices, useSession, useToday } from '../../services';
+import { openRecord } from '../navigation';
+import { ConfirmSheet } from '../sheet/action-sheet';
+import { useMutations } from '../snackbar/snackbar';
+import { useActiveWorkouts, usePlannedWorkouts } from './workout-hooks';
+
+export interface WorkoutStarter {
+  /** Starts a session and opens it. If one is active, it first offers to resume or discard that. */
+  readonly requestStart: (source: WorkoutSource) => void;
+  /** Calls `onContinue` at once if no workout is active, or else after the user discards it. */
+  readonly confirmNoActiveWorkout: (onContinue: () => void) => void;
+  /** The question. The calling component must render it. */
+  readonly sheet: ReactNode;
+}
+
+export function useWorkoutStarter(): WorkoutStarter {
+  const context = useCommandContext();
+  const { store } = useSession();
+  const { clock } = useServices();
+  const { transact, deleteWithUndo } = useMutations();
+  const today = useToday();
+  const todaysOccurrences = usePlannedWorkouts({ from: today, to: today });
+  const activeWorkouts = useActiveWorkouts();
+  const activeWorkout = activeWorkouts?.[0];
+  const [blockedAction, setBlockedAction] = useState<{ onContinue: () => void } | null>(null);
+  const isStartingRef = useRef(false);
+
+  /** Starting a template on a day for which it is planned fulfils the plan. */
+  function resolveSource(source: WorkoutSource): WorkoutSource {
+    if (source.type !== 'template') return source;
+    const occurrence = todaysOccurrences?.find(({ plan }) => plan.templateId === source.template.id);
+    return occurrence ? { type: 'planned', occurrence } : source;
+  }
+
+  async function startSession(source: WorkoutSource): Promise<void> {
+    const drafts = await readSourceDrafts(store, source);
+    const operations = startWorkout(context, source, drafts, clock.localTime.getSnapshot());
+    if (await transact(operations)) openRecord('/fitness/session', operations[0]);
+  }
+
+  function startSessionOnce(source: WorkoutSource): void {
+    // A double tap must not start two workouts.
+    if (isStartingRef.current) return;
+    isStartingRef.current = true;
+    void startSession(resolveSource(source)).finally(() => (isStartingRef.current = false));
+  }
+
+  function confirmNoActiveWorkout(onContinue: () => void): void {
+    if (activeWorkout) setBlockedAction({ onContinue });
+    else if (activeWorkouts) onContinue();
+  }
+
+  const sheet = blockedAction && activeWorkout && (
+    <ConfirmSheet
+      title="A workout is in progress"
+      message={`Resume ${activeWorkout.name}, or discard it to start a new one.`}
+      actions={[
+        { label: 'Resume', onPress: () => openRecord('/fitness/session', activeWorkout) },
+        {
+          label: 'Discard',
+          isDestructive: true,
+          onPress() {
+            deleteWithUndo(deleteWorkout(activeWorkout), 'Workout discarded');
+            blockedAction.onContinue();
+          },
+        },
+      ]}
+      onDismiss={() => setBlockedAction(null)}
+    />
+  );
+
+  return {
+    requestStart: (source) => confirmNoActiveWorkout(() => startSessionOnce(source)),
+    confirmNoActiveWorkout,
+    sheet,
+  };
+}

@@ -1,0 +1,71 @@
+import { createRecord, editRecord, type CommandContext, type DataStore, type Operation } from '@all-one/sync';
+import type { LocalTime } from '../common/index.ts';
+import { copyBlock, createBlocks, type BlockDraft } from './drafts.ts';
+import { WORKOUT_CONTENT, workoutEntity, type Workout, type WorkoutTemplate } from './entities.ts';
+import { readBlocks, readTemplateDrafts } from './readers.ts';
+import type { WorkoutOccurrence } from './schedule.ts';
+
+export type WorkoutSource =
+  | { readonly type: 'empty' }
+  | { readonly type: 'template'; readonly template: WorkoutTemplate }
+  | { readonly type: 'repeat'; readonly workout: Workout }
+  | { readonly type: 'planned'; readonly occurrence: WorkoutOccurrence };
+
+/** `time` is HH:MM. */
+export function getDefaultWorkoutName(time: string): string {
+  if (time < '12:00') return 'Morning workout';
+  return time < '17:00' ? 'Afternoon workout' : 'Evening workout';
+}
+
+/** Reads the exercises and suggested sets with which a workout from `source` begins. */
+export async function readSourceDrafts(store: DataStore, source: WorkoutSource): Promise<BlockDraft[]> {
+  switch (source.type) {
+    case 'empty':
+      return [];
+    case 'template':
+      return readTemplateDrafts(store, source.template);
+    case 'repeat':
+      return (await readBlocks(store, WORKOUT_CONTENT, source.workout)).map(copyBlock);
+    case 'planned': {
+      const { spaceId, templateId } = source.occurrence.plan;
+      return templateId === null ? [] : readTemplateDrafts(store, { spaceId, id: templateId });
+    }
+  }
+}
+
+function activateWorkout(
+  context: CommandContext,
+  source: WorkoutSource,
+  { date, time }: LocalTime,
+): Operation {
+  const fields = { status: 'active', date, startedAt: context.getTime() } as const;
+  switch (source.type) {
+    case 'empty':
+      return createRecord(context, workoutEntity, { ...fields, name: getDefaultWorkoutName(time) });
+    case 'template': {
+      const { name, id } = source.template;
+      return createRecord(context, workoutEntity, { ...fields, name, templateId: id });
+    }
+    case 'repeat': {
+      const { name, templateId } = source.workout;
+      return createRecord(context, workoutEntity, { ...fields, name, templateId });
+    }
+    case 'planned': {
+      const { plan, date: scheduledFor } = source.occurrence;
+      if (plan.repeatRule === null) return editRecord(workoutEntity, plan, fields);
+      const { name, templateId, id: seriesId } = plan;
+      return createRecord(context, workoutEntity, { ...fields, name, templateId, seriesId, scheduledFor });
+    }
+  }
+}
+
+/** The first operation is also the active workout's `RecordRef`. */
+export function startWorkout(
+  context: CommandContext,
+  source: WorkoutSource,
+  drafts: readonly BlockDraft[],
+  localTime: LocalTime,
+): [Operation, ...Operation[]] {
+  const workout = activateWorkout(context, source, localTime);
+  return [workout, ...createBlocks(context, WORKOUT_CONTENT, workout, drafts)];
+}
