@@ -1,7 +1,14 @@
 import { createRecord, deleteRecord, editRecord, type CommandContext, type Operation } from '@all-one/sync';
 import { type } from 'arktype';
 import { Temporal } from 'temporal-polyfill';
-import { createIntegerType, dateType, noteType, timeType } from '../common/index.ts';
+import {
+  createDecimalType,
+  createIntegerType,
+  dateType,
+  noteType,
+  recordIdType,
+  timeType,
+} from '../common/index.ts';
 import type { ExerciseBlock } from './blocks.ts';
 import { createBlocks, type BlockDraft } from './drafts.ts';
 import {
@@ -14,7 +21,7 @@ import {
   type Workout,
 } from './entities.ts';
 import { buildCommonExercise, createExercise, findExerciseByName } from './exercises.ts';
-import type { Distance } from './measures.ts';
+import { MAX_DISTANCE, type Distance } from './measures.ts';
 import { finalizeSets } from './sets.ts';
 
 const durationType = createIntegerType(0, 7 * 86_400).configure({
@@ -28,12 +35,17 @@ export const finishFormType = type({
   note: noteType,
   durationSec: durationType.or('null'),
 });
-export const pastWorkoutFormType = finishFormType.merge({ date: dateType, time: timeType });
+const pastWorkoutFormType = finishFormType.merge({ date: dateType, time: timeType });
 /** An imported workout can be edited without being given a rating. */
 export const workoutDetailsFormType = pastWorkoutFormType.merge({ rating: ratingType.or('null') });
+export const logFormType = pastWorkoutFormType.omit('name').merge({
+  activity: "'workout' | 'run'",
+  templateId: recordIdType.or('null'),
+  distance: createDecimalType(0, MAX_DISTANCE).or('null'),
+});
 
 export type FinishValues = typeof finishFormType.infer;
-export type PastWorkoutValues = typeof pastWorkoutFormType.infer;
+export type PastWorkoutValues = typeof pastWorkoutFormType.infer & Partial<Pick<Workout, 'templateId'>>;
 export type WorkoutDetails = typeof workoutDetailsFormType.infer;
 
 /** Null while the workout is unfinished, or if its length was not recorded. */
@@ -54,7 +66,8 @@ export function finishWorkout(
   { durationSec = null, ...fields }: Partial<FinishValues> & Pick<FinishValues, 'rating'>,
 ): Operation[] {
   const now = context.getTime();
-  const endedAt = durationSec === null ? now : (workout.startedAt ?? now) + durationSec * 1000;
+  const endedAt =
+    durationSec === null ? (workout.endedAt ?? now) : (workout.startedAt ?? now) + durationSec * 1000;
   return [
     ...finalizeSets(blocks),
     editRecord(workoutEntity, workout, { ...fields, status: 'done', endedAt, rest: null }),
@@ -91,7 +104,7 @@ export function updateWorkoutDetails(
 /** Records a done workout without a live session. The first operation is also its `RecordRef`. */
 export function logPastWorkout(
   context: CommandContext,
-  values: PastWorkoutValues & { readonly templateId?: string },
+  values: PastWorkoutValues,
   drafts: readonly BlockDraft[],
   timeZone: string,
 ): [Operation, ...Operation[]] {

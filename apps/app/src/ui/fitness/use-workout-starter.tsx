@@ -1,9 +1,10 @@
 import { deleteWorkout, readSourceDrafts, startWorkout, type WorkoutSource } from '@all-one/domain/fitness';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommandContext, useServices, useSession, useToday } from '../../services';
 import { openRecord } from '../navigation';
 import { ConfirmSheet } from '../sheet/action-sheet';
 import { useMutations } from '../snackbar/snackbar';
+import { useExclusiveAction } from './use-exclusive-action';
 import { useActiveWorkouts, usePlannedWorkouts } from './workout-hooks';
 
 export interface WorkoutStarter {
@@ -25,7 +26,6 @@ export function useWorkoutStarter(): WorkoutStarter {
   const activeWorkouts = useActiveWorkouts();
   const activeWorkout = activeWorkouts?.[0];
   const [blockedAction, setBlockedAction] = useState<{ onContinue: () => void } | null>(null);
-  const isStartingRef = useRef(false);
 
   /** Starting a template on a day for which it is planned fulfils the plan. */
   function resolveSource(source: WorkoutSource): WorkoutSource {
@@ -34,18 +34,11 @@ export function useWorkoutStarter(): WorkoutStarter {
     return occurrence ? { type: 'planned', occurrence } : source;
   }
 
-  async function startSession(source: WorkoutSource): Promise<void> {
+  const startSession = useExclusiveAction(async (source: WorkoutSource) => {
     const drafts = await readSourceDrafts(store, source);
     const operations = startWorkout(context, source, drafts, clock.localTime.getSnapshot());
     if (await transact(operations)) openRecord('/fitness/session', operations[0]);
-  }
-
-  function startSessionOnce(source: WorkoutSource): void {
-    // A double tap must not start two workouts.
-    if (isStartingRef.current) return;
-    isStartingRef.current = true;
-    void startSession(resolveSource(source)).finally(() => (isStartingRef.current = false));
-  }
+  });
 
   function confirmNoActiveWorkout(onContinue: () => void): void {
     if (activeWorkout) setBlockedAction({ onContinue });
@@ -72,7 +65,7 @@ export function useWorkoutStarter(): WorkoutStarter {
   );
 
   return {
-    requestStart: (source) => confirmNoActiveWorkout(() => startSessionOnce(source)),
+    requestStart: (source) => confirmNoActiveWorkout(() => startSession(resolveSource(source))),
     confirmNoActiveWorkout,
     sheet,
   };

@@ -1,0 +1,171 @@
+import {
+  completeSet,
+  FIGURE_ERRORS,
+  isMissingReps,
+  isSuggestedSet,
+  workoutSetEntity,
+  type ContentEntities,
+  type ExerciseEntry,
+  type FigureName,
+  type SetEntry,
+} from '@all-one/domain/fitness';
+import { deleteRecord, editRecord } from '@all-one/sync';
+import { memo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useCommandContext } from '../../../services';
+import {
+  Checkbox,
+  FieldMessage,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  SwipeRow,
+  Text,
+  useMutations,
+  usePalette,
+} from '../../../ui';
+import { useFitnessFormatter } from '../../../ui/fitness/use-fitness-formatter';
+import { getSetLabel, getSetMarker } from '../labels';
+import { RecordBadge } from '../workout-stats';
+import { getContentEntities, type EditorMode } from './editor-mode';
+import { FigureInput } from './figure-input';
+import { SetColumns } from './set-columns';
+import { useSetInput } from './use-set-input';
+
+export function useDeleteSet({ setEntity }: ContentEntities, set: SetEntry): () => void {
+  const { deleteWithUndo } = useMutations();
+  return () => deleteWithUndo([deleteRecord(setEntity, set)], 'Set deleted');
+}
+
+interface SetMarkerProps {
+  readonly set: SetEntry;
+  readonly setNumber: number;
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+function SetMarker({ set, setNumber, label, onPress }: SetMarkerProps): ReactNode {
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${label} options`}
+      onPress={onPress}
+      style={styles.marker}
+    >
+      <>
+        <Text variant="titleMedium" tone="accent">
+          {getSetMarker(set.kind, setNumber)}
+        </Text>
+        {set.rpe !== null && <Text variant="labelSmall" tone="mutedText">{`@${set.rpe}`}</Text>}
+      </>
+    </TouchableRipple>
+  );
+}
+
+interface SetRowProps {
+  readonly mode: EditorMode;
+  readonly entry: ExerciseEntry;
+  readonly exerciseName: string;
+  readonly set: SetEntry;
+  readonly setNumber: number;
+  readonly previousSet: SetEntry | undefined;
+  readonly isRecord: boolean;
+  /** The rest that ticking the set starts. */
+  readonly restSec: number;
+  readonly onOpenOptions: (setId: string) => void;
+}
+
+export const SetRow = memo(function SetRow({
+  mode,
+  entry,
+  exerciseName,
+  set,
+  setNumber,
+  previousSet,
+  isRecord,
+  restSec,
+  onOpenOptions,
+}: SetRowProps): ReactNode {
+  const palette = usePalette();
+  const context = useCommandContext();
+  const { transact } = useMutations();
+  const { formatSet } = useFitnessFormatter();
+  const input = useSetInput(getContentEntities(mode), set);
+  const deleteSet = useDeleteSet(getContentEntities(mode), set);
+  // Set on blur or on a tick, because text such as "25:" is invalid only on its way to being valid.
+  const [errorName, setErrorName] = useState<FigureName>();
+  const label = getSetLabel(exerciseName, set.kind, setNumber);
+
+  function logSet(): void {
+    const invalidName = input.invalidName ?? (isMissingReps(entry.kind, set) ? 'reps' : undefined);
+    setErrorName(invalidName);
+    if (invalidName) return;
+    Keyboard.dismiss();
+    void transact(completeSet(context, entry, set, restSec));
+  }
+
+  function renderFigure(name: FigureName): ReactNode {
+    return (
+      <FigureInput
+        name={name}
+        setLabel={label}
+        value={input.getText(name)}
+        isSuggested={mode !== 'template' && isSuggestedSet(set)}
+        isCompleted={set.isCompleted}
+        isInvalid={errorName === name}
+        onChangeText={(text) => {
+          setErrorName(undefined);
+          input.changeText(name, text);
+        }}
+        onBlur={() => {
+          setErrorName(input.invalidName);
+          input.endEditing();
+        }}
+      />
+    );
+  }
+
+  return (
+    <SwipeRow onDelete={deleteSet}>
+      <View style={set.isCompleted && { backgroundColor: palette.accentPanel }}>
+        <SetColumns
+          mode={mode}
+          kind={entry.kind}
+          marker={
+            <SetMarker set={set} setNumber={setNumber} label={label} onPress={() => onOpenOptions(set.id)} />
+          }
+          previous={<Text tone="mutedText">{(previousSet && formatSet(previousSet)) || '–'}</Text>}
+          renderFigure={renderFigure}
+          checkbox={
+            <Checkbox
+              label={`Log ${label}`}
+              isChecked={set.isCompleted}
+              onChange={(isCompleted) =>
+                isCompleted ? logSet() : transact([editRecord(workoutSetEntity, set, { isCompleted })])
+              }
+            />
+          }
+        />
+        {errorName && <FieldMessage error={FIGURE_ERRORS[errorName]} />}
+        {isRecord && set.isCompleted && (
+          <View aria-live="polite" style={styles.record}>
+            <RecordBadge text="Personal record" />
+          </View>
+        )}
+      </View>
+    </SwipeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  marker: {
+    width: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  record: { paddingLeft: MIN_TOUCH_SIZE + spacing.md, paddingBottom: spacing.sm },
+});

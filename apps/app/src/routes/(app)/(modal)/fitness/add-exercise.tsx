@@ -1,0 +1,1 @@
+export { AddWorkoutExerciseScreen as default } from '../../../../features/fitness/editor/add-exercise-screen';

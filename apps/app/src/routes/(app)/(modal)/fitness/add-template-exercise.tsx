@@ -1,0 +1,1 @@
+export { AddTemplateExerciseScreen as default } from '../../../../features/fitness/editor/add-exercise-screen';

@@ -1,0 +1,1 @@
+export { LogWorkoutScreen as default } from '../../../../features/fitness/workouts/log-workout-screen';

@@ -1,0 +1,1 @@
+export { ScheduleTemplateScreen as default } from '../../../../features/fitness/templates/schedule-screens';

@@ -1,0 +1,1 @@
+export { ScheduleWorkoutScreen as default } from '../../../../features/fitness/templates/schedule-screens';

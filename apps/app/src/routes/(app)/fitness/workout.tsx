@@ -1,0 +1,1 @@
+export { WorkoutScreen as default } from '../../../features/fitness/workouts/workout-screen';
