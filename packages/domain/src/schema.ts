@@ -1,6 +1,7 @@
 import { createSchema } from '@all-one/sync';
 import { calendarEntities } from './calendar/entities.ts';
 import { lastUsedEntity } from './common/last-used.ts';
+import { fitnessEntities } from './fitness/entities.ts';
 import { mealEntities } from './meals/entities.ts';
 import { moneyEntities } from './money/entities.ts';
 import { planEntities } from './plan/entities.ts';
@@ -14,6 +15,7 @@ export const schema = createSchema([
   settingsEntity,
   friendshipEntity,
   ...moneyEntities,
+  ...fitnessEntities,
   ...planEntities,
   ...calendarEntities,
   ...mealEntities,
