@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { FirstSyncScreen } from '../features/account/first-sync-screen';
+import { ActiveWorkoutHost } from '../features/fitness/session/active-workout-host';
 import { MergedItemCompleter } from '../features/plan/merged-item-completer';
 import { SessionContext, useObservable, useObservableProperty, useServices, useSession } from '../services';
 import { SnackbarHost, SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
@@ -43,6 +44,7 @@ function AppFrame(): ReactNode {
         <VStack fill>{isInitialized ? <AppStack /> : <FirstSyncScreen />}</VStack>
         <SnackbarHost />
         <ConnectionBanner />
+        {isInitialized && <ActiveWorkoutHost showsBar={showsBottomBars} />}
         {showsBottomBars && !isWide && <NavigationBar isRail={false} />}
       </VStack>
     </View>

@@ -15,6 +15,7 @@ export function TabsLayout(): ReactNode {
       <Tabs.Screen name="index" />
       <Tabs.Screen name="plan" />
       <Tabs.Screen name="money" />
+      <Tabs.Screen name="fitness" />
       <Tabs.Screen name="more" />
     </Tabs>
   );
