@@ -7,6 +7,7 @@ import {
   type ItemDraft,
 } from '../shopping/index.ts';
 import type { MealEntry } from './entities.ts';
+import type { MealDay } from './queries.ts';
 
 /** What a recipe says after the product: "onion, finely chopped", "salt to taste". */
 const PREPARATION_SUFFIX = /(.)(?:, .*| to (?:taste|serve))$/i;
@@ -35,4 +36,13 @@ export function gatherIngredients(entries: readonly MealEntry[]): Ingredient[] {
       isBought: false,
     })),
   }));
+}
+
+/** The dates from `today` on that have ingredients or, if there are none, the earlier ones that do. */
+export function listDatesToShopFor(days: readonly MealDay[], today: string): string[] {
+  const dates = days
+    .filter(({ entries }) => entries.some(({ ingredients }) => ingredients !== ''))
+    .map(({ date }) => date);
+  const upcomingDates = dates.filter((date) => date >= today);
+  return upcomingDates.length > 0 ? upcomingDates : dates;
 }

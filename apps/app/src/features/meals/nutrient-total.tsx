@@ -1,0 +1,50 @@
+import type { MealDetails, NutritionTotals } from '@all-one/domain/meals';
+import type { ReactNode } from 'react';
+import { useSettings } from '../../services';
+import { ProgressBar, Text, useFormatter, usePalette, VStack } from '../../ui';
+
+const NUTRIENTS = {
+  kcal: { label: 'Calories', unit: 'kcal', targetName: 'kcalTarget' },
+  proteinG: { label: 'Protein', unit: 'g protein', targetName: 'proteinTarget' },
+} as const;
+
+interface NutrientTotalProps {
+  readonly nutrient: keyof NutritionTotals;
+  readonly totals: NutritionTotals;
+  readonly isProminent?: boolean;
+}
+
+/** A day's calories or protein, against the user's target if they have one. */
+export function NutrientTotal({ nutrient, totals, isProminent }: NutrientTotalProps): ReactNode {
+  const palette = usePalette();
+  const { formatNumber } = useFormatter();
+  const { label, unit, targetName } = NUTRIENTS[nutrient];
+  const target = useSettings()?.[targetName] ?? null;
+  const total = totals[nutrient];
+  // The protein target is a minimum, so only calories can be over.
+  const excess = nutrient === 'kcal' && target !== null ? total - target : 0;
+  const variant = isProminent ? 'bodyMedium' : 'bodySmall';
+  return (
+    <VStack gap="xs">
+      <Text variant={variant} tone="mutedText">
+        <Text variant={isProminent ? 'headlineSmall' : 'labelMedium'}>{formatNumber(total)}</Text>
+        {target === null ? ` ${unit}` : ` / ${formatNumber(target)} ${unit}`}
+        {excess > 0 && <Text variant={variant} tone="error">{` ${formatNumber(excess)}\u00A0over`}</Text>}
+      </Text>
+      {target !== null && (
+        <ProgressBar label={label} fraction={total / target} color={excess > 0 ? palette.error : undefined} />
+      )}
+    </VStack>
+  );
+}
+
+/** "500 kcal · 30 g protein", without the figures that the meal lacks. */
+export function useNutritionLabel({ kcal, proteinG }: MealDetails): string {
+  const { formatNumber } = useFormatter();
+  return [
+    kcal !== null && `${formatNumber(kcal)} kcal`,
+    proteinG !== null && `${formatNumber(proteinG)} g protein`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

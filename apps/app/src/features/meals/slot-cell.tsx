@@ -1,0 +1,96 @@
+import type { MealDay, MealEntry, MealSlot } from '@all-one/domain/meals';
+import { use, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import {
+  getItemKey,
+  Icon,
+  radius,
+  spacing,
+  SwipeContext,
+  SwipeRow,
+  Text,
+  useFormatter,
+  usePalette,
+  VStack,
+} from '../../ui';
+import { useDeleteMeal, useEatersLabel } from './meal-hooks';
+import { openMeal, openNewMeal } from './meal-navigation';
+
+interface MealTileProps {
+  readonly entry: MealEntry;
+  /** Such as "lunch on Monday", which sighted users read from the tile's position. */
+  readonly cellLabel: string;
+  readonly isEaten: boolean;
+}
+
+function MealTile({ entry, cellLabel, isEaten }: MealTileProps): ReactNode {
+  const palette = usePalette();
+  const swipe = use(SwipeContext);
+  const eatersLabel = useEatersLabel(entry);
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={[entry.name, cellLabel, eatersLabel].filter(Boolean).join(', ')}
+      accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+      onAccessibilityAction={swipe?.onDelete}
+      onPress={() => !swipe?.isSwiping() && openMeal(entry)}
+      style={[styles.tile, { backgroundColor: isEaten ? palette.accentContainer : palette.panel }]}
+    >
+      <VStack>
+        <Text variant="labelMedium" numberOfLines={3} style={styles.tileText}>
+          {entry.name}
+        </Text>
+        {eatersLabel !== '' && (
+          <Text variant="labelSmall" tone="mutedText" numberOfLines={1} style={styles.tileText}>
+            {eatersLabel}
+          </Text>
+        )}
+      </VStack>
+    </TouchableRipple>
+  );
+}
+
+function SwipeableMealTile(props: MealTileProps): ReactNode {
+  return (
+    <SwipeRow isCompact onDelete={useDeleteMeal(props.entry)}>
+      <MealTile {...props} />
+    </SwipeRow>
+  );
+}
+
+/** The meals of one slot of one day, or a button that adds the first. */
+export function SlotCell({ day, slot }: { day: MealDay; slot: MealSlot }): ReactNode {
+  const palette = usePalette();
+  const { formatDate } = useFormatter();
+  const cellLabel = `${slot} on ${formatDate(day.date, 'weekday')}`;
+  const entries = day.entries.filter((entry) => entry.slot === slot);
+  if (entries.length === 0) {
+    return (
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={`Add ${cellLabel}`}
+        onPress={() => openNewMeal(day.date, slot)}
+        style={[styles.tile, styles.emptyTile, { borderColor: palette.divider }]}
+      >
+        <Icon name="plus" size={18} color={palette.outline} />
+      </TouchableRipple>
+    );
+  }
+  return entries.map((entry) => (
+    <SwipeableMealTile
+      key={getItemKey(entry)}
+      entry={entry}
+      cellLabel={cellLabel}
+      isEaten={day.eatenEntries.includes(entry)}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  tile: { minHeight: 56, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.md },
+  emptyTile: { alignItems: 'center', borderWidth: 1 },
+  tileText: { textAlign: 'center' },
+});

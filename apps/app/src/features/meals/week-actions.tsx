@@ -1,0 +1,80 @@
+import { addDays, formatCount, type DateRange } from '@all-one/domain/common';
+import {
+  createDefaultPlan,
+  repeatWeek,
+  selectMeals,
+  type MealEntry,
+  type MealPlan,
+} from '@all-one/domain/meals';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useCommandContext, useQuery } from '../../services';
+import { ActionSheet, IconButton, MenuButton, ShareSheet, useMutations } from '../../ui';
+import { useStoreCopies } from './meal-hooks';
+import { openIngredients, openTargets } from './meal-navigation';
+
+const REPEAT_WEEK_COUNTS = [1, 2, 4, 8];
+
+interface WeekProps {
+  readonly week: DateRange;
+  /** The entries that the grid shows. */
+  readonly entries: readonly MealEntry[];
+}
+
+function RepeatWeekSheet({ week, entries, onDismiss }: WeekProps & { onDismiss: () => void }): ReactNode {
+  const context = useCommandContext();
+  const storeCopies = useStoreCopies();
+  const laterEntries = useQuery(
+    selectMeals({ from: addDays(week.to, 1), to: addDays(week.to, 7 * Math.max(...REPEAT_WEEK_COUNTS)) }),
+  );
+  if (!laterEntries) return null;
+  return (
+    <ActionSheet
+      title="Repeat this week"
+      onDismiss={onDismiss}
+      actions={REPEAT_WEEK_COUNTS.map((weekCount) => ({
+        label: weekCount === 1 ? 'Next week' : `The next ${formatCount(weekCount, 'week')}`,
+        onPress: () => storeCopies(repeatWeek(context, entries, weekCount, laterEntries)),
+      }))}
+    />
+  );
+}
+
+/** The buttons in the header of the week screen. */
+export function WeekActions({ plan, week, entries }: WeekProps & { plan: MealPlan | undefined }): ReactNode {
+  const context = useCommandContext();
+  const { transact } = useMutations();
+  const [openSheet, setOpenSheet] = useState<'share' | 'repeat' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function sharePlan(): void {
+    if (!plan) void transact([createDefaultPlan(context)]);
+    setOpenSheet('share');
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="cart-plus"
+        label="Add to shopping list"
+        onPress={() => openIngredients(week.from, 'week')}
+      />
+      <IconButton icon="account-multiple-plus-outline" label="Share plan" onPress={sharePlan} />
+      <MenuButton
+        title="Meals"
+        actions={[
+          entries.length > 0 && {
+            label: 'Repeat this week',
+            icon: 'repeat',
+            onPress: () => setOpenSheet('repeat'),
+          },
+          { label: 'Saved meals', icon: 'bookmark-outline', onPress: () => router.navigate('/meals/saved') },
+          { label: 'Nutrition targets', icon: 'target', onPress: openTargets },
+          { label: 'Your plans', icon: 'notebook-outline', onPress: () => router.navigate('/meals/plans') },
+        ]}
+      />
+      {openSheet === 'share' && plan && <ShareSheet item={plan} onDismiss={closeSheet} />}
+      {openSheet === 'repeat' && <RepeatWeekSheet week={week} entries={entries} onDismiss={closeSheet} />}
+    </>
+  );
+}

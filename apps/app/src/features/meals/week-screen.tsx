@@ -1,0 +1,129 @@
+import { addDays, setLastUsed, type DateRange } from '@all-one/domain/common';
+import {
+  findFreeSlot,
+  getMealWeek,
+  mealPlanEntity,
+  repeatWeek,
+  selectMeals,
+  type MealEntry,
+  type MealPlan,
+} from '@all-one/domain/meals';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCommandContext, useCurrentItem, useQuery, useToday } from '../../services';
+import {
+  ChipGroup,
+  FloatingButton,
+  Notice,
+  PeriodSwitcher,
+  Screen,
+  spacing,
+  useFormatter,
+  useMutations,
+  useSharingLabel,
+} from '../../ui';
+import { useMealDays } from '../../ui/meals/use-meal-days';
+import { useShareableItemOptions } from '../../ui/sharing/shareable-item-chooser';
+import { useDateParam, useStoreCopies } from './meal-hooks';
+import { openNewMeal } from './meal-navigation';
+import { WeekActions } from './week-actions';
+import { WeekGrid } from './week-grid';
+
+function WeekSwitcher({ week, today }: { week: DateRange; today: string }): ReactNode {
+  const { formatDate } = useFormatter();
+  const year = week.to.slice(0, 4);
+  const title = `${formatDate(week.from, 'dayMonth')} – ${formatDate(week.to, 'dayMonth')}`;
+  return (
+    <PeriodSwitcher
+      unit="week"
+      title={today.startsWith(year) ? title : `${title} ${year}`}
+      onStep={(direction) => router.setParams({ date: addDays(week.from, 7 * direction) })}
+      onReset={
+        week.from === getMealWeek(today).from ? undefined : () => router.setParams({ date: undefined })
+      }
+    />
+  );
+}
+
+function EmptyWeekNotice({
+  week,
+  isShown,
+}: {
+  week: DateRange;
+  isShown: (entry: MealEntry) => boolean;
+}): ReactNode {
+  const context = useCommandContext();
+  const storeCopies = useStoreCopies();
+  const previousEntries = useQuery(selectMeals(getMealWeek(addDays(week.from, -7))))?.filter(isShown);
+  if (!previousEntries) return null;
+  const repeatAction = {
+    label: 'Repeat last week',
+    onPress: () => storeCopies(repeatWeek(context, previousEntries, 1, [])),
+  };
+  return (
+    <View style={styles.inset}>
+      {previousEntries.length > 0 ? (
+        <Notice message="Nothing planned." action={repeatAction} />
+      ) : (
+        <Notice message="Tap a slot to plan a meal." />
+      )}
+    </View>
+  );
+}
+
+function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan | undefined }): ReactNode {
+  const context = useCommandContext();
+  const { transact } = useMutations();
+  const today = useToday();
+  const week = getMealWeek(useDateParam());
+  const sharingLabel = useSharingLabel(plan?.spaceId);
+  const planOptions = useShareableItemOptions(plans);
+  const [showsAllPlans, setShowsAllPlans] = useState(true);
+  const isShown = (entry: MealEntry): boolean => showsAllPlans || entry.spaceId === plan?.spaceId;
+  // The totals stay those of all plans, because the targets apply to all that the user eats.
+  const days = useMealDays(week)?.map((day) => ({ ...day, entries: day.entries.filter(isShown) }));
+  const entries = days?.flatMap((day) => day.entries);
+  const defaultDay = days?.find(({ date }) => date === today) ?? days?.[0];
+
+  function selectPlan(spaceId: string | undefined): void {
+    const chosenPlan = plans.find((candidate) => candidate.spaceId === spaceId);
+    setShowsAllPlans(!chosenPlan);
+    if (chosenPlan) void transact(setLastUsed(context, mealPlanEntity, chosenPlan));
+  }
+
+  return (
+    <Screen
+      title="Meals"
+      subtitle={[plans.length > 1 && plan?.name, sharingLabel].filter(Boolean).join(' · ')}
+      headerActions={<WeekActions plan={plan} week={week} entries={entries ?? []} />}
+    >
+      <WeekSwitcher week={week} today={today} />
+      {plans.length > 1 && (
+        <View style={styles.inset}>
+          <ChipGroup
+            label="Plans shown"
+            options={[{ value: undefined, label: 'All' }, ...planOptions]}
+            value={showsAllPlans ? undefined : plan?.spaceId}
+            onChange={selectPlan}
+          />
+        </View>
+      )}
+      {entries?.length === 0 && <EmptyWeekNotice week={week} isShown={isShown} />}
+      {days && <WeekGrid key={week.from} days={days} />}
+      {defaultDay && (
+        <FloatingButton
+          label="Add meal"
+          onPress={() => openNewMeal(defaultDay.date, findFreeSlot(defaultDay.entries))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function MealWeekScreen(): ReactNode {
+  const plans = useCurrentItem(mealPlanEntity);
+  return plans && <WeekView plans={plans.items} plan={plans.currentItem} />;
+}
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

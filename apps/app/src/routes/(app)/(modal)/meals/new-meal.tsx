@@ -1,0 +1,1 @@
+export { NewMealScreen as default } from '../../../../features/meals/meal-form';

@@ -1,0 +1,1 @@
+export { NewSavedMealScreen as default } from '../../../../features/meals/saved-meal-form';

@@ -1,0 +1,1 @@
+export { EditSavedMealScreen as default } from '../../../../features/meals/saved-meal-form';

@@ -1,0 +1,1 @@
+export { MealDayScreen as default } from '../../../features/meals/day-screen';

@@ -1,0 +1,1 @@
+export { MealWeekScreen as default } from '../../../features/meals/week-screen';

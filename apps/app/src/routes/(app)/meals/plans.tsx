@@ -1,0 +1,1 @@
+export { MealPlansScreen as default } from '../../../features/meals/plans-screen';

@@ -1,0 +1,1 @@
+export { SavedMealsScreen as default } from '../../../features/meals/saved-meals-screen';
