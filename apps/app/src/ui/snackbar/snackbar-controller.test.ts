@@ -1,0 +1,58 @@
+import { transactionEntity } from '@all-one/domain/money';
+import { deleteRecord } from '@all-one/sync';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createMemoryAccount } from '../../../../../test/support/memory-account.ts';
+import { buildPounds, buildSpending } from '../../../../../test/support/money-records.ts';
+import { SnackbarController } from './snackbar-controller.ts';
+
+let account, controller, records;
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  account = await createMemoryAccount();
+  controller = new SnackbarController(account.store);
+  records = [buildSpending(account.context), buildSpending(account.context)];
+  await account.transact(records);
+});
+afterEach(() => vi.useRealTimers());
+
+const deleteWithUndo = (record) =>
+  controller.deleteWithUndo([deleteRecord(transactionEntity, record)], 'Transaction deleted');
+
+async function undoAndCountRows() {
+  controller.undoDeletes();
+  await vi.runAllTimersAsync();
+  return account.readAll(transactionEntity).length;
+}
+
+test.each([
+  { elapsedMs: 4999, expectedCount: 2 },
+  { elapsedMs: 5000, expectedCount: 1 },
+])('undo after $elapsedMs ms leaves $expectedCount of two rows', async ({ elapsedMs, expectedCount }) => {
+  deleteWithUndo(records[0]);
+  await vi.advanceTimersByTimeAsync(elapsedMs);
+  expect(await undoAndCountRows()).toBe(expectedCount);
+});
+
+test('deletes in quick succession share one snackbar', () => {
+  records.forEach(deleteWithUndo);
+  expect(controller.state.getState().undoText).toBe('2 deleted');
+});
+
+test('a second delete restarts the period, and undo restores both', async () => {
+  for (const record of records) {
+    deleteWithUndo(record);
+    await vi.advanceTimersByTimeAsync(4000);
+  }
+  expect(await undoAndCountRows()).toBe(2);
+});
+
+test('a failed write is reported', async () => {
+  expect(await controller.transact([buildSpending(account.context, { amount: buildPounds(0) })])).toBe(false);
+  expect(controller.state.getState().message.text).toContain("wasn't saved");
+});
+
+test('many rejections with one cause make one message', () => {
+  controller.showRejections([{ reason: 'forbidden' }, { reason: 'forbidden' }]);
+  expect(controller.state.getState().message.text).toBe("A change wasn't saved: you no longer have access.");
+});

@@ -1,0 +1,49 @@
+import { transactionEntity } from '@all-one/domain/money';
+import { expect, setOffline, setServerReachable, test } from './support/fixtures.ts';
+import { getButton, getField, getRow, getVisibleText, openTab, tapButton } from './support/interactions.ts';
+
+test('screens and pickers that were never visited open offline', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Money' })).toBeVisible();
+  await setOffline(page, true);
+  await page.goto('/money/new-transaction');
+  await tapButton(page, 'Date: Today');
+  await expect(page.getByRole('dialog')).toContainText('January 2027');
+});
+
+test('the banner follows the server, not the radio, and counts waiting edits', async ({ page, device }) => {
+  await page.goto('/money');
+  await tapButton(page, 'Add transaction');
+  await getField(page, 'Amount').fill('5');
+  setServerReachable(page, false);
+  await tapButton(page, 'Save');
+  await expect(page.getByText("You're offline · 1 edit waiting")).toBeVisible();
+
+  setServerReachable(page, true);
+  await expect(page.getByText("You're offline")).toBeHidden();
+  await expect.poll(() => device.readAll(transactionEntity)).toHaveLength(1);
+});
+
+test('a screen that throws leaves the other screens working', async ({ page }) => {
+  // Only the Money tab formats a month with its year.
+  await page.addInitScript(() => {
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(target, [locale, options]) {
+        if (options?.month === 'long' && options.year) throw new Error('Simulated render failure');
+        return new target(locale, options);
+      },
+    });
+  });
+  await page.goto('/money');
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+  await openTab(page, 'More');
+  await expect(getRow(page, 'Settings')).toBeVisible();
+});
+
+test("a form's field and Save stay visible above a keyboard on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 - 300 });
+  await page.goto('/money/new-transaction');
+  await getField(page, 'Note').focus();
+  await expect(getField(page, 'Note')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
