@@ -4,7 +4,9 @@ import { lastUsedEntity } from './common/last-used.ts';
 import { fitnessEntities } from './fitness/entities.ts';
 import { mealEntities } from './meals/entities.ts';
 import { moneyEntities } from './money/entities.ts';
+import { muteEntity } from './notifications/mute.ts';
 import { planEntities } from './plan/entities.ts';
+import { reminderLeadEntity } from './reminders/entities.ts';
 import { settingsEntity } from './settings/index.ts';
 import { shoppingEntities } from './shopping/entities.ts';
 import { friendshipEntity } from './social/index.ts';
@@ -14,6 +16,8 @@ export const schema = createSchema([
   lastUsedEntity,
   settingsEntity,
   friendshipEntity,
+  muteEntity,
+  reminderLeadEntity,
   ...moneyEntities,
   ...fitnessEntities,
   ...planEntities,

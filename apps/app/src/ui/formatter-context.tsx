@@ -7,12 +7,10 @@ const FormatterContext = createContext<Formatter | null>(null);
 export function FormatterProvider({ children }: { children: ReactNode }): ReactNode {
   const [{ languageTag }] = useLocales();
   const [{ uses24hourClock }] = useCalendars();
-  const formatter = useMemo(() => {
-    // Only phones report the user's own clock setting.
-    const isLocale24Hour = !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions()
-      .hour12;
-    return createFormatter(languageTag, uses24hourClock ?? isLocale24Hour);
-  }, [languageTag, uses24hourClock]);
+  const formatter = useMemo(
+    () => createFormatter(languageTag, uses24hourClock),
+    [languageTag, uses24hourClock],
+  );
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }
 

@@ -39,7 +39,10 @@ export interface Formatter {
 }
 
 /** `Intl` formatters are slow to construct, so each is built once. */
-export function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
+export function createFormatter(locale: string, prefers24HourClock: boolean | null): Formatter {
+  // Only phones report the user's own clock setting.
+  const uses24HourClock =
+    prefers24HourClock ?? !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
   const numberFormats = new Map<string | number, Intl.NumberFormat>();
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 

@@ -9,6 +9,11 @@ export function getNextOccurrenceId(itemId: string): string {
   return `repeat:${seriesId}:${String(Number(sequenceNumber) + 1).padStart(5, '0')}`;
 }
 
+/** The id of a repeating item's first occurrence. For any other item, its own id. */
+export function getSeriesId(itemId: string): string {
+  return OCCURRENCE_ID_PATTERN.exec(itemId)?.[1] ?? itemId;
+}
+
 /** Starts with `itemId`, which keeps an item's steps together in the replica's pages. */
 export function buildStepId(itemId: string, stepKey: string): string {
   return `${itemId}~${stepKey}`;

@@ -88,6 +88,12 @@ export class SyncClient implements DataStore {
     this.options.transport.connect(() => loop.requestExchange());
   }
 
+  /** Reconnects and, in the leader, resolves once the device has caught up or an exchange has failed. */
+  async syncNow(): Promise<void> {
+    this.reconnect();
+    await this.loop?.waitUntilIdle();
+  }
+
   /** With `erase`, also deletes the device's copy, unsent transactions included. */
   async close({ erase = false } = {}): Promise<void> {
     const { tabs, transport, storage } = this.options;

@@ -57,6 +57,10 @@ export class SyncLoop {
     this.requestExchange();
   }
 
+  async waitUntilIdle(): Promise<void> {
+    await this.currentRun;
+  }
+
   async stop(): Promise<void> {
     this.isStopped = true;
     this.abandonRequest();

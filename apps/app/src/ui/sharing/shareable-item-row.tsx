@@ -8,6 +8,7 @@ import { MenuButton } from '../sheet/action-sheet';
 import { useMutations } from '../snackbar/snackbar';
 import { useRemoveItemAction, useSharingLabel, type ShareableItem } from './members';
 import { ShareSheet } from './share-sheet';
+import { useMuteAction } from './use-mute-action';
 
 interface ItemMenuProps {
   readonly entity: Entity<{ name: string }>;
@@ -29,6 +30,7 @@ export function ShareableItemMenu({
 }: ItemMenuProps): ReactNode {
   const { transact } = useMutations();
   const removeAction = useRemoveItemAction(entity, item);
+  const muteAction = useMuteAction(item);
   const [openSheet, setOpenSheet] = useState<'rename' | 'share' | null>(null);
 
   function removeItem(): void {
@@ -45,6 +47,7 @@ export function ShareableItemMenu({
           ...actions,
           { label: 'Rename', icon: 'pencil-outline', onPress: () => setOpenSheet('rename') },
           { label: 'Share', icon: 'account-multiple-plus-outline', onPress: () => setOpenSheet('share') },
+          muteAction,
           isRemovable && { ...removeAction, onPress: removeItem },
         ]}
       />

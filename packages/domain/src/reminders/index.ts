@@ -1,0 +1,4 @@
+export * from './entities.ts';
+export * from './leads.ts';
+export * from './plan-reminders.ts';
+export * from './sources.ts';
