@@ -12,6 +12,9 @@ export interface CaughtMessage {
   readonly html: string;
 }
 
+/** A message is accepted once its listener has finished, and refused if that throws. */
+export type MailListener = (message: CaughtMessage) => void | Promise<void>;
+
 export interface MailCatcher {
   readonly smtpUrl: string;
   /** Shows the messages, newest first. `/messages` returns them as JSON. */
@@ -28,23 +31,24 @@ function renderInbox(messages: readonly CaughtMessage[]): string {
 }
 
 /** Starts an SMTP server on loopback that keeps what it receives and delivers nothing. */
-export async function startMailCatcher(onMessage?: (message: CaughtMessage) => void): Promise<MailCatcher> {
+export async function startMailCatcher(onMessage?: MailListener): Promise<MailCatcher> {
   const messages: CaughtMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        const message = {
-          to: envelope.rcptTo.map(({ address }) => address).join(', '),
-          subject,
-          text,
-          html: html || '',
-        };
-        messages.unshift(message);
-        onMessage?.(message);
-        done();
-      }, done);
+      simpleParser(stream)
+        .then(async ({ subject = '', text = '', html }) => {
+          const message = {
+            to: envelope.rcptTo.map(({ address }) => address).join(', '),
+            subject,
+            text,
+            html: html || '',
+          };
+          await onMessage?.(message);
+          messages.unshift(message);
+        })
+        .then(() => done(), done);
     },
   });
   const inboxServer = createServer((request, response) => {

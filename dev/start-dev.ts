@@ -20,6 +20,7 @@ const server = await startLocalServer({
     PORT: serverPort,
     DATABASE_URL: getDatabaseUrl(),
   },
+  optionalServices: ['openId', 'sentry'],
   onMail: ({ to, subject }) => console.log(`\nMail to ${to}: ${subject}\n`),
 });
 await loadStarterTitles(server.services.database);
@@ -31,6 +32,8 @@ console.log(`
   All One       http://localhost:${appPort}
   API           http://localhost:${server.port}
   Mail catcher  ${server.inboxUrl}
+  OpenID        ${server.openIdProvider?.url}/.well-known/openid-configuration
+  Sentry events ${server.sentryReceiver?.url}
 `);
 
 const metro = spawn(

@@ -1,15 +1,26 @@
 import { transactionEntity } from '@all-one/domain/money';
-import { generateHandle, PASSWORD, signUpUser } from '../support/server.ts';
-import { fillMailedCode, getHomeTab, openSignOutSheet, signIn, signOut } from './support/account-steps.ts';
+import { buildWrongCode, createAccountApi } from '../support/account-api.ts';
+import { generateHandle, PASSWORD, signUpUser, waitForMail } from '../support/server.ts';
+import {
+  fillMailedCode,
+  getHomeTab,
+  openSettings,
+  openSignOutSheet,
+  signIn,
+  signOut,
+} from './support/account-steps.ts';
 import { expect, setOffline, setServerReachable, test } from './support/fixtures.ts';
 import {
   chooseOption,
   getButton,
   getField,
+  getRow,
   getVisibleText,
   openTab,
   tapButton,
 } from './support/interactions.ts';
+
+const NEW_PASSWORD = 'another long password';
 
 async function queueTransactions(page, count) {
   await page.goto('/money');
@@ -52,8 +63,8 @@ test('sign-up takes a mailed code, a name, a handle and a password, then opens H
   const email = `${handle}@example.com`;
   const page = await openPage();
   await page.goto('/');
-  await tapButton(page, 'Sign up');
   await getField(page, 'Email').fill(email);
+  await tapButton(page, 'Sign up');
   await tapButton(page, 'Send code');
   await fillMailedCode(page, server, email, 1);
   await tapButton(page, 'Continue');
@@ -124,4 +135,101 @@ test('a second tab follows a sign-out and the next sign-in', async ({ page, user
   await expect.poll(async () => (await listDeviceData(secondTab)).join()).not.toContain(user.id);
   await signIn(secondTab, user.email);
   await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('a sign-out while offline ends the session once the connection is back', async ({
+  page,
+  server,
+  user,
+}) => {
+  await page.goto('/');
+  await expect(getHomeTab(page)).toBeVisible();
+  await setOffline(page, true);
+  await signOut(page);
+  await expect.poll(async () => (await listDeviceData(page)).join()).not.toContain(user.token);
+  await page.reload();
+  await expect(getField(page, 'Email')).toBeVisible();
+  await setOffline(page, false);
+  await expect.poll(() => createAccountApi(server).isSignedIn(user.token)).toBe(false);
+});
+
+test('a link that was opened while signed out is followed after signing in by code', async ({
+  openPage,
+  server,
+  user,
+}) => {
+  const page = await openPage();
+  await page.goto('/money/limits?month=2026-11');
+  await getField(page, 'Email').fill(user.email);
+  await tapButton(page, 'Email me a code');
+  await tapButton(page, 'Send code');
+  await fillMailedCode(page, server, user.email, 2);
+  await tapButton(page, 'Continue');
+  await expect(getButton(page, 'Reorder Food')).toBeVisible();
+  await expect(page).toHaveURL('/money/limits?month=2026-11');
+  await tapButton(page, 'Back');
+  await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('a forgotten password is reset with a mailed code, after a wrong one', async ({
+  openPage,
+  server,
+  user,
+}) => {
+  const page = await openPage();
+  await page.goto('/');
+  await tapButton(page, 'Forgot password?');
+  await expect(getButton(page, 'Send code')).toBeVisible();
+  await getField(page, 'Email').fill(user.email);
+  await tapButton(page, 'Send code');
+  const { code } = await waitForMail(server, user.email, 2);
+  await getField(page, 'Code').fill(buildWrongCode(code));
+  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await tapButton(page, 'Reset password');
+  await expect(page.getByRole('alert')).toHaveText("That code isn't right");
+  await getField(page, 'Code').fill(code);
+  await tapButton(page, 'Reset password');
+  await expect(getHomeTab(page)).toBeVisible();
+  expect((await createAccountApi(server).signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+});
+
+test('the name, handle and password are changed in Settings', async ({ page, server, user }) => {
+  const handle = generateHandle();
+  await page.goto('/settings');
+  await getRow(page, 'Name and handle').tap();
+  await getField(page, 'Display name').fill('Renamed');
+  await getField(page, 'Handle').fill(handle);
+  await tapButton(page, 'Save');
+  await expect(page.getByText(`@${handle}`)).toBeVisible();
+
+  await getRow(page, 'Change password').tap();
+  await getField(page, 'Current password').fill(PASSWORD);
+  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Password saved')).toBeVisible();
+  expect((await createAccountApi(server).signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+});
+
+test('a device that is signed out from the list stops syncing, and signs in again by code', async ({
+  page,
+  openPage,
+  server,
+  user,
+}) => {
+  await page.goto('/');
+  const otherPage = await openPage();
+  await otherPage.goto('/');
+  await signIn(otherPage, user.email);
+  await openSettings(otherPage);
+  await getRow(otherPage, 'Devices').tap();
+  await tapButton(otherPage, 'Sign out Unknown device');
+  await tapButton(otherPage.getByRole('dialog'), 'Sign out');
+  await expect(getVisibleText(otherPage, 'Unknown device')).toBeHidden();
+
+  await expect(getVisibleText(page, 'Your session has ended')).toBeVisible();
+  await tapButton(page, 'Sign in');
+  await tapButton(page, 'Email me a code instead');
+  await fillMailedCode(page, server, user.email, 2);
+  await tapButton(page.getByRole('dialog'), 'Sign in');
+  await expect(getVisibleText(page, 'Your session has ended')).toBeHidden();
 });

@@ -10,7 +10,8 @@ const { warnings } = await generateSW({
   globDirectory: outputDirectory,
   globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
   // The default ignores `node_modules`, which is part of the icon font's exported path.
-  globIgnores: [],
+  // Sentry's SDK is fetched only where the server names a DSN.
+  globIgnores: ['**/sentry-client-*.js'],
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//],

@@ -2,11 +2,16 @@ import type { AddressInfo } from 'node:net';
 import { registerAccountRoutes } from './accounts/account-routes.ts';
 import { registerAuthRoutes } from './accounts/auth-routes.ts';
 import { createAuth } from './accounts/auth.ts';
+import { registerConfigRoute } from './accounts/config-route.ts';
+import { registerDeviceRoutes } from './accounts/device-routes.ts';
+import { registerSocialSignInRoutes } from './accounts/social-sign-in-routes.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
 import { startWorker } from './jobs/worker.ts';
+import { createErrorReporter } from './monitoring/error-reporter.ts';
+import { reportFailedRequests } from './monitoring/report-failures.ts';
 import { PushQueue } from './push/push-queue.ts';
 import { registerPushRoutes } from './push/push-routes.ts';
 import { startPushWorker } from './push/push-worker.ts';
@@ -33,7 +38,10 @@ export async function startServer(
   // Releases what has been started, in reverse order, if a later step throws.
   await using resources = new AsyncDisposableStack();
 
-  const app = await createApp(settings);
+  const errorReporter = await createErrorReporter(settings.serverSentryDsn);
+  resources.defer(() => errorReporter.close());
+
+  const app = await createApp(settings, external.logStream);
   const pool = createPool(settings.databaseUrl, (error) =>
     app.log.warn({ err: error }, 'Database connection lost'),
   );
@@ -48,15 +56,19 @@ export async function startServer(
   const pushQueue = new PushQueue({ ...external, settings, logger: app.log, database });
   resources.defer(() => pushQueue.waitUntilFlushed());
 
-  const core = { ...external, settings, logger: app.log, pool, database, bus, pushQueue };
+  const core = { ...external, settings, logger: app.log, errorReporter, pool, database, bus, pushQueue };
   const services = { ...core, auth: createAuth(core) };
   const worker = await startWorker(services);
   resources.defer(() => worker.stop());
   const pushWorker = await startPushWorker(services);
   resources.defer(() => pushWorker?.stop());
 
+  reportFailedRequests(app, services);
+  registerConfigRoute(app, settings);
   registerAuthRoutes(app, services);
+  registerSocialSignInRoutes(app, services);
   registerAccountRoutes(app, services);
+  registerDeviceRoutes(app, services);
   registerSyncRoutes(app, services);
   registerSocialRoutes(app, services);
   registerPushRoutes(app, services);

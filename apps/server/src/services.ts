@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type { Auth } from './accounts/auth.ts';
 import type { Database } from './db/database.ts';
 import type { MailSender } from './mail/mail-sender.ts';
+import type { ErrorReporter } from './monitoring/error-reporter.ts';
 import type { PushClient } from './push/push-client.ts';
 import type { PushQueue } from './push/push-queue.ts';
 import type { Settings } from './settings.ts';
@@ -15,11 +16,14 @@ export interface ExternalServices {
   readonly pushClient: PushClient | null;
   /** Epoch milliseconds. */
   readonly getTime: () => number;
+  /** Standard output by default. */
+  readonly logStream?: { write(line: string): void };
 }
 
 export interface CoreServices extends ExternalServices {
   readonly settings: Settings;
   readonly logger: FastifyBaseLogger;
+  readonly errorReporter: ErrorReporter;
   readonly pool: pg.Pool;
   readonly database: Database;
   readonly bus: NotificationBus;

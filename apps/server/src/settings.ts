@@ -1,4 +1,5 @@
 import { type, type Type } from 'arktype';
+import { socialSettingsJsonType, type SocialSettings } from './accounts/social-settings.ts';
 import type { TitleSourceUrls } from './titles/sources.ts';
 
 const baseUrlType = type('string.url').pipe((url) => url.replace(/\/+$/, ''));
@@ -22,6 +23,9 @@ const environmentType = titleLoaderEnvironmentType.merge({
   'EXPO_ACCESS_TOKEN?': 'string',
   PUSH_DELAY_SECONDS: type('string.integer.parse').to('0 <= number <= 600').default('20'),
   TITLES_REFRESH: "'off' | 'weekly' = 'off'",
+  'SOCIAL_PROVIDERS?': socialSettingsJsonType,
+  'SERVER_SENTRY_DSN?': 'string.url',
+  'APP_SENTRY_DSN?': 'string.url',
   LOG_LEVEL: "'silent' | 'error' | 'warn' | 'info' | 'debug' = 'info'",
 });
 
@@ -45,6 +49,9 @@ export interface Settings extends TitleLoaderSettings {
   /** How long changes to a shared item are collected before one job pushes them. */
   readonly pushDelaySeconds: number;
   readonly refreshesTitlesWeekly: boolean;
+  readonly social: SocialSettings;
+  readonly serverSentryDsn: string | null;
+  readonly appSentryDsn: string | null;
   readonly logLevel: string;
 }
 
@@ -62,7 +69,7 @@ function parseEnvironment<T extends Type>(variablesType: T, environment: Environ
   if (values instanceof type.errors) {
     const lines = values.issues.map(
       ({ path, code, expected }) =>
-        `${String(path[0])} ${code === 'required' ? 'is not set' : `must be ${expected}`}.`,
+        `${path.join('.')} ${code === 'required' ? 'is not set' : `must be ${expected}`}.`,
     );
     throw new SettingsError(lines.join('\n'));
   }
@@ -97,6 +104,9 @@ export function readSettings(environment: Environment): Settings {
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
     pushDelaySeconds: values.PUSH_DELAY_SECONDS,
     refreshesTitlesWeekly: values.TITLES_REFRESH === 'weekly',
+    social: values.SOCIAL_PROVIDERS ?? {},
+    serverSentryDsn: values.SERVER_SENTRY_DSN ?? null,
+    appSentryDsn: values.APP_SENTRY_DSN ?? null,
     logLevel: values.LOG_LEVEL,
   };
 }

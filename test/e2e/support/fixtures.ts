@@ -33,10 +33,12 @@ export function setServerReachable(page, isReachable) {
 export const test = base.extend({
   startTime: [`${TODAY}T10:00:00Z`, { option: true }],
 
+  serverOptions: [{}, { option: true, scope: 'worker' }],
+
   /** The real server on its own database, serving the production web build. */
   server: [
-    async ({}, provide) => {
-      const server = await startTestServer({ webDirectory: WEB_DIRECTORY });
+    async ({ serverOptions }, provide) => {
+      const server = await startTestServer({ ...serverOptions, webDirectory: WEB_DIRECTORY });
       await loadStarterTitles(server.services.database);
       await provide(server);
       await server.stop();

@@ -3,6 +3,7 @@ import type { TitleCatalog } from '@all-one/domain/titles';
 import type { Observable } from '@all-one/sync';
 import { createContext, use, useSyncExternalStore } from 'react';
 import type { Accounts } from './accounts';
+import type { Monitoring } from './monitoring';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -14,6 +15,7 @@ export interface Clock {
 export interface AppServices {
   readonly accounts: Accounts;
   readonly clock: Clock;
+  readonly monitoring: Monitoring;
   readonly titleCatalog: TitleCatalog;
   /** Makes a stored server path, such as a `posterUrl`, loadable. */
   readonly resolveUrl: (path: string) => string;

@@ -2,3 +2,4 @@ export * from './accounts';
 export * from './app-services';
 export * from './clock-hooks';
 export * from './data-hooks';
+export * from './monitoring';

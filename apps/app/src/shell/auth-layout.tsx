@@ -12,6 +12,9 @@ export function AuthLayout(): ReactNode {
         <Stack.Protected guard={!isRegistering}>
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="sign-up" />
+          <Stack.Screen name="sign-in-with-code" />
+          <Stack.Screen name="reset-password" />
+          <Stack.Screen name="social-callback" />
         </Stack.Protected>
         <Stack.Protected guard={isRegistering}>
           <Stack.Screen name="welcome" />

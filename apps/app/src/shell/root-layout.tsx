@@ -7,6 +7,8 @@ import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-co
 import { PaperProvider } from 'react-native-paper';
 import { useObservableProperty, useServices } from '../services';
 import { EmptyState, FormatterProvider, Icon, useAccentTheme } from '../ui';
+import { LinkAfterSignIn } from './link-after-sign-in';
+import { RouteReporter } from './route-reporter';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -28,14 +30,18 @@ function SessionNavigator(): ReactNode {
     );
   }
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={status === 'signed-in'}>
-        <Stack.Screen name="(app)" />
-      </Stack.Protected>
-      <Stack.Protected guard={status !== 'signed-in'}>
-        <Stack.Screen name="(auth)" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={status === 'signed-in'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status !== 'signed-in'}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+      <LinkAfterSignIn />
+      <RouteReporter />
+    </>
   );
 }
 

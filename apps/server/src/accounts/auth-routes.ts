@@ -1,57 +1,59 @@
-import { codeType, currentPasswordType, emailType } from '@all-one/domain/account';
+import { codeType, currentPasswordType, emailType, newPasswordType } from '@all-one/domain/account';
 import { type } from 'arktype';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
-import { CLIENT_ADDRESS_HEADER } from './auth.ts';
-import { buildAuthHeaders } from './session.ts';
-import { consumeAttempt } from './throttle.ts';
+import { callAuthRoute, getClientAddress, readIssuedToken, sendIssuedToken } from './auth-gateway.ts';
+import { changePassword } from './passwords.ts';
+import { revokeSessionByToken } from './revoke-sessions.ts';
+import { requireSession } from './session.ts';
+import { consumeAttempt, resetClientAttempts } from './throttle.ts';
 
 const addressType = type({ email: emailType.pipe((email) => email.toLowerCase()) });
 const codeSignInType = addressType.merge({ otp: codeType });
 const passwordSignInType = addressType.merge({ password: currentPasswordType });
+const passwordResetType = type({ password: newPasswordType });
 
 /** Exposes only the better-auth routes that the app uses, each with only the body fields it needs. */
 export function registerAuthRoutes(app: FastifyInstance, services: Services): void {
-  async function forwardRequest(
-    request: FastifyRequest,
-    reply: FastifyReply,
-    body: object,
-  ): Promise<FastifyReply> {
-    const headers = buildAuthHeaders(request.headers.authorization);
-    headers.set('content-type', 'application/json');
-    headers.set('user-agent', request.headers['user-agent'] ?? '');
-    headers.set(CLIENT_ADDRESS_HEADER, request.ip);
-    const url = new URL(request.routeOptions.url ?? '', services.settings.publicUrl);
-    const response = await services.auth.handler(
-      new Request(url, { method: 'POST', headers, body: JSON.stringify(body) }),
-    );
-
-    const token = response.headers.get('set-auth-token');
-    if (token) reply.header('set-auth-token', token);
-    return reply
-      .status(response.status)
-      .header('cache-control', 'no-store')
-      .type('application/json')
-      .send(response.ok ? '{}' : await response.text());
+  async function signInWithCode(request: FastifyRequest): Promise<Response> {
+    const { email, otp } = parseInput(codeSignInType, request.body);
+    await consumeAttempt(services, 'check-code', email, getClientAddress(services, request));
+    return callAuthRoute(services, request, '/sign-in/email-otp', { email, otp });
   }
 
-  app.post('/api/auth/email-otp/send-verification-otp', async (request, reply) => {
+  app.post('/api/auth/email-otp/send-verification-otp', async (request) => {
     const { email } = parseInput(addressType, request.body);
-    await consumeAttempt(services, 'send-code', email);
-    return forwardRequest(request, reply, { email, type: 'sign-in' });
+    await consumeAttempt(services, 'send-code', email, getClientAddress(services, request));
+    await callAuthRoute(services, request, '/email-otp/send-verification-otp', { email, type: 'sign-in' });
+    return {};
   });
 
-  app.post('/api/auth/sign-in/email-otp', (request, reply) => {
-    const { email, otp } = parseInput(codeSignInType, request.body);
-    return forwardRequest(request, reply, { email, otp });
+  app.post('/api/auth/sign-in/email-otp', async (request, reply) =>
+    sendIssuedToken(reply, await signInWithCode(request)),
+  );
+
+  // Takes a sign-in code. better-auth stores a reset code only for a known address, which the
+  // response to a fourth wrong guess then reveals.
+  app.post('/api/auth/reset-password', async (request, reply) => {
+    const { password } = parseInput(passwordResetType, request.body);
+    const response = await signInWithCode(request);
+    const session = await requireSession(services.auth, `Bearer ${readIssuedToken(response)}`);
+    await changePassword(services, session, password);
+    return sendIssuedToken(reply, response);
   });
 
   app.post('/api/auth/sign-in/email', async (request, reply) => {
     const { email, password } = parseInput(passwordSignInType, request.body);
-    await consumeAttempt(services, 'password', email);
-    return forwardRequest(request, reply, { email, password });
+    const clientAddress = getClientAddress(services, request);
+    await consumeAttempt(services, 'password', email, clientAddress);
+    const response = await callAuthRoute(services, request, '/sign-in/email', { email, password });
+    await resetClientAttempts(services, 'password', email, clientAddress);
+    return sendIssuedToken(reply, response);
   });
 
-  app.post('/api/auth/sign-out', (request, reply) => forwardRequest(request, reply, {}));
+  app.post('/api/auth/sign-out', async ({ headers: { authorization = '' } }) => {
+    await revokeSessionByToken(services, authorization.replace(/^Bearer /, ''));
+    return {};
+  });
 }

@@ -1,23 +1,18 @@
-import { friendshipEntity } from '@all-one/domain/social';
-import { getSpaceOwnerId, memberEntity } from '@all-one/sync';
+import { getSpaceOwnerId } from '@all-one/sync';
 import type { CoreServices } from '../services.ts';
 import { buildErasedCopy } from '../social/profile-copy.ts';
 import { selectRecords } from '../sync/record-table.ts';
 import { runWrite } from '../sync/space-writer.ts';
+import { lockProfileCopies } from './profile-copies.ts';
+import { deleteCodes } from './send-code.ts';
 import type { Session } from './session.ts';
 
 /** Removes what the user owns, and their name from what they added to other people's items. */
 export async function deleteAccount(services: CoreServices, { userId, email }: Session): Promise<void> {
   await runWrite(services, async (writer) => {
     const { database } = writer;
-    // Every change to the user's friendships and shares takes this lock, so the lists below are final.
-    await writer.lockSpaces([userId]);
-    const profileCopies = await selectRecords(database)
-      .where('entity', 'in', [memberEntity.name, friendshipEntity.name])
-      .where('id', '=', userId)
-      .execute();
+    const profileCopies = await lockProfileCopies(writer, userId);
     const spaceIds = [userId, ...profileCopies.map(({ spaceId }) => spaceId)];
-    await writer.lockSpaces(spaceIds);
 
     const contributions = await selectRecords(database)
       .where('space_id', 'in', spaceIds)
@@ -31,7 +26,7 @@ export async function deleteAccount(services: CoreServices, { userId, email }: S
     // Writing to the user's own shared spaces too notifies the collaborators who are about to lose them.
     await writer.writeRecords(profileCopies.map(buildErasedCopy));
 
-    await database.deleteFrom('verification').where('identifier', '=', `sign-in-otp-${email}`).execute();
+    await deleteCodes(database, email);
     await database.deleteFrom('user').where('id', '=', userId).execute();
   });
   services.bus.publish('sessions-revoked', [userId]);

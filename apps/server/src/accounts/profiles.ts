@@ -1,5 +1,10 @@
 import type { Profile } from '@all-one/domain/social';
 import type { Database } from '../db/database.ts';
+import { HttpError } from '../http/http-error.ts';
+
+export function createHandleTakenError(): HttpError {
+  return new HttpError(409, 'HANDLE_TAKEN', 'Handle belongs to another user');
+}
 
 export function findProfile(
   database: Database,

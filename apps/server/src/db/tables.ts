@@ -3,10 +3,25 @@ import type { ColumnType, Generated } from 'kysely';
 
 /** The columns that our own queries use. `db/migrations` has the full definitions. */
 export interface Tables {
-  user: { id: string; email: string };
-  session: { id: string; userId: string; expiresAt: Date };
-  account: { userId: string; providerId: string };
-  verification: { identifier: string };
+  user: { id: string; email: string; createdAt: Date };
+  session: {
+    id: string;
+    userId: string;
+    token: string;
+    userAgent: string | null;
+    expiresAt: Date;
+    updatedAt: Date;
+  };
+  account: {
+    id: string;
+    userId: string;
+    providerId: string;
+    accountId: string;
+    password: string | null;
+    updatedAt: Date;
+  };
+  verification: { identifier: string; expiresAt: Date };
+  rateLimit: { lastRequest: number };
   profiles: { user_id: string; handle: string; display_name: string };
   throttles: { key_hash: string; attempt_count: number; expires_at: Date };
   spaces: { id: string; owner_id: string; version: Generated<number> };

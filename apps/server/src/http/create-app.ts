@@ -4,16 +4,20 @@ import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { MAX_REQUEST_BYTES } from '@all-one/sync';
 import Fastify, { type FastifyInstance } from 'fastify';
+import type { ExternalServices } from '../services.ts';
 import type { Settings } from '../settings.ts';
 import { describeError } from './http-error.ts';
-import { logSerializers } from './log-serializers.ts';
+import { logHooks, logSerializers } from './log-serializers.ts';
 
 const SHUTDOWN_GRACE_PERIOD_MS = 3000;
 
 /** Returns a Fastify instance with the plugins that every route shares, and no routes. */
-export async function createApp(settings: Settings): Promise<FastifyInstance> {
+export async function createApp(
+  settings: Settings,
+  logStream?: ExternalServices['logStream'],
+): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: settings.logLevel, serializers: logSerializers },
+    logger: { level: settings.logLevel, serializers: logSerializers, hooks: logHooks, stream: logStream },
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: MAX_REQUEST_BYTES,
   });
@@ -34,6 +38,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
       directives: {
         // React Native for Web injects its style sheets at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
+        connectSrc: ["'self'", ...(settings.appSentryDsn ? [new URL(settings.appSentryDsn).origin] : [])],
         fontSrc: ["'self'"],
         upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,
       },

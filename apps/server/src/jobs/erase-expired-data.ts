@@ -1,3 +1,4 @@
+import { eraseExpiredAccountData } from '../accounts/erase-expired-account-data.ts';
 import type { CoreServices } from '../services.ts';
 
 const TOMBSTONE_RETENTION_MS = 30 * 86_400_000;
@@ -14,5 +15,5 @@ export async function eraseExpiredData({
     .where('fields', 'is not', null)
     .execute();
   await database.deleteFrom('push_cooldowns').where('expires_at', '<', new Date(getTime())).execute();
-  await database.deleteFrom('throttles').where('expires_at', '<', new Date(getTime())).execute();
+  await eraseExpiredAccountData(database, getTime());
 }

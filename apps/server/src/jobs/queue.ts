@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import type { CodePurpose } from '../mail/code-message.ts';
 import type { PushEvent } from '../push/push-events.ts';
 
 export interface JobPayloads {
   /** The job reads the code when it runs, so that the queue never holds one. */
-  'send-code': { email: string };
+  'send-code': { email: string; purpose: CodePurpose };
   'send-push': PushEvent;
   'erase-expired-data': object;
   'refresh-titles': object;

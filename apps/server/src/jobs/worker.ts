@@ -9,6 +9,7 @@ import {
 import { sendCode } from '../accounts/send-code.ts';
 import type { CoreServices, Services } from '../services.ts';
 import { refreshTitles, TITLE_REFRESH_SCHEDULE } from '../titles/refresh-titles.ts';
+import { deleteFailedJobs } from './delete-failed-jobs.ts';
 import { eraseExpiredData } from './erase-expired-data.ts';
 import type { JobPayloads } from './queue.ts';
 
@@ -32,14 +33,20 @@ export async function startRunner(
   runner.events.on('job:error', ({ job, error }) =>
     services.logger.warn({ err: error, job: job.task_identifier }, 'Job failed'),
   );
+  runner.events.on('job:failed', ({ job, error }) =>
+    services.errorReporter.reportError(error, { route: job.task_identifier }),
+  );
   return runner;
 }
 
 /** Runs every job but those of push, which has a runner of its own. */
 export function startWorker(services: Services): Promise<Runner> {
   const handlers: Omit<JobHandlers, 'send-push'> = {
-    'send-code': ({ email }) => sendCode(services, email),
-    'erase-expired-data': () => eraseExpiredData(services),
+    'send-code': ({ email, purpose }) => sendCode(services, email, purpose),
+    'erase-expired-data': async () => {
+      await eraseExpiredData(services);
+      await deleteFailedJobs(services.pool);
+    },
     'refresh-titles': (_payload, { abortSignal }) => refreshTitles(services, abortSignal),
   };
   const schedules = ['17 * * * * erase-expired-data ?max=1'];

@@ -1,6 +1,9 @@
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings.ts';
 
+/** With nodemailer's defaults, a server that hangs would hold a job worker for ten minutes. */
+const SMTP_TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
+
 export interface MailMessage {
   readonly to: string;
   readonly subject: string;
@@ -16,7 +19,7 @@ export function createSmtpMailSender({
   smtpUrl,
   mailFrom,
 }: Pick<Settings, 'smtpUrl' | 'mailFrom'>): MailSender {
-  const transport = createTransport(smtpUrl, { from: mailFrom });
+  const transport = createTransport({ url: smtpUrl, ...SMTP_TIMEOUTS_MS }, { from: mailFrom });
   return {
     async sendMail({ to, ...content }) {
       // The object form is one recipient; a string would be parsed as an address list.

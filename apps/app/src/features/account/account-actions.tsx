@@ -1,32 +1,32 @@
-import { formatCount } from '@all-one/domain/common';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useObservableProperty, useServices, useSession } from '../../services';
-import { ConfirmSheet, IconTile, ListRow } from '../../ui';
-import { PasswordSheet } from './password-sheet';
-
-function SignOutSheet({ onDismiss }: { onDismiss: () => void }): ReactNode {
-  const { accounts } = useServices();
-  const pendingCount = useObservableProperty(useSession().store.status, 'pendingCount');
-  const message =
-    pendingCount > 0
-      ? `You have ${formatCount(pendingCount, 'unsent change')}. Signing out now loses ${pendingCount === 1 ? 'it' : 'them'}.`
-      : 'Your data is removed from this device and stays in your account.';
-  return (
-    <ConfirmSheet
-      title="Sign out?"
-      message={message}
-      actions={[{ label: 'Sign out', isDestructive: pendingCount > 0, onPress: () => accounts.signOut() }]}
-      onDismiss={onDismiss}
-    />
-  );
-}
+import { useSession } from '../../services';
+import { Icon, IconTile, ListRow } from '../../ui';
+import { DeleteAccountSheet, PasswordSheet, ProfileSheet, SignOutSheet } from './account-sheets';
 
 /** The account's rows in Settings. */
 export function AccountActions(): ReactNode {
-  const { accounts } = useServices();
-  const [openSheet, setOpenSheet] = useState<'sign-out' | 'delete' | null>(null);
+  const passwordTitle = useSession().hasPassword ? 'Change password' : 'Set a password';
+  const [openSheet, setOpenSheet] = useState<'profile' | 'password' | 'sign-out' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
+      <ListRow
+        title="Name and handle"
+        leading={<IconTile name="account-edit-outline" />}
+        onPress={() => setOpenSheet('profile')}
+      />
+      <ListRow
+        title={passwordTitle}
+        leading={<IconTile name="key-outline" />}
+        onPress={() => setOpenSheet('password')}
+      />
+      <ListRow
+        title="Devices"
+        leading={<IconTile name="devices" />}
+        trailing={<Icon name="chevron-right" />}
+        onPress={() => router.navigate('/account/devices')}
+      />
       <ListRow
         title="Sign out"
         leading={<IconTile name="logout" />}
@@ -38,18 +38,10 @@ export function AccountActions(): ReactNode {
         leading={<IconTile name="account-remove-outline" color="red" />}
         onPress={() => setOpenSheet('delete')}
       />
-      {openSheet === 'sign-out' && <SignOutSheet onDismiss={() => setOpenSheet(null)} />}
-      {openSheet === 'delete' && (
-        <PasswordSheet
-          isDestructive
-          title="Delete your account?"
-          message="Everything you own is deleted for good, also for the friends you share it with. Enter your password to confirm."
-          submitLabel="Delete account"
-          unreachableMessage="Can't delete your account right now. Check your connection."
-          onSubmit={(password) => accounts.deleteAccount(password)}
-          onDismiss={() => setOpenSheet(null)}
-        />
-      )}
+      {openSheet === 'profile' && <ProfileSheet onDismiss={closeSheet} />}
+      {openSheet === 'password' && <PasswordSheet title={passwordTitle} onDismiss={closeSheet} />}
+      {openSheet === 'sign-out' && <SignOutSheet onDismiss={closeSheet} />}
+      {openSheet === 'delete' && <DeleteAccountSheet onDismiss={closeSheet} />}
     </>
   );
 }

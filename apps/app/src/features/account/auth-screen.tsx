@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, ScrollBody, spacing, SubmitContext, Text, VStack } from '../../ui';
+import { Button, ScrollBody, spacing, SubmitContext, Text, VStack } from '../../ui';
+import { FailureNotice } from './failure-notice';
 import { Logo } from './logo';
 import type { AccountForm } from './use-account-form';
 
@@ -38,9 +39,7 @@ export function AuthScreen({
           </Text>
         </VStack>
         <SubmitContext value={form.submit}>{children}</SubmitContext>
-        {form.failureMessage !== null && (
-          <Notice isError message={form.failureMessage} action={{ label: 'Retry', onPress: form.submit }} />
-        )}
+        <FailureNotice message={form.failureMessage} onRetry={form.submit} />
         <Button mode="contained" label={submitLabel} loading={isSubmitting} onPress={form.submit} />
         {alternatives}
       </VStack>

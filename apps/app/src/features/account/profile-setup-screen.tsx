@@ -1,54 +1,40 @@
-import { getRegionalDefaults, MIN_PASSWORD_LENGTH, profileFormType } from '@all-one/domain/account';
-import { normalizeHandle } from '@all-one/domain/social';
+import { getRegionalDefaults, newPasswordType, profileFormType } from '@all-one/domain/account';
 import { useLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
-import { useServices } from '../../services';
-import { Button, ParsedField, PasswordField, TextField } from '../../ui';
+import { useObservable, useServices } from '../../services';
+import { Button } from '../../ui';
+import { NameAndHandleFields, NewPasswordField } from './account-fields';
 import { AuthScreen } from './auth-screen';
 import { useAccountForm } from './use-account-form';
 
+const passwordlessFormType = profileFormType.merge({ newPassword: 'string' });
+const passwordFormType = profileFormType.merge({ newPassword: newPasswordType });
+
 export function ProfileSetupScreen(): ReactNode {
   const { accounts } = useServices();
+  const session = useObservable(accounts.session);
+  const needsPassword = session.status === 'registering' && session.needsPassword;
   const [locale] = useLocales();
   const form = useAccountForm({
-    formType: profileFormType,
-    initialValues: { displayName: '', handle: '', password: '' },
-    sendRequest: (values) => accounts.completeRegistration({ ...values, ...getRegionalDefaults(locale) }),
+    formType: needsPassword ? passwordFormType : passwordlessFormType,
+    initialValues: { displayName: '', handle: '', newPassword: '' },
+    sendRequest: ({ newPassword, ...fields }) =>
+      accounts.completeRegistration({
+        ...fields,
+        ...getRegionalDefaults(locale),
+        ...(needsPassword && { password: newPassword }),
+      }),
   });
   return (
     <AuthScreen
       title="Almost there"
-      description="Choose how friends will see you, and a password."
+      description={`Choose how friends will see you${needsPassword ? ', and a password' : ''}.`}
       form={form}
       submitLabel="Create account"
       alternatives={<Button label="Cancel" onPress={() => accounts.signOut()} />}
     >
-      <TextField
-        form={form}
-        name="displayName"
-        label="Display name"
-        autoComplete="name"
-        autoCapitalize="words"
-        autoFocus
-      />
-      <ParsedField
-        form={form}
-        name="handle"
-        label="Handle"
-        hint="Friends find you by this"
-        parseText={normalizeHandle}
-        formatValue={String}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-      <PasswordField
-        form={form}
-        name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        autoComplete="new-password"
-      />
+      <NameAndHandleFields form={form} />
+      {needsPassword && <NewPasswordField form={form} label="Password" />}
     </AuthScreen>
   );
 }

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { useServices, useSession } from '../../services';
-import { PasswordSheet } from './password-sheet';
+import { IdentitySheet } from './identity-sheet';
 
 export function RenewSessionSheet({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const { accounts } = useServices();
   const { email } = useSession();
   return (
-    <PasswordSheet
+    <IdentitySheet
       title="Sign in again"
-      message={`Enter the password for ${email}. Your edits are safe on this device and will sync afterwards.`}
+      message={`Sign in as ${email}. Your edits are safe on this device and will sync afterwards.`}
       submitLabel="Sign in"
-      onSubmit={(password) => accounts.signInWithPassword(email, password)}
+      onRequestCode={() => accounts.requestCode(email)}
+      onSubmit={(proof) =>
+        'code' in proof
+          ? accounts.signInWithCode(email, proof.code)
+          : accounts.signInWithPassword(email, proof.password)
+      }
       onDismiss={onDismiss}
     />
   );

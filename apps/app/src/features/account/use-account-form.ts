@@ -3,6 +3,7 @@ import type { Type } from 'arktype';
 import { useState } from 'react';
 import { ApiError } from '../../services';
 import { useValidatedForm, type Draft, type Form } from '../../ui';
+import { describeFailure, SIGN_IN_UNREACHABLE_MESSAGE } from './use-request';
 
 const FIELD_ISSUES: Readonly<Record<string, FieldIssue>> = {
   INVALID_EMAIL: { field: 'email', message: 'Enter your email address' },
@@ -10,6 +11,7 @@ const FIELD_ISSUES: Readonly<Record<string, FieldIssue>> = {
   INVALID_PASSWORD: { field: 'password', message: 'Wrong password' },
   INVALID_OTP: { field: 'code', message: "That code isn't right" },
   OTP_EXPIRED: { field: 'code', message: 'That code has expired. Send a new one.' },
+  OTP_LOCKED: { field: 'code', message: 'Too many wrong codes. Send a new one.' },
   HANDLE_TAKEN: { field: 'handle', message: 'That handle is taken' },
 };
 
@@ -30,17 +32,13 @@ export function useAccountForm<FormType extends Type<object>>({
   formType,
   initialValues,
   sendRequest,
-  unreachableMessage = "Can't sign in right now",
+  unreachableMessage = SIGN_IN_UNREACHABLE_MESSAGE,
 }: AccountFormOptions<FormType>): AccountForm<FormType['infer']> {
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   function reportFailure(error: unknown): FieldIssue | false {
-    if (!(error instanceof ApiError)) throw error;
-    const issue = FIELD_ISSUES[error.code];
-    if (!issue)
-      setFailureMessage(
-        error.code === 'TOO_MANY_ATTEMPTS' ? 'Too many attempts. Wait a few minutes.' : unreachableMessage,
-      );
+    const issue = error instanceof ApiError ? FIELD_ISSUES[error.code] : undefined;
+    if (!issue) setFailureMessage(describeFailure(error, unreachableMessage));
     return issue ?? false;
   }
 

@@ -5,10 +5,11 @@ const REQUEST_TIMEOUT_MS = 8000;
 
 const errorBodyType = type({ code: 'string' });
 
-interface ApiRequest<ResponseType extends Type> {
-  readonly method: 'GET' | 'POST' | 'DELETE';
+export interface ApiRequest<ResponseType extends Type> {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   readonly path: string;
   readonly token?: string;
+  readonly headers?: Record<string, string>;
   readonly body?: object;
   readonly responseType?: ResponseType;
 }
@@ -21,7 +22,7 @@ function getErrorCode(status: number, body: unknown): string {
 /** Resolves with the validated body and any session token issued, or rejects with an `ApiError`. */
 export async function sendApiRequest<ResponseType extends Type>(
   serverUrl: string,
-  { method, path, token, body, responseType }: ApiRequest<ResponseType>,
+  { method, path, token, headers, body, responseType }: ApiRequest<ResponseType>,
 ): Promise<{ body: ResponseType['infer']; issuedToken: string | null }> {
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -29,6 +30,7 @@ export async function sendApiRequest<ResponseType extends Type>(
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body && { 'content-type': 'application/json' }),
       },

@@ -1,76 +1,80 @@
-import { accountType } from '@all-one/domain/account';
+import { accountType, signedInDeviceType, type ServerConfig } from '@all-one/domain/account';
 import { profileType } from '@all-one/domain/social';
-import { type } from 'arktype';
+import type { Observable } from '@all-one/sync';
+import { type, type Type } from 'arktype';
 import { ApiError, type Accounts } from '../accounts';
-import { sendApiRequest } from './api-client';
+import { sendApiRequest, type ApiRequest } from './api-client';
+import { createSignInMethods } from './http-sign-in';
+import { startRevocationQueue } from './revocation-queue';
+import { runOnEveryConnection } from './run-on-every-connection';
 import type { SessionManager } from './session-manager';
 
 const profileSearchType = type({ profile: profileType.or('null') });
+const deviceListType = type({ devices: signedInDeviceType.array() });
 
-export function createHttpAccounts(serverUrl: string, sessions: SessionManager): Accounts {
-  async function signIn(path: string, body: object): Promise<void> {
-    const { issuedToken: token } = await sendApiRequest(serverUrl, { method: 'POST', path, body });
-    if (!token) throw new ApiError('UNREACHABLE');
-    const account = await sendApiRequest(serverUrl, {
-      method: 'GET',
-      path: '/api/account',
-      token,
-      responseType: accountType,
-    });
-    await sessions.startSession({ ...account.body, token });
+export function createHttpAccounts(
+  serverUrl: string,
+  sessions: SessionManager,
+  config: Observable<ServerConfig>,
+): Accounts {
+  async function sendAsUser<ResponseType extends Type>(
+    request: ApiRequest<ResponseType>,
+  ): Promise<ResponseType['infer']> {
+    return (await sendApiRequest(serverUrl, { ...request, token: sessions.getToken() })).body;
   }
 
+  /** Sends a request whose response is the account, and caches that. */
+  async function sendAccountRequest(
+    request: Pick<ApiRequest<Type>, 'method' | 'path' | 'body'>,
+  ): Promise<void> {
+    const token = sessions.getToken();
+    await sessions.updateAccount(token, await sendAsUser({ ...request, responseType: accountType }));
+  }
+
+  /** Learns of a name, handle or password that was set on another device. */
+  async function refreshAccount(): Promise<void> {
+    if ((await sessions.getSettledState()).status !== 'signed-in') return;
+    await sendAccountRequest({ method: 'GET', path: '/api/account' }).catch((error: unknown) => {
+      // The sync client reports an ended session, and a retry would not help.
+      if (!(error instanceof ApiError && error.code === 'UNAUTHORIZED')) throw error;
+    });
+  }
+
+  runOnEveryConnection(refreshAccount);
+  const revokeToken = startRevocationQueue(serverUrl);
+
   return {
+    ...createSignInMethods(serverUrl, sessions),
     session: sessions.session,
+    socialProviders: { getSnapshot: () => config.getSnapshot().socialProviders, subscribe: config.subscribe },
     restoreSession: () => sessions.restoreSession(),
-    async requestCode(email) {
-      await sendApiRequest(serverUrl, {
-        method: 'POST',
-        path: '/api/auth/email-otp/send-verification-otp',
-        body: { email },
-      });
-    },
-    signInWithCode: (email, otp) => signIn('/api/auth/sign-in/email-otp', { email, otp }),
-    signInWithPassword: (email, password) => signIn('/api/auth/sign-in/email', { email, password }),
-    async completeRegistration(body) {
-      const token = sessions.getToken();
-      const account = await sendApiRequest(serverUrl, {
-        method: 'POST',
-        path: '/api/account',
-        token,
-        body,
-        responseType: accountType,
-      });
-      await sessions.startSession({ ...account.body, token });
+    completeRegistration: (body) => sendAccountRequest({ method: 'POST', path: '/api/account', body }),
+    updateProfile: (body) => sendAccountRequest({ method: 'PUT', path: '/api/account/profile', body }),
+    changePassword: (proof, newPassword) =>
+      sendAccountRequest({ method: 'PUT', path: '/api/account/password', body: { proof, newPassword } }),
+    async requestConfirmationCode() {
+      await sendAsUser({ method: 'POST', path: '/api/account/confirmation-code' });
     },
     async signOut() {
-      // Signing out works offline. The token is then erased without being revoked.
-      sendApiRequest(serverUrl, {
-        method: 'POST',
-        path: '/api/auth/sign-out',
-        token: sessions.getToken(),
-        body: {},
-      }).catch(() => {});
+      await Promise.all([revokeToken(sessions.getToken()), sessions.endSession()]);
+    },
+    async deleteAccount(proof) {
+      await sendAsUser({ method: 'DELETE', path: '/api/account', body: proof });
       await sessions.endSession();
     },
-    async deleteAccount(password) {
-      await sendApiRequest(serverUrl, {
-        method: 'DELETE',
-        path: '/api/account',
-        token: sessions.getToken(),
-        body: { password },
-      });
-      await sessions.endSession();
+    async listDevices() {
+      return (await sendAsUser({ method: 'GET', path: '/api/account/devices', responseType: deviceListType }))
+        .devices;
+    },
+    async signOutDevice(id) {
+      await sendAsUser({ method: 'DELETE', path: `/api/account/devices/${id}` });
+    },
+    async signOutOtherDevices() {
+      await sendAsUser({ method: 'DELETE', path: '/api/account/other-devices' });
     },
     async findProfile(handle) {
       const path = `/api/profiles?handle=${encodeURIComponent(handle)}`;
-      const { body } = await sendApiRequest(serverUrl, {
-        method: 'GET',
-        path,
-        token: sessions.getToken(),
-        responseType: profileSearchType,
-      });
-      return body.profile;
+      return (await sendAsUser({ method: 'GET', path, responseType: profileSearchType })).profile;
     },
   };
 }

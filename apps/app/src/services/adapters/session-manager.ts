@@ -1,11 +1,14 @@
-import { accountType } from '@all-one/domain/account';
+import { accountType, type Account } from '@all-one/domain/account';
 import type { Observable } from '@all-one/sync';
 import type { SyncClient } from '@all-one/sync/client';
+import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { SessionState } from '../accounts';
-import { readCachedSession, subscribeToCachedSession, writeCachedSession } from './session-cache';
+import { readSecureValue, subscribeToSecureValue, writeSecureValue } from './secure-storage';
 import { openSyncedStore, subscribeToConnectivity } from './synced-store';
+
+const STORAGE_KEY = 'session';
 
 const credentialsType = accountType.merge({ token: 'string' });
 type Credentials = typeof credentialsType.infer;
@@ -26,61 +29,87 @@ export class SessionManager {
 
   constructor(serverUrl: string) {
     this.serverUrl = serverUrl;
-    subscribeToCachedSession(() => void this.restoreSession());
+    subscribeToSecureValue(STORAGE_KEY, () => void this.restoreSession());
     subscribeToConnectivity(() => this.client?.reconnect());
   }
 
   restoreSession(): Promise<void> {
     return this.changeSession(async () => {
-      const json = await readCachedSession();
+      const json = await readSecureValue(STORAGE_KEY);
       return json === null ? null : credentialsType.assert(JSON.parse(json));
     });
   }
 
   startSession(credentials: Credentials): Promise<void> {
     return this.changeSession(async () => {
-      await writeCachedSession(JSON.stringify(credentials));
+      // An account that was deleted elsewhere comes back as a new user, who must not inherit its data.
+      if (this.isDifferentUser(credentials)) await this.closeClient({ erase: true });
+      await writeSecureValue(STORAGE_KEY, JSON.stringify(credentials));
       return credentials;
     });
   }
 
+  /** Does nothing if the session of `token` has ended since `account` was requested. */
+  updateAccount(token: string, account: Account): Promise<void> {
+    const credentials = { ...account, token };
+    return this.runInOrder(async () => {
+      if (token !== this.getToken() || dequal(credentials, this.credentials)) return;
+      await this.applyChange(async () => {
+        await writeSecureValue(STORAGE_KEY, JSON.stringify(credentials));
+        return credentials;
+      });
+    });
+  }
+
+  /** Resolves once the changes in progress are done. */
+  getSettledState(): Promise<SessionState> {
+    return this.runInOrder(this.state.getState);
+  }
+
   endSession(): Promise<void> {
     return this.changeSession(async () => {
-      // Unmounts the screens, which must not query a closed store.
-      this.state.setState({ status: 'signed-out' }, true);
       // The data goes first: were the app killed in between, none would be left without its owner.
       await this.closeClient({ erase: true });
-      await writeCachedSession(null);
+      await writeSecureValue(STORAGE_KEY, null);
       return null;
     });
   }
 
   private changeSession(getCredentials: () => Promise<Credentials | null>): Promise<void> {
-    return this.runInOrder(async () => {
-      try {
-        this.state.setState(await this.activateCredentials(await getCredentials()), true);
-      } catch {
-        this.state.setState({ status: 'storage-failed' }, true);
-      }
-    });
+    return this.runInOrder(() => this.applyChange(getCredentials));
+  }
+
+  private async applyChange(getCredentials: () => Promise<Credentials | null>): Promise<void> {
+    try {
+      this.state.setState(await this.activateCredentials(await getCredentials()), true);
+    } catch {
+      this.state.setState({ status: 'storage-failed' }, true);
+    }
+  }
+
+  private isDifferentUser(credentials: Credentials | null): boolean {
+    return credentials?.profile?.id !== this.credentials?.profile?.id;
   }
 
   private async activateCredentials(credentials: Credentials | null): Promise<SessionState> {
     // Closed before the token changes, so that one user's queue is never sent as another's.
-    if (credentials?.profile?.id !== this.credentials?.profile?.id) await this.closeClient({ erase: false });
+    if (this.isDifferentUser(credentials)) await this.closeClient({ erase: false });
     this.credentials = credentials;
     if (!credentials) return { status: 'signed-out' };
-    const { email, profile } = credentials;
-    if (!profile) return { status: 'registering', email };
+    const { email, profile, hasPassword, hasSocialIdentity } = credentials;
+    if (!profile) return { status: 'registering', email, needsPassword: !hasPassword && !hasSocialIdentity };
 
     this.client?.reconnect();
     this.client ??= await openSyncedStore(this.serverUrl, profile.id, this.getToken);
-    return { status: 'signed-in', email, profile, store: this.client };
+    return { status: 'signed-in', email, profile, hasPassword, store: this.client };
   }
 
   private async closeClient(options: { erase: boolean }): Promise<void> {
     const { client } = this;
+    if (!client) return;
     this.client = undefined;
-    await client?.close(options);
+    // Unmounts the screens, which must not query a closed store.
+    this.state.setState({ status: 'signed-out' }, true);
+    await client.close(options);
   }
 }

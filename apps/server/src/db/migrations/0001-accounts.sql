@@ -37,6 +37,8 @@ create table "account" (
   "updatedAt" timestamptz not null
 );
 create index "account_userId_idx" on "account" ("userId");
+-- Our addition: an identity belongs to one user, and a user has one password.
+create unique index "account_identity_idx" on "account" ("providerId", "accountId");
 
 create table "verification" (
   "id" text primary key,

@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react';
+import { Button, Notice } from '../../ui';
+import { FailureNotice } from './failure-notice';
+import { useRequest } from './use-request';
+
+interface SendCodeButtonProps {
+  readonly label: string;
+  readonly email: string;
+  readonly onSend: () => Promise<void>;
+}
+
+export function SendCodeButton({ label, email, onSend }: SendCodeButtonProps): ReactNode {
+  const { isPending, failureMessage, sendRequest } = useRequest("Can't send a code right now");
+  const [isSent, setIsSent] = useState(false);
+  return (
+    <>
+      {isSent && !isPending && <Notice message={`We sent a code to ${email}.`} />}
+      <FailureNotice message={failureMessage} />
+      <Button
+        mode="outlined"
+        label={label}
+        loading={isPending}
+        onPress={() => sendRequest(onSend).then(setIsSent)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser names itself in its own User-Agent. */
+export const DEVICE_HEADERS: Record<string, string> = {};
