@@ -1,9 +1,18 @@
 import { REPEAT_ADVERB, REPEAT_PHRASE } from './repeat-phrase.ts';
-import { compileWords, COUNT, DAY_AND_MONTH, ORDINAL_DAY, TIME_12, TIME_24, WEEKDAY } from './vocabulary.ts';
+import {
+  CALENDAR_DATE,
+  compileWords,
+  COUNT,
+  DAY_PART,
+  ORDINAL_DAY,
+  TIME_12,
+  TIME_24,
+  WEEKDAY,
+} from './vocabulary.ts';
 
 // chrono-node reads "sun cream", "run 5m" and "12.50" as dates, so it is given only what these patterns find.
 
-export type PhraseKind = 'repeat' | 'date' | 'time';
+export type PhraseKind = 'repeat' | 'repeatEnd' | 'date' | 'time';
 
 export interface Phrase {
   readonly kind: PhraseKind;
@@ -13,7 +22,7 @@ export interface Phrase {
   readonly endIndex: number;
 }
 
-/** Where in the line words count as a phrase. "end" also allows a preposition or a time next to them. */
+/** Where in the line words count as a phrase. "end" also allows them beside a preposition or another phrase. */
 type Placement = 'anywhere' | 'end' | 'endOnly';
 
 interface PhrasePattern {
@@ -29,8 +38,9 @@ interface Candidate extends Phrase {
 
 const PREPOSITIONS: Readonly<Record<PhraseKind, string>> = {
   repeat: 'repeating',
+  repeatEnd: 'until|ending',
   // In "turn the heating on tomorrow", "on" belongs to the title.
-  date: '(?:due |starting )?(?:on(?! to| tm| next| in )|by)|due|starting(?: from)?',
+  date: '(?:due |starting )?(?:on(?! to| tm| this| next| in )|by)|due|starting(?: from)?',
   time: '(?:due )?(?:at|by|@)|due|from',
 };
 
@@ -44,15 +54,17 @@ const PATTERNS: readonly PhrasePattern[] = [
   definePattern('repeat', 'endOnly', REPEAT_ADVERB),
   definePattern('time', 'anywhere', TIME_12),
   definePattern('time', 'end', `${TIME_24}|noon|midday|midnight`),
-  definePattern('date', 'anywhere', `(?:(?:the )?day after )?tomorrow|tmrw?|today|tonight`),
-  definePattern('date', 'anywhere', `(?:this|next) ${WEEKDAY}|${WEEKDAY} next week`),
-  definePattern('date', 'end', `(?:${WEEKDAY},? )?${DAY_AND_MONTH}(?:,? 20\\d\\d)?|\\d{4}-\\d\\d-\\d\\d`),
+  definePattern('repeatEnd', 'anywhere', `(?<=(?:until|ending) )${CALENDAR_DATE}`),
+  definePattern('date', 'anywhere', `(?:(?:the )?day after )?(?:tomorrow|tmrw?)(?: ${DAY_PART})?`),
+  definePattern('date', 'anywhere', `today|tonight|this ${DAY_PART}`),
+  definePattern('date', 'anywhere', `(?:this|next) ${WEEKDAY}(?: ${DAY_PART})?|${WEEKDAY} next week`),
+  definePattern('date', 'end', `(?:${WEEKDAY},? )?${CALENDAR_DATE}|\\d{4}-\\d\\d-\\d\\d`),
   definePattern(
     'date',
     'endOnly',
     `\\d\\d?/\\d\\d?/(?:20)?\\d\\d|\\d\\d/\\d\\d|(?<=\\b(?:on|by|due) )\\d\\d?/\\d\\d?`,
   ),
-  definePattern('date', 'end', `${WEEKDAY}|(?:this|next) weekend|next (?:week|month|year)`),
+  definePattern('date', 'end', `${WEEKDAY}(?: ${DAY_PART})?|(?:this|next) weekend|next (?:week|month|year)`),
   definePattern('date', 'endOnly', `in (?:${COUNT}|an?) (?:day|week|month|year)s?`),
   definePattern('date', 'endOnly', `(?<=\\b(?:on|by|due) )the ${ORDINAL_DAY}`),
   definePattern('time', 'endOnly', '(?<=\\bat )(?:1?\\d|2[0-3])'),

@@ -29,6 +29,8 @@ test.each([
   'Type up notes from Monday',
   'Open today.pdf',
   'Morning run',
+  'Watch Friday Night Lights',
+  'Keep receipt until 30 march',
   'Read pages 10-12',
   'Use 1/2 cup',
   'Read part 1/2',
@@ -69,6 +71,10 @@ test.each([
   ['Rent on the 1st', 'Rent', '2027-02-01', null],
   ['Call Jan 5pm', 'Call Jan', '2027-01-07', '17:00'],
   ['Call Jan 5 pm', 'Call Jan', '2027-01-07', '17:00'],
+  ['Call bank tomorrow morning', 'Call bank', '2027-01-08', '09:00'],
+  ['Call bank this morning', 'Call bank', '2027-01-07', null],
+  ['Call bank this evening', 'Call bank', '2027-01-07', '19:00'],
+  ['Quiz saturday night at 8', 'Quiz', '2027-01-09', '20:00'],
   ['Meet at 5', 'Meet', '2027-01-07', '17:00'],
   ['Film tonight at 9', 'Film', '2027-01-07', '21:00'],
   ['Stretch 9am', 'Stretch', '2027-01-08', '09:00'],
@@ -107,6 +113,14 @@ test.each([
 
 test.each(['3-4:30pm', 'from 3pm to 4.30pm', '15:00-16:30'])('reads the time range "%s"', (phrase) => {
   expect(parseLine(`Seminar ${phrase}`)).toMatchObject({ title: 'Seminar', time: '15:00', endTime: '16:30' });
+});
+
+test('reads the end of a repeat', () => {
+  expect(parseLine('Lab report every monday 9am until 22 march')).toMatchObject({
+    title: 'Lab report',
+    date: '2027-01-11',
+    rule: 'FREQ=WEEKLY;BYDAY=MO;UNTIL=20270322',
+  });
 });
 
 test('reads a numeric date month first when asked to', () => {

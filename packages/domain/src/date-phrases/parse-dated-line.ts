@@ -1,6 +1,6 @@
 import { addDays, type LocalTime } from '../common/index.ts';
 import { buildRule, findFirstOccurrence, parseRule } from '../recurrence/index.ts';
-import { parseDatePhrase, parseTimePhrase } from './date-time-phrase.ts';
+import { parseDatePhrase, parseDayPartTime, parseTimePhrase } from './date-time-phrase.ts';
 import { findPhrases, removePhrases, type Phrase } from './find-phrases.ts';
 import { parseRepeatPhrase } from './repeat-phrase.ts';
 
@@ -23,7 +23,10 @@ export interface DatedLineOptions {
   readonly allowsRepeat?: boolean;
 }
 
-type Schedule = Partial<Omit<DatedLine, 'title'>>;
+interface Schedule extends Partial<Omit<DatedLine, 'title'>> {
+  readonly dayPartTime?: string;
+  readonly repeatEndDate?: string;
+}
 
 function parsePhrase(
   { kind, text }: Phrase,
@@ -32,11 +35,15 @@ function parsePhrase(
 ): Schedule | null {
   if (kind === 'repeat') return allowsRepeat ? { rule: parseRepeatPhrase(text) } : null;
   if (kind === 'time') {
-    const isEveningHour = /\b(?:tonight|evening)\b/i.test(line) && /^(?:[89]|1[01])(?::\d\d)?$/.test(text);
+    const isEveningHour =
+      /\b(?:tonight|evening|night)\b/i.test(line) && /^(?:[89]|1[01])(?::\d\d)?$/.test(text);
     return parseTimePhrase(isEveningHour ? `${text}pm` : text);
   }
   const date = parseDatePhrase(text, now.date, isMonthFirst);
-  return date === null ? null : { date };
+  if (date === null) return null;
+  if (kind === 'repeatEnd') return { repeatEndDate: date };
+  const dayPartTime = parseDayPartTime(text);
+  return dayPartTime && (date !== now.date || dayPartTime > now.time) ? { date, dayPartTime } : { date };
 }
 
 function findFirstDate({ date, time, rule }: Schedule, now: DatedLineOptions['now']): string {
@@ -46,25 +53,31 @@ function findFirstDate({ date, time, rule }: Schedule, now: DatedLineOptions['no
   return (options && findFirstOccurrence(buildRule({ ...options, interval: 1 }), startDate)) ?? startDate;
 }
 
+function buildBoundedRule({ rule, repeatEndDate }: Schedule): string | null {
+  const options = rule ? parseRule(rule) : null;
+  return options && buildRule({ ...options, endDate: repeatEndDate });
+}
+
 /**
  * Reads the date, time and repeat in one line of English, such as "Essay draft friday 5pm". Returns
  * null when it has none of them, or nothing else: the whole line is then the title.
  */
 export function parseDatedLine(text: string, options: DatedLineOptions): DatedLine | null {
   const line = text.trim().replace(/\s+/g, ' ');
-  const phrases = findPhrases(line, (phrase) => {
+  const foundPhrases = findPhrases(line, (phrase) => {
     const schedule = parsePhrase(phrase, line, options);
     return schedule && { ...phrase, schedule };
   });
+  const hasRepeat = foundPhrases.some(({ kind }) => kind === 'repeat');
+  const phrases = foundPhrases.filter(({ kind }) => hasRepeat || kind !== 'repeatEnd');
   const title = removePhrases(line, phrases);
   if (phrases.length === 0 || title === '') return null;
   const schedule: Schedule = Object.assign({}, ...phrases.map((phrase) => phrase.schedule));
   return {
     title,
-    time: null,
-    endTime: null,
-    rule: null,
-    ...schedule,
     date: findFirstDate(schedule, options.now),
+    time: schedule.time ?? schedule.dayPartTime ?? null,
+    endTime: schedule.endTime ?? null,
+    rule: buildBoundedRule(schedule),
   };
 }

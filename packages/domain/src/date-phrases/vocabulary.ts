@@ -10,7 +10,8 @@ export const COUNT = `(?:[1-9]\\d{0,2}|${NUMBER_WORDS.join('|')})`;
 export const ORDINAL_DAY = '(?:[1-9]|[12]\\d|3[01])(?:st|nd|rd|th)';
 
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-export const DAY_AND_MONTH = `(?:(?:the )?${DAY} (?:of )?${MONTH}|${MONTH} ${DAY})`;
+export const CALENDAR_DATE = `(?:(?:the )?${DAY} (?:of )?${MONTH}|${MONTH} ${DAY})(?:,? 20\\d\\d)?`;
+export const DAY_PART = '(?:morning|afternoon|evening|night)';
 
 const CLOCK_12 = '(?:1[0-2]|0?[1-9])(?:[:.][0-5]\\d)?';
 const MERIDIEM = ' ?(?:[ap]m|[ap]\\.m\\.?)';
