@@ -93,3 +93,10 @@ export function describeRepeat(
   if (anchor === 'schedule' || !options) return describeRule(rule, startDate, formatDate);
   return `${formatCount(options.interval, FREQUENCY_NAMES[options.frequency].unit)} after it's done`;
 }
+
+/** "Weekly" or "Every 3 days", for a row. */
+export function summarizeRepeat({ rule }: PlanRepeat): string {
+  const { frequency = 'daily', interval = 1 } = parseRule(rule) ?? {};
+  const { label, unit } = FREQUENCY_NAMES[frequency];
+  return interval === 1 ? label : `Every ${formatCount(interval, unit)}`;
+}

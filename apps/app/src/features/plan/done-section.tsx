@@ -16,7 +16,7 @@ interface DonePeriod {
 const DONE_PERIODS: readonly DonePeriod[] = [
   { dayCount: 30, label: 'in the last 30 days' },
   { dayCount: 365, label: 'in the last year' },
-  { dayCount: Infinity, label: 'in all' },
+  { dayCount: Infinity, label: 'so far' },
 ];
 
 interface DoneSection {
@@ -58,12 +58,16 @@ export function DoneToggle({ isExpanded, onPress }: { isExpanded: boolean; onPre
 export function DoneFooter({
   period,
   doneCount,
+  isListEmpty,
   onExtend,
 }: {
   period: DonePeriod | undefined;
   doneCount: number;
+  isListEmpty: boolean;
   onExtend: () => void;
 }): ReactNode {
+  if (!period && isListEmpty)
+    return <Button label="Show done items" onPress={onExtend} style={styles.centered} />;
   if (!period) return <DoneToggle isExpanded={false} onPress={onExtend} />;
   return (
     <HStack spread style={styles.line}>
@@ -74,6 +78,7 @@ export function DoneFooter({
 }
 
 const styles = StyleSheet.create({
+  centered: { alignSelf: 'center' },
   toggle: { marginTop: spacing.md },
   line: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
 });

@@ -42,7 +42,11 @@ export function ItemAddBar({ type }: { type: PlanItemType }): ReactNode {
       onChangeText={setText}
       onAdd={addItem}
       renderEndControl={(values) => (
-        <IconButton icon="tune-variant" label="Add with details" onPress={() => continueInForm(values)} />
+        <IconButton
+          icon="square-edit-outline"
+          label="Add with details"
+          onPress={() => continueInForm(values)}
+        />
       )}
     />
   );

@@ -13,6 +13,7 @@ import { formatCount } from '@all-one/domain/common';
 import { editRecord } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useLocalTime } from '../../services';
 import {
   Checkbox,
@@ -20,6 +21,7 @@ import {
   HStack,
   Icon,
   ListRow,
+  MIN_TOUCH_SIZE,
   openRecord,
   ProgressBar,
   Sheet,
@@ -101,6 +103,7 @@ export function ItemOverview({ entry }: { entry: PlanEntry }): ReactNode {
   const { toggleDone } = useEntryActions();
   const { item } = entry;
   const progress = getStepProgress(entry.steps);
+  const editNotes = (): void => openRecord('/plan/edit-item', item, { focus: 'notes' });
   return (
     <VStack gap="md" style={styles.overview}>
       <HStack gap="xs" style={styles.heading}>
@@ -116,9 +119,16 @@ export function ItemOverview({ entry }: { entry: PlanEntry }): ReactNode {
         </Text>
       </HStack>
       {item.notes !== '' && (
-        <Text selectable variant="bodyLarge" tone="mutedText" style={styles.inset}>
-          {item.notes}
-        </Text>
+        <TouchableRipple
+          role="button"
+          accessibilityHint="Edits the notes"
+          onPress={editNotes}
+          style={styles.notes}
+        >
+          <Text variant="bodyLarge" tone="mutedText" numberOfLines={12}>
+            {item.notes}
+          </Text>
+        </TouchableRipple>
       )}
       <HStack wrap gap="sm" style={styles.inset}>
         <DeadlineChip entry={entry} />
@@ -130,11 +140,7 @@ export function ItemOverview({ entry }: { entry: PlanEntry }): ReactNode {
             onPress={() => openRecord('/plan/edit-item', item)}
           />
         )}
-        <Chip
-          icon="text"
-          label={item.notes === '' ? 'Add notes' : 'Edit notes'}
-          onPress={() => openRecord('/plan/edit-item', item, { focus: 'notes' })}
-        />
+        {item.notes === '' && <Chip icon="text" label="Add notes" onPress={editNotes} />}
       </HStack>
       {progress && <ProgressPanel {...progress} />}
     </VStack>
@@ -145,5 +151,6 @@ const styles = StyleSheet.create({
   overview: { paddingBottom: spacing.sm },
   heading: { alignItems: 'flex-start', paddingLeft: spacing.sm, paddingRight: spacing.lg },
   title: { flex: 1, minWidth: 0, paddingTop: 6 },
+  notes: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
   inset: { paddingHorizontal: spacing.lg },
 });

@@ -8,6 +8,7 @@ import {
 } from '@all-one/domain/plan';
 import { useState, type ReactNode } from 'react';
 import {
+  EmptyState,
   IconButton,
   navigateBack,
   openRecord,
@@ -71,6 +72,11 @@ function ItemDetail({ item }: { item: PlanItem }): ReactNode {
         renderItem={(stepEntry, dragHandle) => <StepRow entry={stepEntry} dragHandle={dragHandle} />}
         onMove={(fromIndex, toIndex) => transact(moveRecord(planStepEntity, entry.steps, fromIndex, toIndex))}
         header={<ItemOverview entry={entry} />}
+        footer={
+          entry.steps.length === 0 && (
+            <EmptyState icon="format-list-checks" message="Add steps below to break this down." />
+          )
+        }
         followsEnd={entry.steps.length === stepCountAfterAdd}
       />
     </Screen>

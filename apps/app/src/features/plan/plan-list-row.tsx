@@ -2,6 +2,7 @@ import { isDone, type PlanEntry } from '@all-one/domain/plan';
 import { dequal } from 'dequal/lite';
 import { memo, useState, type ReactNode } from 'react';
 import { IconButton, SwipeRow } from '../../ui';
+import type { EntryTagsProps } from '../../ui/plan/entry-tags';
 import { PlanEntryRow } from '../../ui/plan/plan-entry-row';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';
 import { PostponeSheet } from './postpone-sheet';
@@ -14,7 +15,6 @@ function PostponeButton({ entry }: { entry: PlanEntry }): ReactNode {
         isMuted
         icon={entry.deadline ? 'calendar-arrow-right' : 'calendar-plus-outline'}
         label={`${entry.deadline ? 'Postpone' : 'Schedule'} ${entry.title}`}
-        disabled={isDone(entry)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <PostponeSheet entry={entry} onDismiss={() => setIsOpen(false)} />}
@@ -23,17 +23,12 @@ function PostponeButton({ entry }: { entry: PlanEntry }): ReactNode {
 }
 
 // Entries are derived afresh on every change, so they are compared by value: a tick redraws one row.
-export const PlanListRow = memo(function PlanListRow({
-  entry,
-  impliedDate,
-}: {
-  entry: PlanEntry;
-  impliedDate?: string;
-}): ReactNode {
+export const PlanListRow = memo(function PlanListRow(props: EntryTagsProps): ReactNode {
+  const { entry } = props;
   const { removeEntry } = useEntryActions();
   return (
     <SwipeRow onDelete={() => removeEntry(entry)}>
-      <PlanEntryRow entry={entry} impliedDate={impliedDate} endControl={<PostponeButton entry={entry} />} />
+      <PlanEntryRow {...props} endControl={!isDone(entry) && <PostponeButton entry={entry} />} />
     </SwipeRow>
   );
 }, dequal);

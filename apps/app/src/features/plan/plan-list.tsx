@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalTime, useToday } from '../../services';
 import { Button, ItemList, SectionHeader, spacing } from '../../ui';
+import type { EntryTagsProps } from '../../ui/plan/entry-tags';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';
 import { useOpenEntries, useRecentTicks } from '../../ui/plan/use-plan-entries';
 import { DoneFooter, DoneToggle, useDoneSection } from './done-section';
@@ -32,9 +33,7 @@ interface GroupSection {
 }
 
 type PlanListItem = { readonly id: string } & (
-  | { readonly section: GroupSection }
-  | { readonly entry: PlanEntry; readonly impliedDate?: string }
-  | { readonly onCollapse: () => void }
+  { readonly section: GroupSection } | { readonly row: EntryTagsProps } | { readonly onCollapse: () => void }
 );
 
 function GroupHeader({ group, entries }: GroupSection): ReactNode {
@@ -62,17 +61,23 @@ function listGroupedItems(entries: readonly PlanEntry[], now: WallClock): PlanLi
   };
   return groupByDeadline(entries, now).flatMap((section) => [
     { id: `group/${section.group}`, section },
-    ...section.entries.map((entry) => ({ id: entry.id, entry, impliedDate: impliedDates[section.group] })),
+    ...section.entries.map((entry) => ({
+      id: entry.id,
+      row: { entry, impliedDate: impliedDates[section.group] },
+    })),
   ]);
 }
 
 function listDoneItems(entries: readonly PlanEntry[], onCollapse: () => void): PlanListItem[] {
-  return [{ id: 'group/done', onCollapse }, ...entries.map((entry) => ({ id: entry.id, entry }))];
+  return [
+    { id: 'group/done', onCollapse },
+    ...entries.map((entry) => ({ id: entry.id, row: { entry, showsCompletionDate: true } })),
+  ];
 }
 
 function renderListItem(item: PlanListItem): ReactNode {
   if ('section' in item) return <GroupHeader {...item.section} />;
-  if ('entry' in item) return <PlanListRow entry={item.entry} impliedDate={item.impliedDate} />;
+  if ('row' in item) return <PlanListRow {...item.row} />;
   return <DoneToggle isExpanded onPress={item.onCollapse} />;
 }
 
@@ -98,7 +103,12 @@ export function PlanList({ type }: { type: PlanItemType | null }): ReactNode {
       renderItem={renderListItem}
       footer={
         openEntries && (
-          <DoneFooter period={done.period} doneCount={doneEntries.length} onExtend={showMoreDone} />
+          <DoneFooter
+            period={done.period}
+            doneCount={doneEntries.length}
+            isListEmpty={openEntries.length === 0}
+            onExtend={showMoreDone}
+          />
         )
       }
       empty={{

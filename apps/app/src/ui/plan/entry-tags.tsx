@@ -1,4 +1,5 @@
-import { getStepProgress, isDone, isOverdue, type PlanEntry } from '@all-one/domain/plan';
+import { getLocalTime } from '@all-one/domain/common';
+import { getStepProgress, isDone, isOverdue, summarizeRepeat, type PlanEntry } from '@all-one/domain/plan';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalTime } from '../../services';
@@ -17,7 +18,7 @@ interface TagProps {
   readonly icon?: IconName;
   /** For screen readers, where the icon says more than `text`. */
   readonly iconLabel?: string;
-  readonly text?: string;
+  readonly text: string;
   readonly tone?: TextTone;
 }
 
@@ -30,11 +31,9 @@ function Tag({ icon, iconLabel, text, tone = 'mutedText' }: TagProps): ReactNode
           <Icon name={icon} size={15} color={palette[tone]} />
         </HStack>
       )}
-      {text && (
-        <Text tone={tone} numberOfLines={2} style={styles.shrink}>
-          {text}
-        </Text>
-      )}
+      <Text tone={tone} numberOfLines={2} style={styles.shrink}>
+        {text}
+      </Text>
     </HStack>
   );
 }
@@ -51,17 +50,24 @@ function DeadlineTag({ entry, impliedDate }: EntryTagsProps): ReactNode {
   return deadline.time && <Tag text={formatter.formatTime(deadline.time)} />;
 }
 
+function CompletionTag({ completedAt }: { completedAt: number }): ReactNode {
+  const { formatRelativeDate } = useFormatter();
+  const now = useLocalTime();
+  const { date } = getLocalTime(completedAt, now.timeZone);
+  return <Tag icon="check" iconLabel="Done" text={formatRelativeDate(date, now.date)} />;
+}
+
 function getPieIcon(percent: number): IconName {
   const sliceCount = Math.floor((percent / 100) * PIE_ICON_COUNT);
   return sliceCount === 0 ? 'circle-outline' : (`circle-slice-${sliceCount}` as IconName);
 }
 
 function ItemTags({ entry }: { entry: PlanEntry }): ReactNode {
-  const { type, priority, repeat, notes } = entry.item;
+  const { type, priority, repeat } = entry.item;
   const progress = getStepProgress(entry.steps);
   return (
     <>
-      {repeat && <Tag icon="repeat" iconLabel="Repeats" />}
+      {repeat && <Tag icon="repeat" iconLabel="Repeats" text={summarizeRepeat(repeat)} />}
       {priority < 3 && (
         <Tag
           icon={PRIORITY_APPEARANCES[priority].icon}
@@ -73,8 +79,7 @@ function ItemTags({ entry }: { entry: PlanEntry }): ReactNode {
       {progress && (
         <Tag icon={getPieIcon(progress.percent)} iconLabel="Steps done" text={`${progress.percent}%`} />
       )}
-      {type !== 'task' && <Tag icon={TYPE_APPEARANCES[type].icon} iconLabel={TYPE_APPEARANCES[type].label} />}
-      {notes !== '' && <Tag icon="text" iconLabel="Has notes" />}
+      {type !== 'task' && <Tag icon={TYPE_APPEARANCES[type].icon} text={TYPE_APPEARANCES[type].label} />}
     </>
   );
 }
@@ -85,24 +90,41 @@ export interface EntryTagsProps {
   readonly impliedDate?: string;
   /** Set on the item's own screen, where a step need not name it. */
   readonly hidesItemTitle?: boolean;
+  /** Shows when the entry was done instead of its deadline. */
+  readonly showsCompletionDate?: boolean;
 }
 
 /** The line under an entry's title. */
-export function EntryTags({ entry, impliedDate, hidesItemTitle }: EntryTagsProps): ReactNode {
+export function EntryTags({
+  entry,
+  impliedDate,
+  hidesItemTitle,
+  showsCompletionDate,
+}: EntryTagsProps): ReactNode {
   const { step, item } = entry;
+  const { notes } = step ?? item;
   return (
     <HStack wrap style={styles.tags}>
-      <DeadlineTag entry={entry} impliedDate={impliedDate} />
+      {showsCompletionDate && entry.completedAt !== null ? (
+        <CompletionTag completedAt={entry.completedAt} />
+      ) : (
+        <DeadlineTag entry={entry} impliedDate={impliedDate} />
+      )}
       {!step && <ItemTags entry={entry} />}
       {step && !hidesItemTitle && (
         <Tag icon="subdirectory-arrow-right" iconLabel="Step of" text={item.title} />
       )}
-      {step && step.notes !== '' && <Tag icon="text" iconLabel="Has notes" />}
+      {notes !== '' && (
+        <Text tone="mutedText" numberOfLines={1} style={styles.notes}>
+          {notes.split('\n', 1)[0]}
+        </Text>
+      )}
     </HStack>
   );
 }
 
 const styles = StyleSheet.create({
   tags: { columnGap: spacing.sm },
+  notes: { width: '100%' },
   shrink: { flexShrink: 1, maxWidth: '100%' },
 });

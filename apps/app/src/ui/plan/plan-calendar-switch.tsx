@@ -7,7 +7,7 @@ import { spacing } from '../theme/tokens';
 type PlanView = 'plan' | 'calendar';
 
 const VIEW_OPTIONS: readonly Option<PlanView>[] = [
-  { value: 'plan', label: 'Tasks' },
+  { value: 'plan', label: 'To do' },
   { value: 'calendar', label: 'Calendar' },
 ];
 
@@ -16,7 +16,7 @@ export function PlanCalendarSwitch({ current }: { current: PlanView }): ReactNod
   return (
     <View style={styles.container}>
       <SegmentedControl
-        label="Tasks or calendar"
+        label="To do or calendar"
         options={VIEW_OPTIONS}
         value={current}
         onChange={(view) => {
