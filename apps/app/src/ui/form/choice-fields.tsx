@@ -49,15 +49,27 @@ export function ChoiceField<Values>({
   );
 }
 
-export function BooleanField<Values>({ form, name, label }: FieldProps<Values>): ReactNode {
+/** `onValueChange` runs after the user has changed the value. */
+export function BooleanField<Values>({
+  form,
+  name,
+  label,
+  onValueChange,
+}: FieldProps<Values> & { onValueChange?: (value: boolean) => void }): ReactNode {
   const palette = usePalette();
   const { value, onChange } = useField<boolean>(form, name);
+
+  function toggleValue(): void {
+    onChange(!value);
+    onValueChange?.(!value);
+  }
+
   return (
     <View style={[styles.booleanField, { backgroundColor: palette.panel }]}>
       <ListRow
         title={label}
         selection={{ role: 'checkbox', isSelected: value === true }}
-        onPress={() => onChange(!value)}
+        onPress={toggleValue}
       />
     </View>
   );

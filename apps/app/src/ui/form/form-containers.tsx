@@ -20,6 +20,8 @@ interface FormContainerProps {
 interface FormScreenProps extends FormContainerProps {
   /** Adds a "Delete" button, which also closes the form. */
   readonly onDelete?: () => void;
+  /** Like `onDelete`, for a delete that first asks a question. The form closes if it resolves with true. */
+  readonly onRequestDelete?: () => Promise<boolean>;
   /** Navigates after a successful submit. Goes back by default. */
   readonly onSaved?: () => void;
   readonly headerActions?: ReactNode;
@@ -31,6 +33,7 @@ export function FormScreen({
   form,
   submitLabel = 'Save',
   onDelete,
+  onRequestDelete,
   onSaved = navigateBack,
   headerActions,
   children,
@@ -51,7 +54,8 @@ export function FormScreen({
     if (!isClosing && (await form.submit())) closeForm(onSaved);
   }
 
-  function deleteAndClose(): void {
+  async function deleteAndClose(): Promise<void> {
+    if (onRequestDelete && !(await onRequestDelete())) return;
     closeForm(navigateBack);
     onDelete?.();
   }
@@ -62,7 +66,9 @@ export function FormScreen({
       title={title}
       headerActions={
         <>
-          {onDelete && <IconButton icon="trash-can-outline" label="Delete" onPress={deleteAndClose} />}
+          {(onDelete ?? onRequestDelete) && (
+            <IconButton icon="trash-can-outline" label="Delete" onPress={deleteAndClose} />
+          )}
           {headerActions}
         </>
       }
