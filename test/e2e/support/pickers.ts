@@ -35,8 +35,11 @@ export async function selectDate(page, date) {
 export async function selectTime(page, time) {
   await tapButton(page, 'toggle keyboard');
   const inputs = page.locator('input[maxlength="2"]');
-  await inputs.first().fill(time.slice(0, 2));
-  await inputs.last().fill(time.slice(3));
+  for (const [index, digits] of time.split(':').entries()) {
+    // Focus makes the input drop its leading zero, which would undo the selection that `fill` makes.
+    await inputs.nth(index).tap();
+    await inputs.nth(index).fill(digits);
+  }
   await tapButton(page, 'OK');
   await expect(inputs).toHaveCount(0);
 }

@@ -14,6 +14,7 @@ export function TabsLayout(): ReactNode {
     >
       <Tabs.Screen name="index" />
       <Tabs.Screen name="plan" />
+      <Tabs.Screen name="calendar" />
       <Tabs.Screen name="money" />
       <Tabs.Screen name="fitness" />
       <Tabs.Screen name="more" />

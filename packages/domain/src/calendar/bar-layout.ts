@@ -2,58 +2,54 @@ import { listDates, type DateRange } from '../common/index.ts';
 import { overlapsRange, type CalendarItem } from './items.ts';
 
 /** An item drawn across the columns of its dates. Both column indexes are inclusive. */
-export interface Bar<Item> {
-  readonly item: Item;
+export interface Bar {
+  readonly item: CalendarItem;
   readonly laneIndex: number;
   readonly firstColumn: number;
   readonly lastColumn: number;
 }
 
-export interface BarLayout<Item> {
-  readonly bars: readonly Bar<Item>[];
-  /** For each column, the number of items without a bar. A column that has any keeps its last lane free. */
-  readonly hiddenCounts: readonly number[];
+export interface BarColumn {
+  readonly date: string;
+  readonly itemCount: number;
+  /** The items of this date that found no lane. */
+  readonly hiddenCount: number;
 }
 
 /** Stacks `items`, which are in start order, into at most `laneCount` lanes over the dates of `range`. */
-export function layOutBars<Item extends CalendarItem>(
-  items: readonly Item[],
+export function layOutBars(
+  items: readonly CalendarItem[],
   range: DateRange,
   laneCount: number,
-): BarLayout<Item> {
+): { bars: Bar[]; columns: BarColumn[] } {
   const dates = listDates(range);
-  const spans = items
-    .filter((item) => overlapsRange(item, range))
-    .map((item) => ({
-      item,
-      firstColumn: Math.max(0, dates.indexOf(item.startDate)),
-      lastColumn: item.endDate > range.to ? dates.length - 1 : dates.indexOf(item.endDate),
-    }));
-  const columns = dates.map(() => ({ usedLanes: new Set<number>(), itemCount: 0, barCount: 0 }));
-  const getColumns = ({ firstColumn, lastColumn }: (typeof spans)[number]): typeof columns =>
-    columns.slice(firstColumn, lastColumn + 1);
+  const columns = dates.map((date) => ({ date, itemCount: 0, usedLanes: new Set<number>() }));
   const laneIndexes = Array.from({ length: laneCount }, (_, index) => index);
+  const itemsInRange = items.filter((item) => overlapsRange(item, range));
+  const bars: Bar[] = [];
 
-  // Multi-day bars go first, because each needs one lane that is free on all its dates.
-  const placedBars = [
-    ...spans.filter((span) => span.firstColumn !== span.lastColumn),
-    ...spans.filter((span) => span.firstColumn === span.lastColumn),
-  ].flatMap((span) => {
-    const spannedColumns = getColumns(span);
-    for (const column of spannedColumns) column.itemCount += 1;
+  function placeItem(item: CalendarItem): void {
+    const firstColumn = Math.max(0, dates.indexOf(item.startDate));
+    const lastColumn = item.endDate > range.to ? dates.length - 1 : dates.indexOf(item.endDate);
+    const spannedColumns = columns.slice(firstColumn, lastColumn + 1);
     const laneIndex = laneIndexes.find((index) =>
       spannedColumns.every(({ usedLanes }) => !usedLanes.has(index)),
     );
-    if (laneIndex === undefined) return [];
+    for (const column of spannedColumns) column.itemCount += 1;
+    if (laneIndex === undefined) return;
     for (const column of spannedColumns) column.usedLanes.add(laneIndex);
-    return { ...span, laneIndex };
-  });
+    bars.push({ item, laneIndex, firstColumn, lastColumn });
+  }
 
-  const bars = placedBars.filter(
-    (bar) =>
-      bar.laneIndex < laneCount - 1 ||
-      getColumns(bar).every(({ usedLanes, itemCount }) => usedLanes.size === itemCount),
-  );
-  for (const column of bars.flatMap(getColumns)) column.barCount += 1;
-  return { bars, hiddenCounts: columns.map(({ itemCount, barCount }) => itemCount - barCount) };
+  // Multi-day items go first, because each needs one lane that is free on all its dates.
+  itemsInRange.filter(({ startDate, endDate }) => startDate !== endDate).forEach(placeItem);
+  itemsInRange.filter(({ startDate, endDate }) => startDate === endDate).forEach(placeItem);
+  return {
+    bars,
+    columns: columns.map(({ date, itemCount, usedLanes }) => ({
+      date,
+      itemCount,
+      hiddenCount: itemCount - usedLanes.size,
+    })),
+  };
 }

@@ -12,14 +12,18 @@ export interface BlockFrame {
   readonly width: number;
 }
 
-export interface Block<Item> extends BlockFrame {
-  readonly item: Item;
+export interface Block extends BlockFrame {
+  readonly item: CalendarItem;
 }
 
-export interface DayLayout<Item> {
-  readonly blocks: readonly Block<Item>[];
-  /** Each stands for the items at its time that found no column. */
-  readonly overflows: readonly (BlockFrame & { readonly itemCount: number })[];
+/** Stands for the items at its time that found no column. */
+export interface OverflowBlock extends BlockFrame {
+  readonly itemCount: number;
+}
+
+export interface DayLayout {
+  readonly blocks: readonly Block[];
+  readonly overflows: readonly OverflowBlock[];
 }
 
 type Interval = Pick<BlockFrame, 'startMinute' | 'endMinute'>;
@@ -46,10 +50,10 @@ function splitIntoClusters<Entry extends Interval>(intervals: readonly Entry[]):
   return clusters;
 }
 
-function layOutCluster<Item>(
-  cluster: readonly (Interval & { item: Item })[],
+function layOutCluster(
+  cluster: readonly (Interval & { item: CalendarItem })[],
   maxColumnCount: number,
-): DayLayout<Item> {
+): DayLayout {
   const columnEnds: number[] = [];
   const entries = cluster.map((interval) => {
     const freeColumn = columnEnds.findIndex((endMinute) => endMinute <= interval.startMinute);
@@ -60,7 +64,7 @@ function layOutCluster<Item>(
   const columnCount = Math.min(columnEnds.length, maxColumnCount);
   const overflowColumn = columnEnds.length > maxColumnCount ? maxColumnCount - 1 : columnCount;
 
-  const blocks: Block<Item>[] = entries
+  const blocks: Block[] = entries
     .filter(({ column }) => column < overflowColumn)
     .map(({ column, ...entry }) => {
       // A block widens over the columns to its right that are free at its time.
@@ -72,7 +76,7 @@ function layOutCluster<Item>(
       return { ...entry, left: column / columnCount, width: (endColumn - column) / columnCount };
     });
 
-  const overflows: DayLayout<Item>['overflows'][number][] = [];
+  const overflows: OverflowBlock[] = [];
   for (const [first, ...others] of splitIntoClusters(
     entries.filter(({ column }) => column >= overflowColumn),
   )) {
@@ -90,11 +94,7 @@ function layOutCluster<Item>(
 }
 
 /** Puts the overlapping ones among `items`, which touch `date` and are in start order, side by side. */
-export function layOutDay<Item extends CalendarItem>(
-  items: readonly Item[],
-  date: string,
-  maxColumnCount: number,
-): DayLayout<Item> {
+export function layOutDay(items: readonly CalendarItem[], date: string, maxColumnCount: number): DayLayout {
   const intervals = items.map((item) => ({ item, ...getDrawnInterval(item, date) }));
   const layouts = splitIntoClusters(intervals).map((cluster) => layOutCluster(cluster, maxColumnCount));
   return {
@@ -104,11 +104,7 @@ export function layOutDay<Item extends CalendarItem>(
 }
 
 /** `fraction` is the position across the day's width, from 0 to 1. */
-export function findBlockAt<Item>(
-  { blocks }: DayLayout<Item>,
-  minute: number,
-  fraction: number,
-): Block<Item> | undefined {
+export function findBlockAt({ blocks }: DayLayout, minute: number, fraction: number): Block | undefined {
   return blocks.find(
     ({ startMinute, endMinute, left, width }) =>
       minute >= startMinute && minute < endMinute && fraction >= left && fraction < left + width,

@@ -1,7 +1,9 @@
 import { deleteRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
 import { setLastUsed } from '../common/index.ts';
+import { canRuleFollow } from '../recurrence/index.ts';
 import { getCalendarRef } from './calendars.ts';
 import { calendarEntity, eventEntity } from './entities.ts';
+import type { OccurrenceRef } from './occurrences.ts';
 import {
   alignSeriesStart,
   changeSeries,
@@ -112,8 +114,13 @@ export function editOccurrences(
   return EDIT_COMMANDS[getEffectiveScope(target)](context, target, changes, spaceId);
 }
 
-/** The scopes to choose from. A single occurrence has no repeat of its own to change. */
-export function listScopes({ repeat }: StoredSeries['event'], changes: EventChanges = {}): SeriesScope[] {
-  if (repeat === null) return ['all'];
-  return changes.repeat === undefined ? ['single', 'following', 'all'] : ['following', 'all'];
+/** The scopes that `changes`, or a delete, can apply to. One occurrence has no repeat of its own to change. */
+export function listScopes(
+  { event, occurrenceDate }: OccurrenceRef,
+  changes: EventChanges = {},
+): SeriesScope[] {
+  if (event.repeat === null) return ['all'];
+  if (changes.repeat !== undefined) return ['following', 'all'];
+  const move = { fromDate: occurrenceDate, toDate: changes.timing?.startDate ?? occurrenceDate };
+  return canRuleFollow(event.repeat, move) ? ['single', 'following', 'all'] : ['single'];
 }

@@ -7,10 +7,10 @@ import type { EventChanges } from './series.ts';
 import { buildTimedTiming, END_BEFORE_START_MESSAGE, timeZoneType } from './timing.ts';
 import { convertMinuteToTime, convertToWallMs, convertToWallTime, type WallTime } from './wall-time.ts';
 
-const DEFAULT_TIMES = { start: '09:00', end: '10:00' };
+export const DEFAULT_TIMES = { start: '09:00', end: '10:00' };
 const DEFAULT_DURATION_MIN = 60;
 
-const eventDraftType = type({
+export const eventDraftType = type({
   title: eventTitleType,
   calendarSpaceId: spaceIdType,
   isAllDay: 'boolean',

@@ -13,6 +13,7 @@ export * from './saved-event-draft.ts';
 export * from './saved-events.ts';
 export * from './series-records.ts';
 export * from './series.ts';
+export * from './stamps.ts';
 export * from './time-zones.ts';
 export * from './timing.ts';
 export * from './wall-time.ts';

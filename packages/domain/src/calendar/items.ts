@@ -1,6 +1,6 @@
 import { compareStrings, getOrInsert } from '@all-one/sync';
 import { countDaysBetween, listDates, type ColorName, type DateRange } from '../common/index.ts';
-import { MINUTES_PER_DAY } from './wall-time.ts';
+import { addMinutes, MINUTES_PER_DAY, type WallTime } from './wall-time.ts';
 
 /** When something happens on the viewer's own clock. */
 export interface LocalSpan {
@@ -46,6 +46,11 @@ export function clipSpanToDate(span: LocalSpan, date: string): Pick<LocalSpan, '
     startMinute: span.startDate === date ? span.startMinute : 0,
     endMinute: span.endDate === date ? span.endMinute : MINUTES_PER_DAY,
   };
+}
+
+/** The start of `span` after it has moved by `minuteCount`. */
+export function getShiftedStart({ startDate, startMinute }: LocalSpan, minuteCount: number): WallTime {
+  return addMinutes({ date: startDate, time: '00:00' }, startMinute + minuteCount);
 }
 
 /** By start, with all-day and longer items first. */

@@ -10,17 +10,23 @@ import { moveTimingToDate } from './timing.ts';
 /** The fields in which one occurrence can differ from its series. */
 export type OccurrenceFields = Pick<EventFields, 'title' | 'timing' | 'place' | 'notes'>;
 
-export interface Occurrence extends CalendarItem, LocalTiming, Readonly<OccurrenceFields> {
+export interface OccurrenceRef {
   readonly event: CalendarEvent;
   /** Identifies it within its series, wherever it has been moved. For a single event, the start date. */
   readonly occurrenceDate: string;
 }
+
+export interface Occurrence extends OccurrenceRef, CalendarItem, LocalTiming, Readonly<OccurrenceFields> {}
 
 export interface OccurrenceRows {
   /** Events of other calendars are left out. */
   readonly calendars: readonly Calendar[];
   readonly events: readonly CalendarEvent[];
   readonly exceptions: readonly EventException[];
+}
+
+export function isOccurrence(item: CalendarItem): item is Occurrence {
+  return 'occurrenceDate' in item;
 }
 
 export function getOccurrenceFields(

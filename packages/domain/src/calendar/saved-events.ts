@@ -1,10 +1,10 @@
 import { createRecord, editRecord, type CommandContext, type Operation } from '@all-one/sync';
 import { normalizeText } from '../common/index.ts';
 import { savedEventEntity, type Calendar, type SavedEvent, type SavedEventFields } from './entities.ts';
-import { convertDraftToFields, convertFieldsToDraft, type EventDraft } from './event-draft.ts';
-import { createSeries, pickChangedFields } from './series-records.ts';
+import { convertDraftToFields, convertFieldsToDraft, moveDraftEnd, type EventDraft } from './event-draft.ts';
+import { pickChangedFields } from './series-records.ts';
 import { buildAllDayTiming, buildTimedTiming, getDurationMin } from './timing.ts';
-import { MINUTES_PER_DAY } from './wall-time.ts';
+import { MINUTES_PER_DAY, type WallTime } from './wall-time.ts';
 
 /** The length of an all-day saved event. */
 export function countSavedDays({ durationMin }: Pick<SavedEventFields, 'durationMin'>): number {
@@ -38,37 +38,33 @@ export function saveAsReusable(
   ];
 }
 
-export interface SavedEventPlacement {
-  readonly date: string;
-  readonly time: string;
-  readonly timeZone: string;
+interface TargetCalendars {
   /** Used when the saved event's own calendar is not among `calendars`. */
   readonly defaultSpaceId: string;
   readonly calendars: readonly Calendar[];
 }
 
+export function findSavedSpaceId(
+  { calendarSpaceId }: SavedEventFields,
+  { calendars, defaultSpaceId }: TargetCalendars,
+): string {
+  return calendars.find(({ spaceId }) => spaceId === calendarSpaceId)?.spaceId ?? defaultSpaceId;
+}
+
 /** An event that runs from the chosen start for the saved duration. */
 export function createDraftFromSaved(
   saved: SavedEventFields,
-  { date, time, timeZone, defaultSpaceId, calendars }: SavedEventPlacement,
+  { date, time, timeZone, ...targets }: WallTime & TargetCalendars & { timeZone: string },
 ): EventDraft {
   const timing = saved.isAllDay
     ? buildAllDayTiming(date, countSavedDays(saved))
     : buildTimedTiming(date, time, saved.durationMin, timeZone);
-  const calendar = calendars.find(({ spaceId }) => spaceId === saved.calendarSpaceId);
-  return convertFieldsToDraft({ ...saved, timing }, calendar?.spaceId ?? defaultSpaceId, timeZone);
+  return convertFieldsToDraft({ ...saved, timing }, findSavedSpaceId(saved, targets), timeZone);
 }
 
-/** Adds `stamp` without its repeat, or removes the one with its title that `stamps` has on its date. */
-export function toggleStamp(stamps: readonly EventDraft[], stamp: EventDraft): EventDraft[] {
-  const otherStamps = stamps.filter(
-    ({ title, startDate }) => title !== stamp.title || startDate !== stamp.startDate,
-  );
-  return otherStamps.length < stamps.length ? otherStamps : [...stamps, { ...stamp, repeat: null }];
-}
-
-export function addStampedEvents(context: CommandContext, stamps: readonly EventDraft[]): Operation[] {
-  return stamps.flatMap((stamp) =>
-    createSeries(context, stamp.calendarSpaceId, { event: convertDraftToFields(stamp), exceptions: [] }),
-  );
+/** `next` with what the user changed from `proposed` to `edited`, except that it keeps its own length. */
+export function mergeDraftEdits(proposed: EventDraft, edited: EventDraft, next: EventDraft): EventDraft {
+  const { isAllDay, endDate, endTime, ...edits } = pickChangedFields(proposed, edited);
+  const merged = { ...next, ...edits, title: edits.title || next.title };
+  return { ...merged, ...moveDraftEnd(merged, { date: next.startDate, time: next.startTime }) };
 }

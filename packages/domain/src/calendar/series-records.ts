@@ -2,8 +2,12 @@ import {
   createRecord,
   deleteRecord,
   editRecord,
+  readRows,
+  selectById,
+  selectChildren,
   upsertRecord,
   type CommandContext,
+  type DataStore,
   type InputOf,
   type Operation,
   type RecordRef,
@@ -22,6 +26,15 @@ import type { Series } from './series.ts';
 
 export type StoredSeries = Series<CalendarEvent, EventException>;
 export type NewSeries = Series<InputOf<typeof eventEntity>, InputOf<typeof eventExceptionEntity>>;
+
+/** Null if the event does not exist. */
+export async function readSeries(store: DataStore, ref: RecordRef): Promise<StoredSeries | null> {
+  const [[event], exceptions] = await Promise.all([
+    readRows(store, selectById(eventEntity, ref)),
+    readRows(store, selectChildren(eventExceptionEntity, ref)),
+  ]);
+  return event ? { event, exceptions } : null;
+}
 
 /** The entries of `after` whose value differs in `before`. */
 export function pickChangedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {

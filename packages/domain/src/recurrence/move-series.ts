@@ -16,6 +16,15 @@ export interface DateMove {
   readonly toDate: string;
 }
 
+/** False when the rule's days cannot be rewritten, or already include the new weekday beside the old one. */
+export function canRuleFollow(rule: string, { fromDate, toDate }: DateMove): boolean {
+  if (fromDate === toDate) return true;
+  const toWeekday = getWeekdayIndex(toDate);
+  const isWeekdayTaken =
+    toWeekday !== getWeekdayIndex(fromDate) && parseRule(rule)?.weekdays.includes(toWeekday);
+  return !isWeekdayTaken && !hasAdvancedParts(rule);
+}
+
 /** Makes a rule that names the day of `fromDate`, such as "second Tuesday", name that of `toDate`. */
 export function moveRuleDays(rule: string, { fromDate, toDate }: DateMove): string {
   const options = parseRule(rule);

@@ -68,10 +68,18 @@ export function parseRule(rule: string): RepeatOptions | null {
 
 /** Whether an imported rule selects days in a way that `RepeatOptions` cannot express. */
 export function hasAdvancedParts(rule: string): boolean {
-  const { BYDAY = '', BYMONTHDAY = '', BYMONTH, BYYEARDAY, BYWEEKNO, BYSETPOS } = splitRule(rule);
+  const { FREQ, BYDAY = '', BYMONTHDAY = '', BYMONTH, BYYEARDAY, BYWEEKNO, BYSETPOS } = splitRule(rule);
   const hasSeveralOrdinals = BYDAY.includes(',') && /\d/.test(BYDAY);
   const hasAdvancedMonthDay = BYMONTHDAY !== '' && (BYDAY !== '' || !/^(?:\d+|-1)$/.test(BYMONTHDAY));
-  return hasSeveralOrdinals || hasAdvancedMonthDay || Boolean(BYMONTH ?? BYYEARDAY ?? BYWEEKNO ?? BYSETPOS);
+  // Other calendars restate the start date's month and day in a plain yearly rule.
+  const isOneDayAYear = FREQ === 'YEARLY' && /^\d+\/\d+$/.test(`${BYMONTH}/${BYMONTHDAY}`);
+  const hasAdvancedMonth = BYMONTH !== undefined && !isOneDayAYear;
+  return (
+    hasSeveralOrdinals ||
+    hasAdvancedMonthDay ||
+    hasAdvancedMonth ||
+    Boolean(BYYEARDAY ?? BYWEEKNO ?? BYSETPOS)
+  );
 }
 
 /** A preset takes its day from the start date, so it stays right when that date changes. */

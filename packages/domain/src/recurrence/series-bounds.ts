@@ -1,6 +1,6 @@
 import { addDays } from '../common/dates.ts';
 import { findFirstOccurrence, listOccurrenceDates } from './occurrence-dates.ts';
-import { formatUntil, getRuleEndDate, joinRule, splitRule, type RuleParts } from './rule-parts.ts';
+import { formatUntil, getRuleEndDate, joinRule, splitRule } from './rule-parts.ts';
 
 /** The first day from `startDate` on that the rule selects, so that its interval can count from there. */
 export function alignStartDate(rule: string, startDate: string): string {
@@ -23,23 +23,25 @@ export function extendRuleTo(rule: string, date: string): string {
     : rule;
 }
 
-/** Names the day of `startDate` when `date` was clamped from it, so that the 31st does not become the 28th. */
-function getClampedDayParts(parts: RuleParts, startDate: string, date: string): RuleParts {
-  if (!parts.SKIP || parts.BYMONTHDAY || parts.BYDAY || startDate.slice(8) === date.slice(8)) return {};
-  return {
+/** Names the day of `startDate` if the occurrence on `date` was clamped, so that the 31st does not read as the 28th. */
+export function pinClampedDay(rule: string, startDate: string, date: string): string {
+  const parts = splitRule(rule);
+  const takesDayFromStart = parts.RSCALE === 'GREGORIAN' && !parts.BYMONTHDAY && !parts.BYDAY;
+  if (!takesDayFromStart || startDate.slice(8) === date.slice(8)) return rule;
+  return joinRule({
+    ...parts,
     ...(parts.FREQ === 'YEARLY' && !parts.BYMONTH && { BYMONTH: String(Number(startDate.slice(5, 7))) }),
     BYMONTHDAY: String(Number(startDate.slice(8))),
-  };
+  });
 }
 
 /** The rule for a series that starts at the occurrence on `date` and has the same dates from there on. */
 export function continueRuleFrom(rule: string, startDate: string, date: string): string {
-  const parts = splitRule(rule);
-  const countEarlier = (): number =>
-    listOccurrenceDates(rule, startDate, { from: startDate, to: addDays(date, -1) }).length;
-  return joinRule({
-    ...parts,
-    ...(parts.RSCALE === 'GREGORIAN' && getClampedDayParts(parts, startDate, date)),
-    COUNT: parts.COUNT && String(Math.max(1, Number(parts.COUNT) - countEarlier())),
-  });
+  const parts = splitRule(pinClampedDay(rule, startDate, date));
+  if (!parts.COUNT) return joinRule(parts);
+  const earlierCount = listOccurrenceDates(rule, startDate, {
+    from: startDate,
+    to: addDays(date, -1),
+  }).length;
+  return joinRule({ ...parts, COUNT: String(Math.max(1, Number(parts.COUNT) - earlierCount)) });
 }

@@ -15,18 +15,27 @@ const PRESETS = [
   })),
 ];
 
-/** Its value is a repeat rule, or null for no repeat. `startDate` is the date that the rule counts from. */
+interface RepeatFieldProps<Values> extends FieldProps<Values> {
+  /** The date that the rule counts from. */
+  readonly startDate: string;
+  /** The real start date is chosen later, so a preset's description names no day. */
+  readonly isStartDateOpen?: boolean;
+}
+
+/** Its value is a repeat rule, or null for no repeat. */
 export function RepeatField<Values>({
   form,
   name,
   label,
   startDate,
-}: FieldProps<Values> & { startDate: string }): ReactNode {
+  isStartDateOpen,
+}: RepeatFieldProps<Values>): ReactNode {
   const { formatDate } = useFormatter();
   const { value, error, onChange } = useField<string>(form, name);
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
   const description = value && describeRule(value, startDate, (date) => formatDate(date, 'medium'));
-  const isCustom = !PRESETS.some(({ rule }) => rule === value);
+  const presetLabel = PRESETS.find(({ rule }) => rule === value)?.label;
+  const isCustom = presetLabel === undefined;
 
   function selectRule(rule: string | null): void {
     setOpenSheet(null);
@@ -38,7 +47,7 @@ export function RepeatField<Values>({
       <PickerButton
         label={label}
         icon="repeat"
-        valueText={description}
+        valueText={value && isStartDateOpen && presetLabel ? presetLabel : description}
         error={error}
         onPress={() => setOpenSheet('presets')}
       />

@@ -1,0 +1,138 @@
+import {
+  calendarSettingsEntity,
+  calendarViewType,
+  getWeekRange,
+  setCalendarView,
+  stepPeriod,
+  viewableDateType,
+  type CalendarView,
+  type PeriodUnit,
+} from '@all-one/domain/calendar';
+import { getMonth, getWeekStart } from '@all-one/domain/common';
+import { selectAll } from '@all-one/sync';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCommandContext, useQuery, useToday } from '../../services';
+import {
+  DatePicker,
+  HStack,
+  MenuButton,
+  PeriodSwitcher,
+  Screen,
+  SegmentedControl,
+  spacing,
+  useFormatter,
+  useMutations,
+  useValidParam,
+  VStack,
+  type Formatter,
+  type Option,
+} from '../../ui';
+import { PlanCalendarSwitch } from '../../ui/plan/plan-calendar-switch';
+import { createEvent, showDate, ViewActionsProvider } from './view-actions-provider';
+import { AgendaView } from './views/agenda-view';
+import { MonthView } from './views/month-view';
+import { TimeView } from './views/time-view';
+
+const VIEW_OPTIONS: readonly Option<CalendarView>[] = [
+  { value: 'month', label: 'Month' },
+  { value: 'week', label: 'Week' },
+  { value: 'day', label: 'Day' },
+  { value: 'agenda', label: 'Agenda' },
+];
+
+function formatPeriodTitle(unit: PeriodUnit, date: string, { formatDate }: Formatter): string {
+  if (unit === 'day') return formatDate(date, 'medium');
+  const { from, to } = getWeekRange(date);
+  if (unit === 'month' || getMonth(from) === getMonth(to)) return formatDate(date, 'monthYear');
+  return `${formatDate(from, 'shortMonth')} – ${formatDate(to, 'shortMonth')} ${to.slice(0, 4)}`;
+}
+
+function CalendarMenu({ date }: { date: string }): ReactNode {
+  const [isPickingDate, setIsPickingDate] = useState(false);
+
+  function goToDate(pickedDate: string): void {
+    setIsPickingDate(false);
+    showDate(pickedDate);
+  }
+
+  return (
+    <>
+      <MenuButton
+        title="Calendar"
+        actions={[
+          {
+            label: 'Saved events',
+            icon: 'bookmark-outline',
+            onPress: () => router.navigate({ pathname: '/calendar/saved-events', params: { date } }),
+          },
+          {
+            label: 'Calendars and sharing',
+            icon: 'calendar-multiple',
+            onPress: () => router.navigate('/calendar/calendars'),
+          },
+          { label: 'Go to date', icon: 'calendar-search', onPress: () => setIsPickingDate(true) },
+        ]}
+      />
+      {isPickingDate && (
+        <DatePicker
+          label="Go to date"
+          value={date}
+          onSelect={goToDate}
+          onDismiss={() => setIsPickingDate(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function CalendarBody({ view }: { view: CalendarView }): ReactNode {
+  const context = useCommandContext();
+  const formatter = useFormatter();
+  const { transact } = useMutations();
+  const today = useToday();
+  // Without a date in the address, the selection moves on at midnight.
+  const date = useValidParam('date', viewableDateType) ?? today;
+  const unit = view === 'agenda' ? 'month' : view;
+  const showsToday = unit === 'week' ? getWeekStart(date) === getWeekStart(today) : date === today;
+  const onStep = (direction: -1 | 1): void => showDate(stepPeriod(unit, date, direction, today));
+  const viewProps = { date, onStep, addAction: { label: 'New event', onPress: () => createEvent({ date }) } };
+
+  function selectView(selectedView: CalendarView): void {
+    router.setParams({ view: selectedView });
+    void transact(setCalendarView(context, selectedView));
+  }
+
+  return (
+    <>
+      <HStack gap="xs" style={styles.toolbar}>
+        <VStack fill>
+          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={selectView} />
+        </VStack>
+        <CalendarMenu date={date} />
+      </HStack>
+      <PeriodSwitcher
+        unit={unit}
+        title={formatPeriodTitle(unit, date, formatter)}
+        onStep={onStep}
+        onReset={showsToday ? undefined : () => router.setParams({ date: undefined })}
+      />
+      {view === 'month' && <MonthView {...viewProps} />}
+      {view === 'agenda' && <AgendaView {...viewProps} />}
+      {unit !== 'month' && <TimeView unit={unit} {...viewProps} />}
+    </>
+  );
+}
+
+export function CalendarScreen(): ReactNode {
+  const settings = useQuery(selectAll(calendarSettingsEntity));
+  const view = useValidParam('view', calendarViewType) ?? (settings && (settings[0]?.view ?? 'month'));
+  return (
+    <Screen variant="tab" title="Calendar" headerActions={<PlanCalendarSwitch current="calendar" />}>
+      <ViewActionsProvider>{view && <CalendarBody view={view} />}</ViewActionsProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ toolbar: { paddingLeft: spacing.lg, paddingRight: spacing.sm } });

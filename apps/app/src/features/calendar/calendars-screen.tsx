@@ -1,0 +1,100 @@
+import {
+  calendarEntity,
+  calendarPreferenceEntity,
+  isCalendarHidden,
+  pickUnusedColor,
+  setCalendarHidden,
+  type Calendar,
+} from '@all-one/domain/calendar';
+import { createRecord, editRecord, selectAll, type FieldsOf, type Operation } from '@all-one/sync';
+import { useState, type ReactNode } from 'react';
+import { useCommandContext, useQuery } from '../../services';
+import {
+  ColorField,
+  FormSheet,
+  IconTile,
+  ItemList,
+  Screen,
+  ShareableItemRow,
+  TextField,
+  useMutations,
+  useValidatedForm,
+} from '../../ui';
+
+type CalendarFields = FieldsOf<typeof calendarEntity>;
+
+interface CalendarSheetProps {
+  readonly title: string;
+  readonly initialValues: CalendarFields;
+  readonly buildOperation: (values: CalendarFields, changes: Partial<CalendarFields>) => Operation;
+  readonly onDismiss: () => void;
+}
+
+function CalendarSheet({ initialValues, buildOperation, ...props }: CalendarSheetProps): ReactNode {
+  const { transact } = useMutations();
+  const form = useValidatedForm({
+    validate: calendarEntity.validateFields,
+    initialValues,
+    onSubmit: (values, changes) => transact([buildOperation(values, changes)]),
+  });
+  return (
+    <FormSheet form={form} {...props}>
+      <TextField form={form} name="name" label="Name" autoFocus={initialValues.name === ''} />
+      <ColorField form={form} name="color" label="Colour" />
+    </FormSheet>
+  );
+}
+
+function CalendarRow({ calendar, isHidden }: { calendar: Calendar; isHidden: boolean }): ReactNode {
+  const context = useCommandContext();
+  const { transact } = useMutations();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <ShareableItemRow
+        entity={calendarEntity}
+        item={calendar}
+        summary={isHidden ? 'Hidden' : undefined}
+        leading={<IconTile name={isHidden ? 'eye-off-outline' : 'calendar-blank'} color={calendar.color} />}
+        selection={{ role: 'checkbox', isSelected: !isHidden }}
+        actions={[{ label: 'Change colour', icon: 'palette-outline', onPress: () => setIsEditing(true) }]}
+        onPress={() => transact(setCalendarHidden(context, calendar, !isHidden))}
+      />
+      {isEditing && (
+        <CalendarSheet
+          title="Edit calendar"
+          initialValues={calendar}
+          buildOperation={(_values, changes) => editRecord(calendarEntity, calendar, changes)}
+          onDismiss={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CalendarsScreen(): ReactNode {
+  const context = useCommandContext();
+  const calendars = useQuery(selectAll(calendarEntity));
+  const preferences = useQuery(selectAll(calendarPreferenceEntity));
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <Screen title="Calendars" subtitle="Tick the ones to show">
+      <ItemList
+        items={preferences && calendars}
+        renderItem={(calendar) => (
+          <CalendarRow calendar={calendar} isHidden={isCalendarHidden(preferences ?? [], calendar.spaceId)} />
+        )}
+        empty={{ icon: 'calendar-multiple', message: 'Keep a calendar for work, study or family.' }}
+        addAction={{ label: 'New calendar', onPress: () => setIsAdding(true) }}
+      />
+      {isAdding && (
+        <CalendarSheet
+          title="New calendar"
+          initialValues={{ name: '', color: pickUnusedColor(calendars ?? []) }}
+          buildOperation={(values) => createRecord(context, calendarEntity, values)}
+          onDismiss={() => setIsAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { CalendarItem } from '@all-one/domain/calendar';
+import type { DateRange } from '@all-one/domain/common';
+import { useOccurrences } from '../../ui/calendar/use-occurrences';
+
+/** All that the views draw for `range`, sorted by `compareItems`. Undefined while loading. */
+export function useCalendarItems(range: DateRange): readonly CalendarItem[] | undefined {
+  return useOccurrences(range);
+}

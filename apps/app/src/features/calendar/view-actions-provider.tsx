@@ -1,0 +1,39 @@
+import { isOccurrence, type CalendarView } from '@all-one/domain/calendar';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { openOccurrence } from '../../ui/calendar/open-occurrence';
+import { useOccurrenceActions } from './use-occurrence-actions';
+import { ViewActionsContext, type ViewActions } from './views/view-actions';
+
+export function showDate(date: string, view?: CalendarView): void {
+  router.setParams(view ? { date, view } : { date });
+}
+
+export const createEvent: ViewActions['createEvent'] = (start) =>
+  router.navigate({ pathname: '/calendar/new-event', params: { ...start, returnTo: 'calendar' } });
+
+const openItem: ViewActions['openItem'] = (item) => {
+  if (isOccurrence(item)) openOccurrence(item);
+};
+
+/** Connects the views' items to the records behind them. */
+export function ViewActionsProvider({ children }: { children: ReactNode }): ReactNode {
+  const { deleteOccurrence, moveOccurrence, scopeSheet } = useOccurrenceActions();
+  const actions: ViewActions = {
+    showDate,
+    createEvent,
+    openItem,
+    deleteItem: (item) => {
+      if (isOccurrence(item)) void deleteOccurrence(item);
+    },
+    moveItem: async (item, start) => {
+      if (isOccurrence(item)) await moveOccurrence(item, start);
+    },
+  };
+  return (
+    <ViewActionsContext value={actions}>
+      {children}
+      {scopeSheet}
+    </ViewActionsContext>
+  );
+}

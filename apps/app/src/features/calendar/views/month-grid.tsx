@@ -1,0 +1,153 @@
+import {
+  getPeriodRange,
+  getWeekRange,
+  layOutBars,
+  type BarColumn,
+  type CalendarItem,
+} from '@all-one/domain/calendar';
+import { formatCount, getMonth, getWeekStart, listDates } from '@all-one/domain/common';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { HStack, radius, spacing, useFormatter, usePalette } from '../../../ui';
+import { BarSurface, DayNumber, getBarStyle, GridText, useGridFontScale } from './grid-parts';
+import { PeriodSwipe } from './period-swipe';
+
+const DAY_NUMBER_SIZE = 22;
+const CELL_PADDING = 1;
+const LANE_HEIGHT = 17;
+const MIN_LANE_COUNT = 2;
+const MAX_LANE_COUNT = 5;
+
+interface DayCellProps extends BarColumn {
+  readonly isInMonth: boolean;
+  readonly isSelected: boolean;
+  readonly numberSize: number;
+  readonly onPress: (date: string) => void;
+}
+
+function DayCell({
+  date,
+  itemCount,
+  hiddenCount,
+  isInMonth,
+  isSelected,
+  numberSize,
+  onPress,
+}: DayCellProps): ReactNode {
+  const palette = usePalette();
+  const { formatDate } = useFormatter();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${formatDate(date, 'long')}, ${formatCount(itemCount, 'event')}${isSelected ? ', selected' : ''}`}
+      onPress={() => onPress(date)}
+      style={[
+        styles.cell,
+        isSelected && { backgroundColor: palette.accentPanel, borderColor: palette.accent },
+      ]}
+    >
+      <>
+        <DayNumber date={date} size={numberSize} isMuted={!isInMonth} />
+        {hiddenCount > 0 && (
+          <GridText tone="mutedText" style={styles.hiddenCount}>{`+${hiddenCount}`}</GridText>
+        )}
+      </>
+    </TouchableRipple>
+  );
+}
+
+interface MonthGridProps {
+  readonly month: string;
+  readonly items: readonly CalendarItem[];
+  readonly selectedDate?: string;
+  /** Decides how many titles a day shows. The grid is taller than this if it must be. */
+  readonly preferredHeight: number;
+  readonly onDayPress: (date: string) => void;
+  readonly onStep: (direction: -1 | 1) => void;
+}
+
+type WeekRowProps = Omit<MonthGridProps, 'preferredHeight' | 'onStep'> & {
+  weekStart: string;
+  laneCount: number;
+};
+
+function WeekRow({ month, items, selectedDate, onDayPress, weekStart, laneCount }: WeekRowProps): ReactNode {
+  const palette = usePalette();
+  const scale = useGridFontScale();
+  const { bars, columns } = layOutBars(items, getWeekRange(weekStart), laneCount);
+  const barsTop = DAY_NUMBER_SIZE * scale + 2 * CELL_PADDING;
+  return (
+    <View
+      style={[
+        styles.week,
+        { height: barsTop + laneCount * LANE_HEIGHT * scale + 3, borderColor: palette.divider },
+      ]}
+    >
+      {columns.map((column) => (
+        <DayCell
+          key={column.date}
+          {...column}
+          isInMonth={getMonth(column.date) === month}
+          isSelected={column.date === selectedDate}
+          numberSize={DAY_NUMBER_SIZE * scale}
+          onPress={onDayPress}
+        />
+      ))}
+      <View aria-hidden style={[styles.bars, { top: barsTop }]}>
+        {bars.map((bar) => (
+          <View key={bar.item.key} style={getBarStyle(bar, 7, LANE_HEIGHT * scale)}>
+            <BarSurface item={bar.item} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function MonthGrid({ preferredHeight, onStep, selectedDate, ...props }: MonthGridProps): ReactNode {
+  const { formatDate } = useFormatter();
+  const scale = useGridFontScale();
+  const dates = listDates(getPeriodRange('month', `${props.month}-01`));
+  const weekStarts = dates.filter((_, index) => index % 7 === 0);
+  const fittingLaneCount = Math.floor(
+    (preferredHeight / weekStarts.length / scale - DAY_NUMBER_SIZE) / LANE_HEIGHT,
+  );
+  const laneCount = Math.min(Math.max(MIN_LANE_COUNT, fittingLaneCount), MAX_LANE_COUNT);
+  const selectedWeekStart = selectedDate && getWeekStart(selectedDate);
+  return (
+    <PeriodSwipe onStep={onStep}>
+      <HStack aria-hidden>
+        {dates.slice(0, 7).map((date) => (
+          <GridText key={date} tone="mutedText" numberOfLines={1} style={styles.weekday}>
+            {formatDate(date, 'shortWeekday')}
+          </GridText>
+        ))}
+      </HStack>
+      {weekStarts.map((weekStart) => (
+        <WeekRow
+          key={weekStart}
+          {...props}
+          weekStart={weekStart}
+          laneCount={laneCount}
+          selectedDate={weekStart === selectedWeekStart ? selectedDate : undefined}
+        />
+      ))}
+    </PeriodSwipe>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekday: { flex: 1, textAlign: 'center', paddingBottom: spacing.xs },
+  week: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: radius.sm,
+    borderWidth: CELL_PADDING,
+    borderColor: 'transparent',
+  },
+  hiddenCount: { position: 'absolute', top: 5, right: 1, fontSize: 10 },
+  bars: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,1 @@
+export { NewSavedEventScreen as default } from '../../../../features/calendar/forms/saved-event-form';

@@ -1,0 +1,1 @@
+export { EditSavedEventScreen as default } from '../../../../features/calendar/forms/saved-event-form';

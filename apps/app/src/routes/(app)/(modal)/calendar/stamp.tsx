@@ -1,0 +1,1 @@
+export { StampScreen as default } from '../../../../features/calendar/forms/stamp-form';

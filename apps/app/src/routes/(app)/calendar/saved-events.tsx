@@ -1,0 +1,1 @@
+export { SavedEventsScreen as default } from '../../../features/calendar/saved-events-screen';
