@@ -16,6 +16,7 @@ export default {
       { path: '^packages/domain/' },
       { path: '^(apps/|packages/(?!sync/|domain/))' },
     ),
+    forbidImports('formats-import-no-app', { path: '^packages/formats/' }, { path: '^apps/' }),
     forbidImports(
       'packages-have-no-react',
       { path: '^packages/' },

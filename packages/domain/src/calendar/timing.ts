@@ -12,7 +12,13 @@ export const eventTimingType = type({
   /** Inclusive for an all-day event. */
   endDate: dateType,
   /** Wall-clock times, or null for all day. A null zone floats: the times hold wherever the viewer is. */
-  time: type({ start: timeType, end: timeType, zone: timeZoneType.or('null') }).or('null'),
+  time: type({
+    start: timeType,
+    end: timeType,
+    zone: timeZoneType.or('null'),
+    /** Only an imported event has seconds. No screen shows them; an export writes them back. */
+    'seconds?': { start: '0 <= number.integer <= 59', end: '0 <= number.integer <= 59' },
+  }).or('null'),
 }).narrow(
   ({ startDate, endDate, time }, context) =>
     endDate + (time?.end ?? '') >= startDate + (time?.start ?? '') ||
