@@ -10,6 +10,7 @@ import { reminderLeadEntity } from './reminders/entities.ts';
 import { settingsEntity } from './settings/index.ts';
 import { shoppingEntities } from './shopping/entities.ts';
 import { friendshipEntity } from './social/index.ts';
+import { watchEntities } from './watch/entities.ts';
 
 /** Every entity that the devices and the server store. */
 export const schema = createSchema([
@@ -24,4 +25,5 @@ export const schema = createSchema([
   ...calendarEntities,
   ...mealEntities,
   ...shoppingEntities,
+  ...watchEntities,
 ]);

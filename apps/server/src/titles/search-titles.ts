@@ -64,7 +64,9 @@ function buildStages(text: string, kind: TitleKind | undefined): SearchStages {
       ) select * from word_matches limit ${MAX_WHOLE_TABLE_MATCHES}`,
     misspelled: selectMatches(
       'popular_titles',
-      sql`compact_title % ${compactName} and ${similarity} >= ${MIN_TRIGRAM_SIMILARITY}`,
+      // `%` compares with the whole title, and `%>` with its most similar part.
+      sql`(compact_title % ${compactName} and ${similarity} >= ${MIN_TRIGRAM_SIMILARITY})
+        or compact_title %> ${compactName}`,
       sql`popularity + ${sql.lit(FULL_SIMILARITY_BONUS)} * ${similarity}`,
       kind,
     ),

@@ -1,12 +1,16 @@
+import { AnimatedLegendList } from '@legendapp/list/reanimated';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../buttons';
 import { playSelectionHaptic } from '../haptics';
 import { ActionSheet } from '../sheet/action-sheet';
 import { FAB_CLEARANCE } from '../theme/tokens';
 import { getItemKey, type ListItem } from './item-list';
+
+/** How many of a long list's first rows can be dragged. */
+const DRAGGABLE_ROW_COUNT = 15;
 
 type MoveHandler = (fromIndex: number, toIndex: number) => void;
 
@@ -24,29 +28,32 @@ interface ReorderableListProps<Item> {
 }
 
 /** Pressing the handle opens a menu that does the same as dragging, for keyboards and screen readers. */
-function DragHandle({
+function MoveHandle({
   label,
   index,
   itemCount,
+  isDraggable,
   onMove,
 }: {
   label: string;
   index: number;
   itemCount: number;
+  isDraggable?: boolean;
   onMove: MoveHandler;
 }): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const lastIndex = itemCount - 1;
+  const button = (
+    <IconButton
+      icon={isDraggable ? 'drag-horizontal-variant' : 'swap-vertical'}
+      label={`Reorder ${label}`}
+      disabled={itemCount < 2}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
   return (
     <>
-      <Sortable.Handle>
-        <IconButton
-          icon="drag-horizontal-variant"
-          label={`Reorder ${label}`}
-          disabled={itemCount < 2}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </Sortable.Handle>
+      {isDraggable ? <Sortable.Handle>{button}</Sortable.Handle> : button}
       {isMenuOpen && (
         <ActionSheet
           title={label}
@@ -71,15 +78,55 @@ function DragHandle({
   );
 }
 
-/** A screen's body whose rows are dragged by a handle. It renders every row, so keep it to a few dozen. */
-export function ReorderableList<Item extends ListItem>({
+/** Renders the first `rowCount` of `items`, or all of them. */
+function DraggableRows<Item extends ListItem>({
   items,
   getLabel,
   renderItem,
   onMove,
+  rowCount,
+  scrollRef,
+}: ReorderableListProps<Item> & {
+  rowCount?: number;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}): ReactNode {
+  return (
+    <Sortable.Grid
+      customHandle
+      data={items.slice(0, rowCount)}
+      keyExtractor={getItemKey}
+      renderItem={({ item, index }) =>
+        renderItem(
+          item,
+          <MoveHandle
+            isDraggable
+            label={getLabel(item)}
+            index={index}
+            itemCount={items.length}
+            onMove={onMove}
+          />,
+        )
+      }
+      scrollableRef={scrollRef}
+      overDrag="vertical"
+      dragActivationDelay={120}
+      dragActivationFailOffset={200}
+      activeItemScale={1.02}
+      inactiveItemOpacity={1}
+      itemEntering={null}
+      itemExiting={null}
+      onDragStart={playSelectionHaptic}
+      onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+    />
+  );
+}
+
+/** A screen's body whose rows are dragged by a handle. It renders every row, so keep it to a few dozen. */
+export function ReorderableList<Item extends ListItem>({
   header,
   footer,
   followsEnd,
+  ...props
 }: ReorderableListProps<Item>): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
@@ -92,30 +139,48 @@ export function ReorderableList<Item extends ListItem>({
       }}
     >
       {header}
-      <Sortable.Grid
-        customHandle
-        data={[...items]}
-        keyExtractor={getItemKey}
-        renderItem={({ item, index }) =>
-          renderItem(
-            item,
-            <DragHandle label={getLabel(item)} index={index} itemCount={items.length} onMove={onMove} />,
-          )
-        }
-        scrollableRef={scrollRef}
-        overDrag="vertical"
-        dragActivationDelay={120}
-        dragActivationFailOffset={200}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={playSelectionHaptic}
-        onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
-      />
+      <DraggableRows {...props} scrollRef={scrollRef} />
       {footer}
     </Animated.ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: FAB_CLEARANCE } });
+/** For any length: the first rows are dragged, and the rest are virtualised and move by their menu. */
+export function LongReorderableList<Item extends ListItem>(
+  props: Pick<ReorderableListProps<Item>, 'items' | 'getLabel' | 'renderItem' | 'onMove'>,
+): ReactNode {
+  const { items, getLabel, renderItem, onMove } = props;
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+
+  function renderLaterRow({ item, index }: { item: Item; index: number }): ReactNode {
+    return renderItem(
+      item,
+      <MoveHandle
+        label={getLabel(item)}
+        index={DRAGGABLE_ROW_COUNT + index}
+        itemCount={items.length}
+        onMove={onMove}
+      />,
+    );
+  }
+
+  return (
+    <AnimatedLegendList
+      refScrollView={scrollRef}
+      ListHeaderComponent={<DraggableRows {...props} rowCount={DRAGGABLE_ROW_COUNT} scrollRef={scrollRef} />}
+      data={items.slice(DRAGGABLE_ROW_COUNT)}
+      keyExtractor={getItemKey}
+      renderItem={renderLaterRow}
+      extraData={renderLaterRow}
+      recycleItems={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.longList}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  longList: { flex: 1 },
+  content: { flexGrow: 1, paddingBottom: FAB_CLEARANCE },
+});

@@ -1,0 +1,1 @@
+export { EditTitleScreen as default } from '../../../../features/watch/title-form';

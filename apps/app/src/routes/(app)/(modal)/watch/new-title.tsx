@@ -1,0 +1,1 @@
+export { NewTitleScreen as default } from '../../../../features/watch/title-form';

@@ -1,0 +1,1 @@
+export { TitleSearchScreen as default } from '../../../../features/watch/title-search-screen';

@@ -1,0 +1,1 @@
+export { WatchListsScreen as default } from '../../../features/watch/watch-lists-screen';

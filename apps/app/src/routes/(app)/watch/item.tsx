@@ -1,0 +1,1 @@
+export { WatchItemScreen as default } from '../../../features/watch/watch-item-screen';

@@ -1,0 +1,1 @@
+export { WatchListScreen as default } from '../../../features/watch/watch-list-screen';
