@@ -30,6 +30,10 @@ export function setServerReachable(page, isReachable) {
   linksByContext.get(page.context()).setCut(!isReachable);
 }
 
+export function setLatency(page, roundTripMs) {
+  linksByContext.get(page.context()).setDelay(roundTripMs / 2);
+}
+
 export const test = base.extend({
   startTime: [`${TODAY}T10:00:00Z`, { option: true }],
 

@@ -1,10 +1,26 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { Transform } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-/** A TCP proxy between one browser and the server, so that a test can really cut the connection. */
+/** Passes each chunk on `getDelayMs()` after it arrived, in order. */
+function createDelayStream(getDelayMs) {
+  let lastDelivery = Promise.resolve();
+  return new Transform({
+    transform(chunk, _encoding, done) {
+      const delay = getDelayMs() > 0 && sleep(getDelayMs());
+      lastDelivery = Promise.all([lastDelivery, delay]).then(() => this.push(chunk));
+      done();
+    },
+    flush: (done) => void lastDelivery.then(() => done()),
+  });
+}
+
+/** A TCP proxy between one browser and the server, so that a test can really cut or slow the connection. */
 export async function startNetworkLink(serverPort) {
   const openSockets = new Set();
   let isCut = false;
+  let delayMs = 0;
   const proxy = createServer({ noDelay: true }, (client) => {
     if (isCut) return client.destroy();
     const upstream = connect({ port: serverPort, host: '127.0.0.1', noDelay: true });
@@ -14,7 +30,7 @@ export async function startNetworkLink(serverPort) {
     ]) {
       openSockets.add(socket);
       socket.on('error', () => peer.destroy()).on('close', () => openSockets.delete(socket));
-      socket.pipe(peer);
+      socket.pipe(createDelayStream(() => delayMs)).pipe(peer);
     }
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -27,6 +43,7 @@ export async function startNetworkLink(serverPort) {
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
     setCut,
+    setDelay: (oneWayDelayMs) => void (delayMs = oneWayDelayMs),
     close() {
       setCut(true);
       proxy.close();

@@ -8,9 +8,10 @@ interface ProgressBarProps {
   /** Clamped to the range 0 to 1. */
   readonly fraction: number;
   readonly color?: string;
+  readonly height?: number;
 }
 
-export function ProgressBar({ label, fraction, color }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, fraction, color, height = 6 }: ProgressBarProps): ReactNode {
   const palette = usePalette();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
   return (
@@ -20,11 +21,13 @@ export function ProgressBar({ label, fraction, color }: ProgressBarProps): React
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.track, { backgroundColor: palette.divider }]}
+      style={[styles.track, { height, backgroundColor: palette.divider }]}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: color ?? palette.accent }]} />
+      <View
+        style={[styles.track, { height, width: `${percent}%`, backgroundColor: color ?? palette.accent }]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ track: { height: 6, borderRadius: radius.full } });
+const styles = StyleSheet.create({ track: { borderRadius: radius.full } });

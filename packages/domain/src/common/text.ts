@@ -1,3 +1,5 @@
+import { compareStrings } from '@all-one/sync';
+
 // Letters whose stroke or ligature Unicode does not decompose.
 const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
   ß: 'ss',
@@ -25,4 +27,11 @@ export function normalizeText(text: string): string {
 /** "1 item", "2 items". Hermes has no `Intl.PluralRules`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function sortByName<Item extends { readonly name: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, key: normalizeText(item.name) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ item }) => item);
 }

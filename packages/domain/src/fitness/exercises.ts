@@ -7,7 +7,7 @@ import {
   type FieldIssue,
   type Operation,
 } from '@all-one/sync';
-import { normalizeText } from '../common/index.ts';
+import { normalizeText, sortByName } from '../common/index.ts';
 import { COMMON_EXERCISE_NAMES } from './common-exercises.ts';
 import { exerciseEntity, type Exercise, type ExerciseKind } from './entities.ts';
 
@@ -42,13 +42,6 @@ export function listAliasIds(exercises: readonly Exercise[], ids: readonly strin
 /** Ignores spaces and hyphens too, so that "pullup" is "Pull-Up". */
 function normalizeName(name: string): string {
   return normalizeText(name).replace(/[\s'’-]/g, '');
-}
-
-function sortByName<Item extends ExerciseChoice>(items: readonly Item[]): Item[] {
-  return items
-    .map((item) => ({ item, key: normalizeText(item.name) }))
-    .sort((left, right) => compareStrings(left.key, right.key))
-    .map(({ item }) => item);
 }
 
 /** The user's exercises by name, without those that were merged into another. */

@@ -61,7 +61,10 @@ function findPhraseAisleId(phrase: string): string | undefined {
 
 /** English puts the head noun last, so the longest phrase that ends latest wins: "chicken stock". */
 function classifyName(name: string): string {
-  const words = getProductKey(name).split(/[^a-z0-9]+/);
+  // What follows a preposition only describes the product: "tuna in olive oil".
+  const words = getProductKey(name)
+    .replace(/ (?:in|with|for) \D.*/, '')
+    .split(/[^a-z0-9]+/);
   const modifierAisleId = words.map((word) => AISLE_IDS_BY_MODIFIER.get(word)).find(Boolean);
   if (modifierAisleId) return modifierAisleId;
   for (let end = words.length; end > 0; end -= 1) {

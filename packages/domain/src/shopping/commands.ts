@@ -18,7 +18,7 @@ import {
 } from './entities.ts';
 import type { ItemDraft } from './parse-item.ts';
 import { getProductKey } from './product-key.ts';
-import { findProduct, recordProductUse, rememberAisle } from './products.ts';
+import { findProduct, recordProductUse, rememberAisle, renameProduct } from './products.ts';
 import { sumQuantities } from './quantity.ts';
 
 export const DEFAULT_LIST_NAME = 'Groceries';
@@ -102,12 +102,14 @@ export function setItemsChecked(items: readonly RecordRef[], checked: boolean): 
 /** A change of aisle is remembered for the next time that the user adds the product. */
 export function updateShoppingItem(
   context: CommandContext,
+  products: readonly Product[],
   item: ShoppingItem,
   changes: Partial<FieldsOf<typeof shoppingItemEntity>>,
 ): Operation[] {
   const { name = item.name, aisleId } = changes;
   return [
     editRecord(shoppingItemEntity, item, changes),
+    ...renameProduct(context, products, item.name, name),
     ...(aisleId === undefined ? [] : rememberAisle(context, name, aisleId)),
   ];
 }

@@ -1,4 +1,10 @@
-import { compareStrings, upsertRecord, type CommandContext, type Operation } from '@all-one/sync';
+import {
+  compareStrings,
+  deleteRecord,
+  upsertRecord,
+  type CommandContext,
+  type Operation,
+} from '@all-one/sync';
 import { normalizeText } from '../common/index.ts';
 import { productEntity, type Product, type ShoppingItem } from './entities.ts';
 import { getProductKey } from './product-key.ts';
@@ -24,6 +30,22 @@ export function recordProductUse(
 ): Operation[] {
   const useCount = (findProduct(products, name)?.useCount ?? 0) + 1;
   return upsertRecord(context, productEntity, { name, useCount }, { id: buildProductId(name) });
+}
+
+/** A name that was used once and then edited is taken for a typing error, and is no longer suggested. */
+export function renameProduct(
+  context: CommandContext,
+  products: readonly Product[],
+  oldName: string,
+  newName: string,
+): Operation[] {
+  const product = findProduct(products, oldName);
+  if (product?.useCount !== 1 || product.aisleId !== null || product.id === buildProductId(newName))
+    return [];
+  return [
+    deleteRecord(productEntity, product, { purge: true }),
+    ...recordProductUse(context, products, newName),
+  ];
 }
 
 export function rememberAisle(context: CommandContext, name: string, aisleId: string | null): Operation[] {

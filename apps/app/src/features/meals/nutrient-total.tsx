@@ -29,10 +29,19 @@ export function NutrientTotal({ nutrient, totals, isProminent }: NutrientTotalPr
       <Text variant={variant} tone="mutedText">
         <Text variant={isProminent ? 'headlineSmall' : 'labelMedium'}>{formatNumber(total)}</Text>
         {target === null ? ` ${unit}` : ` / ${formatNumber(target)} ${unit}`}
-        {excess > 0 && <Text variant={variant} tone="error">{` ${formatNumber(excess)}\u00A0over`}</Text>}
+        {excess > 0 && (
+          <Text variant={variant} tone="error">
+            {isProminent ? ` · ${formatNumber(excess)} over` : ' over'}
+          </Text>
+        )}
       </Text>
       {target !== null && (
-        <ProgressBar label={label} fraction={total / target} color={excess > 0 ? palette.error : undefined} />
+        <ProgressBar
+          label={label}
+          fraction={total / target}
+          height={isProminent ? undefined : 3}
+          color={excess > 0 ? palette.error : undefined}
+        />
       )}
     </VStack>
   );

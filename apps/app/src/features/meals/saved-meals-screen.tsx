@@ -1,7 +1,7 @@
-import { formatCount, normalizeText } from '@all-one/domain/common';
+import { formatCount, sortByName } from '@all-one/domain/common';
 import { savedMealEntity, type SavedMeal } from '@all-one/domain/meals';
 import { parseItemLines } from '@all-one/domain/shopping';
-import { compareStrings, selectAll } from '@all-one/sync';
+import { selectAll } from '@all-one/sync';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useQuery } from '../../services';
@@ -31,12 +31,6 @@ function SavedMealRow({ savedMeal }: { savedMeal: SavedMeal }): ReactNode {
         onPress={() => openRecord('/meals/saved-meal', savedMeal)}
       />
     </SwipeRow>
-  );
-}
-
-function sortByName(savedMeals: readonly SavedMeal[]): SavedMeal[] {
-  return [...savedMeals].sort((left, right) =>
-    compareStrings(normalizeText(left.name), normalizeText(right.name)),
   );
 }
 

@@ -36,7 +36,7 @@ function MealTile({ entry, cellLabel, isEaten }: MealTileProps): ReactNode {
       accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
       onAccessibilityAction={swipe?.onDelete}
       onPress={() => !swipe?.isSwiping() && openMeal(entry)}
-      style={[styles.tile, { backgroundColor: isEaten ? palette.accentContainer : palette.panel }]}
+      style={[styles.tile, { backgroundColor: isEaten ? palette.accentPanel : palette.panel }]}
     >
       <VStack>
         <Text variant="labelMedium" numberOfLines={3} style={styles.tileText}>
@@ -90,7 +90,7 @@ export function SlotCell({ day, slot }: { day: MealDay; slot: MealSlot }): React
 }
 
 const styles = StyleSheet.create({
-  tile: { minHeight: 56, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.md },
+  tile: { minHeight: 48, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.md },
   emptyTile: { alignItems: 'center', borderWidth: 1 },
   tileText: { textAlign: 'center' },
 });

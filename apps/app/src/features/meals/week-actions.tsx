@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCommandContext, useQuery } from '../../services';
-import { ActionSheet, IconButton, MenuButton, ShareSheet, useMutations } from '../../ui';
+import { ActionSheet, IconButton, MenuButton, ShareSheet, useMutations, type Action } from '../../ui';
 import { useStoreCopies } from './meal-hooks';
 import { openIngredients, openTargets } from './meal-navigation';
 
@@ -52,17 +52,26 @@ export function WeekActions({ plan, week, entries }: WeekProps & { plan: MealPla
     setOpenSheet('share');
   }
 
+  const shoppingAction = {
+    icon: 'cart-plus',
+    label: 'Add to shopping list',
+    onPress: () => openIngredients(week.from, 'week'),
+  } satisfies Action;
+  const shareAction = {
+    icon: 'account-multiple-plus-outline',
+    label: 'Share plan',
+    onPress: sharePlan,
+  } satisfies Action;
+
   return (
     <>
-      <IconButton
-        icon="cart-plus"
-        label="Add to shopping list"
-        onPress={() => openIngredients(week.from, 'week')}
-      />
-      <IconButton icon="account-multiple-plus-outline" label="Share plan" onPress={sharePlan} />
+      <IconButton {...shoppingAction} />
+      <IconButton {...shareAction} />
       <MenuButton
         title="Meals"
         actions={[
+          shoppingAction,
+          shareAction,
           entries.length > 0 && {
             label: 'Repeat this week',
             icon: 'repeat',

@@ -43,7 +43,7 @@ function DayHeader({ day: { date, totals } }: { day: MealDay }): ReactNode {
           {hasFigures && (
             <HStack wrap style={styles.totals}>
               {(['kcal', 'proteinG'] as const).map((nutrient) => (
-                <View key={nutrient} style={styles.total}>
+                <View key={nutrient} style={styles[nutrient]}>
                   <NutrientTotal nutrient={nutrient} totals={totals} />
                 </View>
               ))}
@@ -115,5 +115,6 @@ const styles = StyleSheet.create({
   dayLabel: { minWidth: 76 },
   today: { fontWeight: '700' },
   totals: { flexGrow: 1, flexBasis: 100, columnGap: spacing.md },
-  total: { flexGrow: 1, flexBasis: 110 },
+  kcal: { flexGrow: 1, flexBasis: 148 },
+  proteinG: { flexGrow: 1, flexBasis: 112 },
 });

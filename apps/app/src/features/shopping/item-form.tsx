@@ -2,6 +2,7 @@ import {
   AISLES,
   getAisleId,
   moveItemToList,
+  productEntity,
   shoppingItemEntity,
   shoppingListEntity,
   updateShoppingItem,
@@ -31,6 +32,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
   const lists = useQuery(selectAll(shoppingListEntity)) ?? [];
+  const products = useQuery(selectAll(productEntity)) ?? [];
   const [spaceId, setSpaceId] = useState(item.spaceId);
   const otherList = lists.find((list) => list.spaceId === spaceId && spaceId !== item.spaceId);
   const form = useValidatedForm({
@@ -38,7 +40,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactNode {
     initialValues: item,
     onSubmit: (_values, changes) =>
       transact([
-        ...updateShoppingItem(context, item, changes),
+        ...updateShoppingItem(context, products, item, changes),
         ...(otherList ? moveItemToList(context, { ...item, ...changes }, otherList) : []),
       ]),
   });
@@ -47,7 +49,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactNode {
 
   return (
     <FormScreen title="Item" form={form} onDelete={useDeleteShoppingItem(item)}>
-      <TextField form={form} name="name" label="Name" autoFocus />
+      <TextField form={form} name="name" label="Name" />
       <TextField form={form} name="quantity" label="Quantity" autoCapitalize="none" />
       <VisibilityNotice spaceId={spaceId} />
       <FieldGroup label="Aisle">

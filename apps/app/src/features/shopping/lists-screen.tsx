@@ -1,4 +1,4 @@
-import { setLastUsed } from '@all-one/domain/common';
+import { setLastUsed, sortByName } from '@all-one/domain/common';
 import {
   addShoppingList,
   DEFAULT_LIST_NAME,
@@ -48,7 +48,7 @@ export function ShoppingListsScreen(): ReactNode {
   return (
     <Screen title="Shopping">
       <ItemList
-        items={lists}
+        items={lists && sortByName(lists)}
         renderItem={(list) => <ShoppingListRow list={list} isCurrent={list === currentList} />}
         empty={{ icon: 'cart-outline', message: 'Start a list, for yourself or to share.' }}
         addAction={{ label: 'New list', onPress: () => setIsAdding(true) }}
