@@ -4,6 +4,7 @@ import type { Observable } from '@all-one/sync';
 import { createContext, use, useSyncExternalStore } from 'react';
 import type { Accounts } from './accounts';
 import type { Monitoring } from './monitoring';
+import type { Notifications } from './notifications';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -16,6 +17,7 @@ export interface AppServices {
   readonly accounts: Accounts;
   readonly clock: Clock;
   readonly monitoring: Monitoring;
+  readonly notifications: Notifications;
   readonly titleCatalog: TitleCatalog;
   /** Makes a stored server path, such as a `posterUrl`, loadable. */
   readonly resolveUrl: (path: string) => string;

@@ -3,3 +3,4 @@ export * from './app-services';
 export * from './clock-hooks';
 export * from './data-hooks';
 export * from './monitoring';
+export * from './notifications';

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { FirstSyncScreen } from '../features/account/first-sync-screen';
 import { ActiveWorkoutHost } from '../features/fitness/session/active-workout-host';
+import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { MergedItemCompleter } from '../features/plan/merged-item-completer';
 import { SessionContext, useObservable, useObservableProperty, useServices, useSession } from '../services';
 import { SnackbarHost, SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
@@ -39,6 +40,7 @@ function AppFrame(): ReactNode {
   return (
     <View style={styles.frame}>
       {isInitialized && <MergedItemCompleter />}
+      {isInitialized && <NotificationTapHandler />}
       {isInitialized && isWide && <NavigationBar isRail />}
       <VStack fill>
         <VStack fill>{isInitialized ? <AppStack /> : <FirstSyncScreen />}</VStack>

@@ -18,6 +18,7 @@ import {
   SwipeRow,
   useMutations,
 } from '../../ui';
+import { PushOptInNotice } from './push-opt-in-notice';
 import { AddFriendSheet } from './add-friend-sheet';
 
 /** In display order. */
@@ -83,6 +84,7 @@ export function FriendsScreen(): ReactNode {
     <Screen title="Friends" subtitle={`Friends find you as @${profile.handle}`}>
       <ItemList
         items={friendships && listSectionItems(friendships)}
+        header={friendships?.length ? <PushOptInNotice /> : undefined}
         renderItem={(item) =>
           'section' in item ? <SectionHeader title={item.section} /> : <FriendshipRow friendship={item} />
         }

@@ -68,8 +68,13 @@ function TargetsRow({ settings: { kcalTarget, proteinTarget } }: { settings: Set
   );
 }
 
-/** `accountActions` are the account feature's rows, which this feature may not import. */
-export function SettingsScreen({ accountActions }: { accountActions: ReactNode }): ReactNode {
+/** Other features' rows, which this feature may not import. */
+interface SettingsScreenProps {
+  readonly notificationSettings: ReactNode;
+  readonly accountActions: ReactNode;
+}
+
+export function SettingsScreen({ notificationSettings, accountActions }: SettingsScreenProps): ReactNode {
   const { profile, email } = useSession();
   const settings = useSettings();
   const budget = usePersonalBudget();
@@ -93,6 +98,7 @@ export function SettingsScreen({ accountActions }: { accountActions: ReactNode }
             units={['km', 'mi']}
             settings={settings}
           />
+          {notificationSettings}
           <SectionHeader title="Account" />
           <ProfileRow profile={profile} subtitle={`@${profile.handle}\n${email}`} />
           {accountActions}

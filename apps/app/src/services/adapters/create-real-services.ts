@@ -1,6 +1,7 @@
 import type { AppServices } from '../app-services';
 import { createHttpAccounts } from './http-accounts';
 import { createHttpTitleCatalog } from './http-title-catalog';
+import { startNotifications } from './notifications/start-notifications';
 import { enableOfflineStart } from './offline-cache';
 import { createSentryMonitoring } from './sentry-monitoring';
 import { observeServerConfig } from './server-config';
@@ -13,12 +14,14 @@ export function createRealServices(): AppServices {
   const sessions = new SessionManager(serverUrl);
   void sessions.restoreSession();
   const serverConfig = observeServerConfig(serverUrl);
+  const clock = createSystemClock();
   enableOfflineStart();
 
   return {
     accounts: createHttpAccounts(serverUrl, sessions, serverConfig),
-    clock: createSystemClock(),
+    clock,
     monitoring: createSentryMonitoring(serverConfig, sessions.session),
+    notifications: startNotifications(serverUrl, sessions, clock),
     titleCatalog: createHttpTitleCatalog(serverUrl, sessions.getToken),
     resolveUrl: (path) => serverUrl + path,
   };

@@ -66,6 +66,12 @@ export class SessionManager {
     return this.runInOrder(this.state.getState);
   }
 
+  /** Resolves once the signed-in user's store has caught up with the server, or has failed to. */
+  async syncNow(): Promise<void> {
+    await this.getSettledState();
+    await this.client?.syncNow();
+  }
+
   endSession(): Promise<void> {
     return this.changeSession(async () => {
       // The data goes first: were the app killed in between, none would be left without its owner.
