@@ -1,8 +1,26 @@
 import { workoutEntity, workoutSetEntity } from '@all-one/domain/fitness';
 import { updateSettings } from '@all-one/domain/settings';
-import { BENCH_PRESS, buildLift, buildRun, createFitnessDriver, RUNNING, SQUAT } from '../support/fitness-records.ts';
+import {
+  BENCH_PRESS,
+  buildLift,
+  buildRun,
+  createFitnessDriver,
+  RUNNING,
+  SQUAT,
+} from '../support/fitness-records.ts';
 import { test as base, expect, setOffline, TODAY } from './support/fixtures.ts';
-import { chooseOption, dragHandleTo, dragTouch, getButton, getField, getRow, getVisibleText, openTab, swipeRow, tapButton } from './support/interactions.ts';
+import {
+  chooseOption,
+  dragHandleTo,
+  dragTouch,
+  getButton,
+  getField,
+  getRow,
+  getVisibleText,
+  openTab,
+  swipeRow,
+  tapButton,
+} from './support/interactions.ts';
 
 const test = base.extend({ driver: ({ device }, provide) => provide(createFitnessDriver(device)) });
 
@@ -22,7 +40,11 @@ async function addExercise(page, name) {
   await tapButton(page, 'Add 1 exercise');
 }
 
-test('acceptance 3: a workout edited during its session is done with 3 exercises', async ({ page, device, driver }) => {
+test('acceptance 3: a workout edited during its session is done with 3 exercises', async ({
+  page,
+  device,
+  driver,
+}) => {
   await driver.createTemplate([[SQUAT], [BENCH_PRESS]], 'Full body');
   await page.goto('/fitness');
   await tapButton(page, 'Start workout');
@@ -34,11 +56,16 @@ test('acceptance 3: a workout edited during its session is done with 3 exercises
   await getField(page, 'Calories').fill('300');
   await tapButton(page, 'Finish workout');
 
-  for (const name of ['Exercises: 3', 'Rating: 4 of 5', 'Calories: 300 kcal']) await expect(getGroup(page, name)).toBeVisible();
+  for (const name of ['Exercises: 3', 'Rating: 4 of 5', 'Calories: 300 kcal'])
+    await expect(getGroup(page, name)).toBeVisible();
   await tapButton(page, 'Back');
   await expect(getRow(page, '3 exercises')).toContainText('300 kcal');
-  await expect.poll(() => device.readAll(workoutEntity)).toMatchObject([{ status: 'done', rating: 4, calories: 300 }]);
-  expect(await device.readAll(workoutSetEntity)).toMatchObject([{ distance: { value: 5 }, durationSec: null }]);
+  await expect
+    .poll(() => device.readAll(workoutEntity))
+    .toMatchObject([{ status: 'done', rating: 4, calories: 300 }]);
+  expect(await device.readAll(workoutSetEntity)).toMatchObject([
+    { distance: { value: 5 }, durationSec: null },
+  ]);
 });
 
 test('acceptance 4: finishing is blocked until a rating from 1 to 5 is given', async ({ page, driver }) => {
@@ -122,9 +149,16 @@ test('the rest timer follows the clock and alerts once', async ({ page, driver }
   expect(await page.evaluate(() => window.alertCount)).toBe(1);
 });
 
-test('editing the reps of a done workout in other units keeps what was entered', async ({ page, device, driver }) => {
+test('editing the reps of a done workout in other units keeps what was entered', async ({
+  page,
+  device,
+  driver,
+}) => {
   const weight = { value: 225, unit: 'lb' };
-  const workout = await driver.logWorkout('2027-01-11', [[SQUAT, { weight, reps: 5 }], [RUNNING, buildRun(5)]]);
+  const workout = await driver.logWorkout('2027-01-11', [
+    [SQUAT, { weight, reps: 5 }],
+    [RUNNING, buildRun(5)],
+  ]);
   await device.transact(updateSettings(device.context, { weightUnit: 'kg', distanceUnit: 'mi' }));
   await page.goto('/fitness');
   await getRow(page, '2 exercises').tap();
@@ -147,11 +181,18 @@ test('the chart spaces points by date and its cursor reads the nearest one', asy
 
   const chart = page.getByRole('img', { name: 'Best weight: 60 kg on 1 Jan 2027 to 70 kg on 2 Mar 2027' });
   await expect(chart.locator('circle')).toHaveCount(3);
-  const [first, second, last] = await chart.locator('circle').evaluateAll((dots) => dots.map((dot) => dot.cx.baseVal.value));
+  const [first, second, last] = await chart
+    .locator('circle')
+    .evaluateAll((dots) => dots.map((dot) => dot.cx.baseVal.value));
   expect((second - first) / (last - first)).toBeCloseTo(1 / 60, 4);
 
   const { x, y, width } = await chart.boundingBox();
-  await dragTouch(page, { x: x + width * 0.9, y: y + 80 }, { x: x + width * 0.15, y: y + 80 }, { holdMs: 100 });
+  await dragTouch(
+    page,
+    { x: x + width * 0.9, y: y + 80 },
+    { x: x + width * 0.15, y: y + 80 },
+    { holdMs: 100 },
+  );
   await expect(page.getByRole('status').filter({ hasText: '2 Jan 2027' })).toContainText('62.5 kg');
 });
 
@@ -190,5 +231,10 @@ test('two active workouts raise a question about the older', async ({ page, devi
   await tapButton(page, 'Finish it');
   await chooseOption(page, '3 of 5');
   await tapButton(page, 'Finish workout');
-  await expect.poll(() => device.readAll(workoutEntity)).toMatchObject([{ name: 'Older', status: 'done' }, { name: 'Newer', status: 'active' }]);
+  await expect
+    .poll(() => device.readAll(workoutEntity))
+    .toMatchObject([
+      { name: 'Older', status: 'done' },
+      { name: 'Newer', status: 'active' },
+    ]);
 });

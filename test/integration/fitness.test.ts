@@ -1,4 +1,13 @@
-import { addSet, deleteWorkout, editSet, exerciseEntity, listOwnExercises, mergeExercise, WORKOUT_CONTENT, workoutEntity } from '@all-one/domain/fitness';
+import {
+  addSet,
+  deleteWorkout,
+  editSet,
+  exerciseEntity,
+  listOwnExercises,
+  mergeExercise,
+  WORKOUT_CONTENT,
+  workoutEntity,
+} from '@all-one/domain/fitness';
 import { beforeEach, expect, test } from 'vitest';
 import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.ts';
 import { BENCH_PRESS, buildLift, createFitnessDriver, SQUAT } from '../support/fitness-records.ts';
@@ -51,7 +60,8 @@ test('finishing does not drop a suggestion that another device has typed in', as
 
 test('sets added on two devices are both kept', async () => {
   const { workout, block } = await startSyncedWorkout();
-  for (const device of [deviceA, deviceB]) await device.transact(addSet(device.context, WORKOUT_CONTENT, block));
+  for (const device of [deviceA, deviceB])
+    await device.transact(addSet(device.context, WORKOUT_CONTENT, block));
   await syncDevices();
   expect(await driverA.readSets(workout)).toHaveLength(3);
 });

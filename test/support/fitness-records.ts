@@ -1,6 +1,17 @@
 import {
-  buildCommonExercise, createBlocks, createExercise, finishWorkout, logPastWorkout, readBlocks, readRecentHistory, readSourceDrafts,
-  startWorkout, TEMPLATE_CONTENT, templateEntity, WORKOUT_CONTENT, workoutEntity,
+  buildCommonExercise,
+  createBlocks,
+  createExercise,
+  finishWorkout,
+  logPastWorkout,
+  readBlocks,
+  readRecentHistory,
+  readSourceDrafts,
+  startWorkout,
+  TEMPLATE_CONTENT,
+  templateEntity,
+  WORKOUT_CONTENT,
+  workoutEntity,
 } from '@all-one/domain/fitness';
 import { createRecord, readRows, selectById } from '@all-one/sync';
 
@@ -19,7 +30,12 @@ export function buildRun(kilometers, durationSec = null) {
 /** Fitness commands and reads for an account or a device. `content` is a list of `[exercise, ...sets]`. */
 export function createFitnessDriver({ context, store }) {
   const buildDrafts = (content, setFields) =>
-    content.map(([{ id, name, kind }, ...sets]) => ({ exerciseId: id, name, kind, sets: sets.map((set) => ({ ...set, ...setFields })) }));
+    content.map(([{ id, name, kind }, ...sets]) => ({
+      exerciseId: id,
+      name,
+      kind,
+      sets: sets.map((set) => ({ ...set, ...setFields })),
+    }));
   const readRecord = async (entity, ref) => (await readRows(store, selectById(entity, ref)))[0];
 
   async function storeRecord(entity, operations, content = []) {
@@ -47,7 +63,10 @@ export function createFitnessDriver({ context, store }) {
 
     async startWorkout(source = { type: 'empty' }) {
       const drafts = await readSourceDrafts(store, source);
-      return storeRecord(workoutEntity, startWorkout(context, source, drafts, { date: '2027-01-13', time: '18:00' }));
+      return storeRecord(
+        workoutEntity,
+        startWorkout(context, source, drafts, { date: '2027-01-13', time: '18:00' }),
+      );
     },
 
     startTemplate: (template) => driver.startWorkout({ type: 'template', template }),

@@ -41,6 +41,21 @@ export function listSupersetBlocks(blocks: readonly ExerciseBlock[], block: Exer
   return members.length > 1 ? members : [];
 }
 
+export function listSupersetPartnerNames(blocks: readonly ExerciseBlock[], block: ExerciseBlock): string[] {
+  return listSupersetBlocks(blocks, block).flatMap((member) => (member === block ? [] : member.name));
+}
+
+/** The next exercise, unless it is already in `block`'s superset. */
+export function findSupersetCandidate(
+  blocks: readonly ExerciseBlock[],
+  block: ExerciseBlock,
+): Pick<ExerciseBlock, 'entry' | 'name'> | null {
+  const next = blocks[blocks.indexOf(block) + 1];
+  return next && !listSupersetBlocks(blocks, block).includes(next)
+    ? { entry: next.entry, name: next.name }
+    : null;
+}
+
 /** Puts both entries in one superset, extending one that either is already in. */
 export function pairSuperset(
   context: CommandContext,

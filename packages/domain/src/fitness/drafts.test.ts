@@ -1,6 +1,24 @@
 import { expect } from 'vitest';
-import { BENCH_PRESS, buildLift, buildRun, RUNNING, SQUAT, test } from '../../../../test/support/fitness-account.ts';
-import { addExercises, editSet, listSupersetBlocks, pairSuperset, readBlocks, replaceTemplateContent, saveAsTemplate, TEMPLATE_CONTENT, templateSetEntity, WORKOUT_CONTENT } from './index.ts';
+import {
+  BENCH_PRESS,
+  buildLift,
+  buildRun,
+  RUNNING,
+  SQUAT,
+  test,
+} from '../../../../test/support/fitness-account.ts';
+import {
+  addExercises,
+  editSet,
+  listSupersetBlocks,
+  pairSuperset,
+  readBlocks,
+  replaceTemplateContent,
+  saveAsTemplate,
+  TEMPLATE_CONTENT,
+  templateSetEntity,
+  WORKOUT_CONTENT,
+} from './index.ts';
 
 async function readSuggestions(account, template) {
   return account.readSets(await account.startTemplate(template));
@@ -9,7 +27,9 @@ async function readSuggestions(account, template) {
 async function addToEmptyWorkout(account, exercise) {
   const workout = await account.startWorkout();
   const history = await account.readHistory(exercise);
-  await account.transact(addExercises(account.context, WORKOUT_CONTENT, workout, { choices: [exercise], siblings: [], history }));
+  await account.transact(
+    addExercises(account.context, WORKOUT_CONTENT, workout, { choices: [exercise], siblings: [], history }),
+  );
   return account.readSets(workout);
 }
 
@@ -42,13 +62,18 @@ test('a target that was edited since last time is suggested', async ({ account }
 
 test('an extra warm-up last time does not shift the working sets', async ({ account }) => {
   const template = await account.createTemplate([[SQUAT, buildLift(60, 5)]]);
-  await account.logWorkout('2027-01-04', [[SQUAT, buildLift(20, 10, { kind: 'warmup' }), buildLift(65, 5)]], { templateId: template.id });
+  await account.logWorkout('2027-01-04', [[SQUAT, buildLift(20, 10, { kind: 'warmup' }), buildLift(65, 5)]], {
+    templateId: template.id,
+  });
   expect(await readSuggestions(account, template)).toMatchObject([buildLift(65, 5)]);
 });
 
 test('an exercise that appears twice gets the figures of its own position', async ({ account }) => {
   const template = await account.createTemplate([[SQUAT], [SQUAT]]);
-  await account.logWorkout('2027-01-04', [[SQUAT, buildLift(100, 3)], [SQUAT, buildLift(60, 12)]]);
+  await account.logWorkout('2027-01-04', [
+    [SQUAT, buildLift(100, 3)],
+    [SQUAT, buildLift(60, 12)],
+  ]);
   expect(await readSuggestions(account, template)).toMatchObject([buildLift(100, 3), buildLift(60, 12)]);
 });
 
@@ -72,7 +97,9 @@ test('a cardio set is not filled in from last time', async ({ account }) => {
 test('repeating a workout suggests its sets without logging them', async ({ account }) => {
   const workout = await account.logWorkout('2027-01-10', [[SQUAT, buildLift(70, 5, { rpe: 9 })]]);
   const repeat = await account.startWorkout({ type: 'repeat', workout });
-  expect(await account.readSets(repeat)).toMatchObject([buildLift(70, 5, { isCompleted: false, editedAt: null, rpe: null })]);
+  expect(await account.readSets(repeat)).toMatchObject([
+    buildLift(70, 5, { isCompleted: false, editedAt: null, rpe: null }),
+  ]);
 });
 
 test('a saved template keeps the exercises and their sets', async ({ account }) => {
@@ -89,7 +116,14 @@ test('updating a template from a workout replaces its content', async ({ account
   const template = await account.createTemplate([[SQUAT, buildLift(60, 5)]]);
   const workout = await account.logWorkout('2027-01-10', [[BENCH_PRESS, buildLift(50, 8)]]);
   const readTemplate = () => readBlocks(account.store, TEMPLATE_CONTENT, template);
-  await account.transact(replaceTemplateContent(account.context, template, await readTemplate(), await account.readBlocks(workout)));
+  await account.transact(
+    replaceTemplateContent(
+      account.context,
+      template,
+      await readTemplate(),
+      await account.readBlocks(workout),
+    ),
+  );
   expect(await readTemplate()).toMatchObject([{ name: 'Bench Press', sets: [buildLift(50, 8)] }]);
 });
 

@@ -1,7 +1,16 @@
 import { RECORD_ID_PATTERN } from '@all-one/sync';
 import { expect } from 'vitest';
 import { buildLift, RUNNING, SQUAT, test } from '../../../../test/support/fitness-account.ts';
-import { deleteExercise, exerciseEntity, findRenameIssue, listCommonExercises, listMergeTargets, listOwnExercises, mergeExercise, searchExercises } from './index.ts';
+import {
+  deleteExercise,
+  exerciseEntity,
+  findRenameIssue,
+  listCommonExercises,
+  listMergeTargets,
+  listOwnExercises,
+  mergeExercise,
+  searchExercises,
+} from './index.ts';
 
 const BACK_SQUAT = { id: 'back-squat', name: 'Back squat', kind: 'strength' };
 
@@ -27,7 +36,11 @@ test('a common exercise is not offered beside an own one of that name', () => {
   expect(listCommonExercises([{ id: 'own', name: 'squat', kind: 'strength' }])).not.toContainEqual(SQUAT);
 });
 
-test.for([['pullup', 'Pull-Up'], ['SQUÁT', 'Squat'], ['press leg', 'Leg Press']])('searching "%s" finds %s first', ([searchText, expected]) => {
+test.for([
+  ['pullup', 'Pull-Up'],
+  ['SQUÁT', 'Squat'],
+  ['press leg', 'Leg Press'],
+])('searching "%s" finds %s first', ([searchText, expected]) => {
   expect(searchExercises(listCommonExercises([]), searchText)[0].name).toBe(expected);
 });
 
@@ -53,5 +66,7 @@ test('renaming to the name of another exercise is refused', async ({ account }) 
 test('history outlives a deleted exercise', async ({ account }) => {
   const { workout, exercises, backSquat } = await logBothSquats(account);
   await account.transact(deleteExercise(exercises, backSquat));
-  expect(await account.readBlocks(workout)).toMatchObject([{ exercise: undefined, name: 'Back squat', sets: [buildLift(60, 5)] }]);
+  expect(await account.readBlocks(workout)).toMatchObject([
+    { exercise: undefined, name: 'Back squat', sets: [buildLift(60, 5)] },
+  ]);
 });

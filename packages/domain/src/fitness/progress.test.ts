@@ -10,11 +10,20 @@ async function readPoints(account, exercise, metric) {
   return buildProgressPoints(await readPerformances(account, exercise), metric);
 }
 
-test.for([['weight', 100], ['oneRepMax', 120], ['volume', 1000]])('a day of two strength workouts plots %s as %s, without warm-ups', async ([metric, value], { account }) => {
-  await account.logWorkout('2027-01-04', [[SQUAT, buildLift(150, 5, { kind: 'warmup' }), buildLift(100, 1)]]);
-  await account.logWorkout('2027-01-04', [[SQUAT, buildLift(90, 10)]]);
-  expect(await readPoints(account, SQUAT, metric)).toEqual([{ date: '2027-01-04', value }]);
-});
+test.for([
+  ['weight', 100],
+  ['oneRepMax', 120],
+  ['volume', 1000],
+])(
+  'a day of two strength workouts plots %s as %s, without warm-ups',
+  async ([metric, value], { account }) => {
+    await account.logWorkout('2027-01-04', [
+      [SQUAT, buildLift(150, 5, { kind: 'warmup' }), buildLift(100, 1)],
+    ]);
+    await account.logWorkout('2027-01-04', [[SQUAT, buildLift(90, 10)]]);
+    expect(await readPoints(account, SQUAT, metric)).toEqual([{ date: '2027-01-04', value }]);
+  },
+);
 
 test('a day of cardio plots its total distance across units', async ({ account }) => {
   await account.logWorkout('2027-01-04', [[RUNNING, buildRun(5), { distance: { value: 1, unit: 'mi' } }]]);
@@ -47,11 +56,17 @@ test('an exercise with no sets has nothing to chart', async ({ account }) => {
 });
 
 test('a single point is centred', () => {
-  expect(computeChartLayout([{ date: '2027-01-04', value: 60 }])).toEqual({ xFractions: [0.5], yRange: { min: 59, max: 61 } });
+  expect(computeChartLayout([{ date: '2027-01-04', value: 60 }])).toEqual({
+    xFractions: [0.5],
+    yRange: { min: 59, max: 61 },
+  });
 });
 
 test('sets of 0 kg give a flat line inside a non-empty range', async ({ account }) => {
   await account.logWorkout('2027-01-04', [[SQUAT, buildLift(0, 5)]]);
   await account.logWorkout('2027-01-06', [[SQUAT, buildLift(0, 8)]]);
-  expect(computeChartLayout(await readPoints(account, SQUAT, 'weight'))).toEqual({ xFractions: [0, 1], yRange: { min: -1, max: 1 } });
+  expect(computeChartLayout(await readPoints(account, SQUAT, 'weight'))).toEqual({
+    xFractions: [0, 1],
+    yRange: { min: -1, max: 1 },
+  });
 });

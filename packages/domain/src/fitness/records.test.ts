@@ -16,7 +16,13 @@ test.for([
   ['an equal set', SQUAT, [buildLift(100, 5)], [buildLift(100, 5)], []],
   ['a first performance', SQUAT, [], [buildLift(100, 5)], []],
   ['a heavier warm-up', SQUAT, [buildLift(100, 5)], [buildLift(120, 5, { kind: 'warmup' })], []],
-  ['the same weight in another unit', SQUAT, [{ reps: 5, weight: { value: 225, unit: 'lb' } }], [buildLift(102.06, 5)], []],
+  [
+    'the same weight in another unit',
+    SQUAT,
+    [{ reps: 5, weight: { value: 225, unit: 'lb' } }],
+    [buildLift(102.06, 5)],
+    [],
+  ],
   ['a faster run', RUNNING, [buildRun(5, 1500)], [buildRun(5, 1450)], ['pace']],
   ['a longer, slower run', RUNNING, [buildRun(5, 1500)], [buildRun(6, 2000)], ['distance', 'duration']],
 ])('the records of %s', async ([, exercise, earlierSets, sets, expected], { account }) => {
@@ -25,6 +31,11 @@ test.for([
 });
 
 test('only the best set of a workout holds a record', async ({ account }) => {
-  const records = await listRecords(account, SQUAT, [{ reps: 10 }], [{ reps: 11 }, { reps: 13 }, { reps: 12 }]);
+  const records = await listRecords(
+    account,
+    SQUAT,
+    [{ reps: 10 }],
+    [{ reps: 11 }, { reps: 13 }, { reps: 12 }],
+  );
   expect(records).toMatchObject([{ set: { reps: 13 } }]);
 });

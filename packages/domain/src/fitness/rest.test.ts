@@ -1,7 +1,18 @@
 import { editRecord } from '@all-one/sync';
 import { expect } from 'vitest';
 import { BENCH_PRESS, buildLift, SQUAT, START_TIME, test } from '../../../../test/support/fitness-account.ts';
-import { adjustRest, completeSet, exerciseEntity, getRemainingRestSec, getRestAlert, getRestSec, getRestSecAfterSet, pairSuperset, skipRest, WORKOUT_CONTENT } from './index.ts';
+import {
+  adjustRest,
+  completeSet,
+  exerciseEntity,
+  getRemainingRestSec,
+  getRestAlert,
+  getRestSec,
+  getRestSecAfterSet,
+  pairSuperset,
+  skipRest,
+  WORKOUT_CONTENT,
+} from './index.ts';
 
 async function startResting(account) {
   const workout = await account.startTemplate(await account.createTemplate([[SQUAT, buildLift(60, 5)]]));
@@ -12,7 +23,9 @@ async function startResting(account) {
 
 test('the remaining rest follows the clock, however long the app was suspended', async ({ account }) => {
   const workout = await startResting(account);
-  expect([0, 60, 120].map((elapsedSec) => getRemainingRestSec(workout, START_TIME + elapsedSec * 1000))).toEqual([90, 30, 0]);
+  expect(
+    [0, 60, 120].map((elapsedSec) => getRemainingRestSec(workout, START_TIME + elapsedSec * 1000)),
+  ).toEqual([90, 30, 0]);
 });
 
 test('a rest has one alert, at its end', async ({ account }) => {
@@ -37,7 +50,9 @@ test('finishing cancels the alert', async ({ account }) => {
 
 test('each exercise remembers its own rest', async ({ account }) => {
   const template = await account.createTemplate([[SQUAT], [BENCH_PRESS]]);
-  await account.transact(editRecord(exerciseEntity, { spaceId: template.spaceId, id: SQUAT.id }, { restSec: 180 }));
+  await account.transact(
+    editRecord(exerciseEntity, { spaceId: template.spaceId, id: SQUAT.id }, { restSec: 180 }),
+  );
   const blocks = await account.readBlocks(await account.startTemplate(template));
   expect(blocks.map(getRestSec)).toEqual([180, 90]);
 });

@@ -2,22 +2,38 @@ import { expect } from 'vitest';
 import { buildLift, SQUAT, test } from '../../../../test/support/fitness-account.ts';
 import { buildRule } from '../recurrence/index.ts';
 import {
-  deleteTemplate, deleteWorkout, listNextOccurrences, listWorkoutOccurrences, renameTemplate, scheduleTemplate, selectPlannedWorkouts,
-  selectStartedOccurrences, selectWorkoutSkips, skipOccurrence, workoutEntity,
+  deleteTemplate,
+  deleteWorkout,
+  listNextOccurrences,
+  listWorkoutOccurrences,
+  renameTemplate,
+  scheduleTemplate,
+  selectPlannedWorkouts,
+  selectStartedOccurrences,
+  selectWorkoutSkips,
+  skipOccurrence,
+  workoutEntity,
 } from './index.ts';
 
 const MONDAY_AND_THURSDAY = buildRule({ frequency: 'weekly', weekdays: [0, 3] });
 
 function readRecords({ readQuery }) {
-  return { plans: readQuery(selectPlannedWorkouts()), startedOccurrences: readQuery(selectStartedOccurrences({})), skips: readQuery(selectWorkoutSkips({})) };
+  return {
+    plans: readQuery(selectPlannedWorkouts()),
+    startedOccurrences: readQuery(selectStartedOccurrences({})),
+    skips: readQuery(selectWorkoutSkips({})),
+  };
 }
 
-const listOccurrences = (account) => listWorkoutOccurrences(readRecords(account), { from: '2027-01-11', to: '2027-01-21' });
+const listOccurrences = (account) =>
+  listWorkoutOccurrences(readRecords(account), { from: '2027-01-11', to: '2027-01-21' });
 const listDates = (account) => listOccurrences(account).map(({ date }) => date);
 
 async function scheduleLegs(account, repeatRule) {
   const template = await account.createTemplate([[SQUAT, buildLift(60, 5)]]);
-  await account.transact(scheduleTemplate(account.context, template, { scheduledFor: '2027-01-13', repeatRule }));
+  await account.transact(
+    scheduleTemplate(account.context, template, { scheduledFor: '2027-01-13', repeatRule }),
+  );
   return { template, occurrence: listOccurrences(account)[0] };
 }
 
@@ -54,7 +70,10 @@ test('the next occurrence passes over a skipped date', async ({ account }) => {
 test('a missed single workout stays while a series moves on', async ({ account }) => {
   await scheduleLegs(account, null);
   await scheduleLegs(account, MONDAY_AND_THURSDAY);
-  expect(listNextOccurrences(readRecords(account), '2027-01-21')).toMatchObject([{ date: '2027-01-13' }, { date: '2027-01-21' }]);
+  expect(listNextOccurrences(readRecords(account), '2027-01-21')).toMatchObject([
+    { date: '2027-01-13' },
+    { date: '2027-01-21' },
+  ]);
 });
 
 test('deleting a template deletes its plans and keeps its history', async ({ account }) => {

@@ -21,12 +21,22 @@ test.for([
   expect(parseFigure(name, text, KILOGRAMS_AND_MILES)).toEqual({ [name]: expected });
 });
 
-test.for([['reps', '0'], ['reps', '2.5'], ['weight', '-5'], ['weight', '5001'], ['distance', 'far'], ['durationSec', '25:75']])('%s typed as "%s" is refused', ([name, text]) => {
+test.for([
+  ['reps', '0'],
+  ['reps', '2.5'],
+  ['weight', '-5'],
+  ['weight', '5001'],
+  ['distance', 'far'],
+  ['durationSec', '25:75'],
+])('%s typed as "%s" is refused', ([name, text]) => {
   expect(parseFigure(name, text, KILOGRAMS_AND_MILES)).toBeNull();
 });
 
 test('225 lb and 5 km are exact after ten edits of the reps in other units', async ({ account }) => {
-  const workout = await account.logWorkout('2027-01-10', [[SQUAT, { reps: 5, weight: { value: 225, unit: 'lb' } }], [RUNNING, buildRun(5)]]);
+  const workout = await account.logWorkout('2027-01-10', [
+    [SQUAT, { reps: 5, weight: { value: 225, unit: 'lb' } }],
+    [RUNNING, buildRun(5)],
+  ]);
   async function readTexts(format) {
     const [lift, run] = await account.readSets(workout);
     return [formatFigure('weight', lift, format), formatFigure('distance', run, format)];
@@ -35,7 +45,9 @@ test('225 lb and 5 km are exact after ten edits of the reps in other units', asy
   for (let reps = 1; reps <= 10; reps += 1) {
     expect(await readTexts(KILOGRAMS_AND_MILES)).toEqual(['102.06', '3.11']);
     const [lift] = await account.readSets(workout);
-    await account.transact(editSet(account.context, WORKOUT_CONTENT, lift, parseFigure('reps', String(reps), KILOGRAMS_AND_MILES)));
+    await account.transact(
+      editSet(account.context, WORKOUT_CONTENT, lift, parseFigure('reps', String(reps), KILOGRAMS_AND_MILES)),
+    );
     expect(await readTexts(POUNDS_AND_KILOMETERS)).toEqual(['225', '5']);
   }
 });

@@ -96,6 +96,18 @@ export function getSetNumber(sets: readonly SetEntry[], set: SetEntry): number {
   return listPeerSets(sets, set).indexOf(set) + 1;
 }
 
+/** Fills the blanks of the suggestions after a strength `set` from it. They stay suggestions. */
+export function fillLaterSuggestions(siblings: readonly SetEntry[], set: SetEntry): Operation[] {
+  return listPeerSets(siblings, set)
+    .filter((sibling) => sibling.order > set.order && isSuggestedSet(sibling))
+    .flatMap((sibling) => {
+      const reps = sibling.reps ?? set.reps;
+      const weight = sibling.weight ?? set.weight;
+      const isUnchanged = reps === sibling.reps && weight === sibling.weight;
+      return isUnchanged ? [] : editRecord(workoutSetEntity, sibling, { reps, weight });
+    });
+}
+
 /** The set of `previousSets` at the position that `set` has in `sets`. */
 export function findPreviousSet(
   sets: readonly SetEntry[],

@@ -1,25 +1,20 @@
-import { listSupersetBlocks, type ExerciseBlock } from '@all-one/domain/fitness';
 import type { ReactNode } from 'react';
 import { Text } from '../../ui';
 
 /** The lines under an exercise's name: its superset partners and its note. */
 export function BlockNotes({
-  blocks,
-  block,
+  partnerNames,
+  note,
 }: {
-  blocks: readonly ExerciseBlock[];
-  block: ExerciseBlock;
+  partnerNames: readonly string[];
+  note: string;
 }): ReactNode {
-  const partners = listSupersetBlocks(blocks, block).filter((member) => member !== block);
   return (
     <>
-      {partners.length > 0 && (
-        <Text
-          variant="labelMedium"
-          tone="accent"
-        >{`Superset with ${partners.map(({ name }) => name).join(', ')}`}</Text>
+      {partnerNames.length > 0 && (
+        <Text variant="labelMedium" tone="accent">{`Superset with ${partnerNames.join(', ')}`}</Text>
       )}
-      {block.entry.note !== '' && <Text tone="mutedText">{block.entry.note}</Text>}
+      {note !== '' && <Text tone="mutedText">{note}</Text>}
     </>
   );
 }

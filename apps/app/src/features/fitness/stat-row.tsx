@@ -7,7 +7,9 @@ export function Stat({ label, value }: { label: string; value: string | null }):
   if (value === null) return null;
   return (
     <VStack accessible role="group" aria-label={`${label}: ${value}`} style={styles.stat}>
-      <Text variant="titleLarge">{value}</Text>
+      <Text variant="titleLarge" style={styles.value}>
+        {value}
+      </Text>
       <Text variant="bodySmall" tone="mutedText">
         {label}
       </Text>
@@ -23,4 +25,4 @@ export function StatRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stat: { minWidth: '29%' } });
+const styles = StyleSheet.create({ stat: { minWidth: '28%' }, value: { fontSize: 18 } });

@@ -7,18 +7,18 @@ import { useFitnessFormatter } from '../../ui/fitness/use-fitness-formatter';
 import { METRIC_LABELS } from './labels';
 import { Stat } from './stat-row';
 
-/** Volume, or distance where nothing was lifted, and the set count, for a `StatRow`. */
+/** The set count and the volume, or the distance where nothing was lifted, for a `StatRow`. */
 export function WorkoutStats({ blocks }: { blocks: readonly ExerciseBlock[] }): ReactNode {
   const { formatMetric } = useFitnessFormatter();
   const { volumeKg, distanceKm, setCount } = summarizeWorkout(blocks);
   return (
     <>
+      <Stat label="Sets" value={String(setCount)} />
       {volumeKg === null && distanceKm !== null ? (
         <Stat label="Distance" value={formatMetric('distance', distanceKm)} />
       ) : (
         <Stat label="Volume" value={formatMetric('volume', volumeKg ?? 0)} />
       )}
-      <Stat label="Sets" value={String(setCount)} />
     </>
   );
 }
@@ -49,7 +49,7 @@ export function RecordList({ records = [] }: { records: readonly PersonalRecord[
           <Text tone="mutedText">
             {exerciseRecords
               .map(({ metric, value }) => `${METRIC_LABELS[metric]} ${formatMetric(metric, value)}`)
-              .join(' · ')}
+              .join('\n')}
           </Text>
         </VStack>
       ))}

@@ -14,6 +14,8 @@ import { DEFAULT_SETTINGS } from '@all-one/domain/settings';
 import { useSettings } from '../../services';
 import { useFormatter } from '../formatter-context';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface FitnessFormatter extends InputFormat {
   /** `value` is in the metric's base unit. */
   readonly formatMetric: (metric: Metric, value: number) => string;
@@ -79,7 +81,7 @@ export function useFitnessFormatter(): FitnessFormatter {
       durationSec !== null && formatWorkoutDuration(durationSec),
       workout.calories !== null && `${formatNumber(workout.calories)} kcal`,
     ]
-      .filter(Boolean)
+      .flatMap((part) => (part ? part.replaceAll(' ', NO_BREAK_SPACE) : []))
       .join(' · ');
   }
 

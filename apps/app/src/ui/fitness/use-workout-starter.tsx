@@ -1,11 +1,20 @@
-import { deleteWorkout, readSourceDrafts, startWorkout, type WorkoutSource } from '@all-one/domain/fitness';
+import {
+  deleteWorkout,
+  readSourceDrafts,
+  selectActiveWorkouts,
+  sortNewestFirst,
+  startWorkout,
+  type Workout,
+  type WorkoutSource,
+} from '@all-one/domain/fitness';
+import { readRows } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { useCommandContext, useServices, useSession, useToday } from '../../services';
 import { openRecord } from '../navigation';
 import { ConfirmSheet } from '../sheet/action-sheet';
 import { useMutations } from '../snackbar/snackbar';
 import { useExclusiveAction } from './use-exclusive-action';
-import { useActiveWorkouts, usePlannedWorkouts } from './workout-hooks';
+import { usePlannedWorkouts } from './workout-hooks';
 
 export interface WorkoutStarter {
   /** Starts a session and opens it. If one is active, it first offers to resume or discard that. */
@@ -23,9 +32,7 @@ export function useWorkoutStarter(): WorkoutStarter {
   const { transact, deleteWithUndo } = useMutations();
   const today = useToday();
   const todaysOccurrences = usePlannedWorkouts({ from: today, to: today });
-  const activeWorkouts = useActiveWorkouts();
-  const activeWorkout = activeWorkouts?.[0];
-  const [blockedAction, setBlockedAction] = useState<{ onContinue: () => void } | null>(null);
+  const [conflict, setConflict] = useState<{ workout: Workout; onContinue: () => void } | null>(null);
 
   /** Starting a template on a day for which it is planned fulfils the plan. */
   function resolveSource(source: WorkoutSource): WorkoutSource {
@@ -40,27 +47,29 @@ export function useWorkoutStarter(): WorkoutStarter {
     if (await transact(operations)) openRecord('/fitness/session', operations[0]);
   });
 
-  function confirmNoActiveWorkout(onContinue: () => void): void {
-    if (activeWorkout) setBlockedAction({ onContinue });
-    else if (activeWorkouts) onContinue();
+  async function confirmNoActiveWorkout(onContinue: () => void): Promise<void> {
+    // A live query would render the calling screen again on every tick of the session above it.
+    const [workout] = sortNewestFirst(await readRows(store, selectActiveWorkouts()));
+    if (workout) setConflict({ workout, onContinue });
+    else onContinue();
   }
 
-  const sheet = blockedAction && activeWorkout && (
+  const sheet = conflict && (
     <ConfirmSheet
       title="A workout is in progress"
-      message={`Resume ${activeWorkout.name}, or discard it to start a new one.`}
+      message={`Resume ${conflict.workout.name}, or discard it to start a new one.`}
       actions={[
-        { label: 'Resume', onPress: () => openRecord('/fitness/session', activeWorkout) },
+        { label: 'Resume', onPress: () => openRecord('/fitness/session', conflict.workout) },
         {
           label: 'Discard',
           isDestructive: true,
           onPress() {
-            deleteWithUndo(deleteWorkout(activeWorkout), 'Workout discarded');
-            blockedAction.onContinue();
+            deleteWithUndo(deleteWorkout(conflict.workout), 'Workout discarded');
+            conflict.onContinue();
           },
         },
       ]}
-      onDismiss={() => setBlockedAction(null)}
+      onDismiss={() => setConflict(null)}
     />
   );
 

@@ -1,7 +1,15 @@
 import { formatCount, moveRecord } from '@all-one/domain/common';
-import { findPreviousPerformance, getRepeatIndex, type ExerciseBlock } from '@all-one/domain/fitness';
+import {
+  findPreviousPerformance,
+  findSupersetCandidate,
+  getRepeatIndex,
+  getRestSecAfterSet,
+  listLoggedSets,
+  listSupersetPartnerNames,
+  type ExerciseBlock,
+} from '@all-one/domain/fitness';
 import type { RecordRef } from '@all-one/sync';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -55,6 +63,7 @@ function ExerciseOrderList({
 /** A screen's body that edits the exercises and sets of a workout or template. Each change is stored at once. */
 export function ContentEditor({ mode, parent, blocks, comparison, header }: ContentEditorProps): ReactNode {
   const [isReordering, setIsReordering] = useState(false);
+  const startReordering = useCallback(() => setIsReordering(true), []);
   if (isReordering)
     return <ExerciseOrderList mode={mode} blocks={blocks} onDone={() => setIsReordering(false)} />;
 
@@ -64,28 +73,35 @@ export function ContentEditor({ mode, parent, blocks, comparison, header }: Cont
     onPress: () =>
       openRecord(mode === 'template' ? '/fitness/add-template-exercise' : '/fitness/add-exercise', parent),
   };
+
+  function renderSection(block: ExerciseBlock): ReactNode {
+    const previous =
+      comparison &&
+      findPreviousPerformance(
+        comparison.history,
+        block.exerciseId,
+        parent.templateId ?? null,
+        getRepeatIndex(blocks, block),
+      );
+    return (
+      <ExerciseSection
+        key={block.entry.id}
+        mode={mode}
+        block={block}
+        partnerNames={listSupersetPartnerNames(blocks, block)}
+        supersetCandidate={findSupersetCandidate(blocks, block)}
+        previousSets={previous ? listLoggedSets(previous.block) : []}
+        recordSets={block.sets.filter((set) => comparison?.records.some((record) => record.set === set))}
+        restSec={mode === 'active' ? getRestSecAfterSet(blocks, block) : 0}
+        onReorder={blocks.length > 1 ? startReordering : undefined}
+      />
+    );
+  }
+
   return (
     <ScrollBody>
       {header}
-      {blocks.map((block) => (
-        <ExerciseSection
-          key={block.entry.id}
-          mode={mode}
-          blocks={blocks}
-          block={block}
-          previous={
-            comparison &&
-            findPreviousPerformance(
-              comparison.history,
-              block.exerciseId,
-              parent.templateId ?? null,
-              getRepeatIndex(blocks, block),
-            )
-          }
-          records={comparison?.records}
-          onReorder={() => setIsReordering(true)}
-        />
-      ))}
+      {blocks.map(renderSection)}
       {blocks.length === 0 ? (
         <EmptyState icon="dumbbell" message="Add your first exercise." action={addAction} />
       ) : (

@@ -1,9 +1,4 @@
-import {
-  listSupersetBlocks,
-  pairSuperset,
-  type ContentEntities,
-  type ExerciseBlock,
-} from '@all-one/domain/fitness';
+import { pairSuperset, type ContentEntities, type ExerciseBlock } from '@all-one/domain/fitness';
 import { deleteRecord, editRecord } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { useCommandContext } from '../../../services';
@@ -17,19 +12,25 @@ export function useRemoveExercise({ entryEntity }: ContentEntities, { entry }: E
 
 interface ExerciseMenuProps {
   readonly content: ContentEntities;
-  readonly blocks: readonly ExerciseBlock[];
   readonly block: ExerciseBlock;
-  readonly onReorder: () => void;
+  readonly isInSuperset: boolean;
+  readonly supersetCandidate: Pick<ExerciseBlock, 'entry' | 'name'> | null;
+  /** Undefined for a lone exercise. */
+  readonly onReorder: (() => void) | undefined;
 }
 
-export function ExerciseMenu({ content, blocks, block, onReorder }: ExerciseMenuProps): ReactNode {
+export function ExerciseMenu({
+  content,
+  block,
+  isInSuperset,
+  supersetCandidate,
+  onReorder,
+}: ExerciseMenuProps): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
   const removeExercise = useRemoveExercise(content, block);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const { entry, exercise, name } = block;
-  const nextBlock = blocks[blocks.indexOf(block) + 1];
-  const supersetBlocks = listSupersetBlocks(blocks, block);
   return (
     <>
       <MenuButton
@@ -41,14 +42,13 @@ export function ExerciseMenu({ content, blocks, block, onReorder }: ExerciseMenu
             icon: 'note-text-outline',
             onPress: () => setIsEditingNote(true),
           },
-          blocks.length > 1 && { label: 'Reorder exercises', icon: 'swap-vertical', onPress: onReorder },
-          nextBlock &&
-            !supersetBlocks.includes(nextBlock) && {
-              label: `Superset with ${nextBlock.name}`,
-              icon: 'link-variant',
-              onPress: () => transact(pairSuperset(context, content, entry, nextBlock.entry)),
-            },
-          supersetBlocks.length > 0 && {
+          onReorder && { label: 'Reorder exercises', icon: 'swap-vertical', onPress: onReorder },
+          supersetCandidate && {
+            label: `Superset with ${supersetCandidate.name}`,
+            icon: 'link-variant',
+            onPress: () => transact(pairSuperset(context, content, entry, supersetCandidate.entry)),
+          },
+          isInSuperset && {
             label: 'Leave superset',
             icon: 'link-variant-off',
             onPress: () => transact([editRecord(content.entryEntity, entry, { supersetId: null })]),

@@ -1,14 +1,12 @@
 import {
   addSet,
   findPreviousSet,
-  getRestSecAfterSet,
   getSetNumber,
-  listLoggedSets,
   type ExerciseBlock,
-  type Performance,
-  type PersonalRecord,
+  type SetEntry,
 } from '@all-one/domain/fitness';
-import { useState, type ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommandContext } from '../../../services';
 import { Button, HStack, spacing, SwipeRow, Text, useMutations, VStack } from '../../../ui';
@@ -22,20 +20,25 @@ import { SetSheet } from './set-sheet';
 
 interface ExerciseSectionProps {
   readonly mode: EditorMode;
-  readonly blocks: readonly ExerciseBlock[];
   readonly block: ExerciseBlock;
-  readonly previous: Performance | undefined;
-  readonly records: readonly PersonalRecord[] | undefined;
-  readonly onReorder: () => void;
+  readonly partnerNames: readonly string[];
+  readonly supersetCandidate: Pick<ExerciseBlock, 'entry' | 'name'> | null;
+  readonly previousSets: readonly SetEntry[];
+  readonly recordSets: readonly SetEntry[];
+  /** The rest that ticking a set starts. */
+  readonly restSec: number;
+  readonly onReorder: (() => void) | undefined;
 }
 
-/** One exercise with its table of sets. */
-export function ExerciseSection({
+/** One exercise with its sets. Props are compared by value, so an edit renders only its own section. */
+export const ExerciseSection = memo(function ExerciseSection({
   mode,
-  blocks,
   block,
-  previous,
-  records = [],
+  partnerNames,
+  supersetCandidate,
+  previousSets,
+  recordSets,
+  restSec,
   onReorder,
 }: ExerciseSectionProps): ReactNode {
   const context = useCommandContext();
@@ -45,7 +48,6 @@ export function ExerciseSection({
   const [openSetId, setOpenSetId] = useState<string | null>(null);
   const { entry, name, kind, sets } = block;
   const openSet = sets.find(({ id }) => id === openSetId);
-  const previousSets = previous ? listLoggedSets(previous.block) : [];
   return (
     <View role="group" aria-label={name} style={styles.section}>
       <SwipeRow label="Remove" onDelete={removeExercise}>
@@ -54,10 +56,16 @@ export function ExerciseSection({
             <Text role="heading" aria-level={2} variant="titleMedium" style={styles.name}>
               {name}
             </Text>
-            <BlockNotes blocks={blocks} block={block} />
+            <BlockNotes partnerNames={partnerNames} note={entry.note} />
           </VStack>
           {mode !== 'done' && <RestLengthButton block={block} />}
-          <ExerciseMenu content={content} blocks={blocks} block={block} onReorder={onReorder} />
+          <ExerciseMenu
+            content={content}
+            block={block}
+            isInSuperset={partnerNames.length > 0}
+            supersetCandidate={supersetCandidate}
+            onReorder={onReorder}
+          />
         </HStack>
       </SwipeRow>
       {sets.length > 0 && <SetHeader mode={mode} kind={kind} />}
@@ -70,8 +78,8 @@ export function ExerciseSection({
           set={set}
           setNumber={getSetNumber(sets, set)}
           previousSet={findPreviousSet(sets, set, previousSets)}
-          isRecord={records.some((record) => record.set === set)}
-          restSec={mode === 'active' ? getRestSecAfterSet(blocks, block) : 0}
+          isRecord={recordSets.includes(set)}
+          restSec={restSec}
           onOpenOptions={setOpenSetId}
         />
       ))}
@@ -84,7 +92,7 @@ export function ExerciseSection({
       {openSet && <SetSheet mode={mode} block={block} set={openSet} onDismiss={() => setOpenSetId(null)} />}
     </View>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.sm },

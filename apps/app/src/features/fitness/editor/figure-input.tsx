@@ -29,7 +29,7 @@ export function FigureInput({
   ...props
 }: FigureInputProps): ReactNode {
   const palette = usePalette();
-  const { noun, ...inputProps } = FIGURE_INPUTS[name];
+  const { noun, placeholder = '–', ...inputProps } = FIGURE_INPUTS[name];
   return (
     <TextInput
       aria-label={`${setLabel} ${noun}`}
@@ -38,7 +38,7 @@ export function FigureInput({
       autoCorrect={false}
       enterKeyHint="done"
       maxFontSizeMultiplier={1.4}
-      placeholder="–"
+      placeholder={isCompleted ? '–' : placeholder}
       placeholderTextColor={palette.mutedText}
       cursorColor={palette.accent}
       style={[

@@ -1,24 +1,22 @@
 import {
   completeSet,
   FIGURE_ERRORS,
+  fillLaterSuggestions,
   isMissingReps,
   isSuggestedSet,
   workoutSetEntity,
-  type ContentEntities,
   type ExerciseEntry,
   type FigureName,
   type SetEntry,
 } from '@all-one/domain/fitness';
-import { deleteRecord, editRecord } from '@all-one/sync';
+import { editRecord, readRows, selectChildren } from '@all-one/sync';
 import { memo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { useCommandContext } from '../../../services';
+import { useCommandContext, useSession } from '../../../services';
 import {
   Checkbox,
   FieldMessage,
   MIN_TOUCH_SIZE,
-  radius,
   spacing,
   SwipeRow,
   Text,
@@ -26,43 +24,14 @@ import {
   usePalette,
 } from '../../../ui';
 import { useFitnessFormatter } from '../../../ui/fitness/use-fitness-formatter';
-import { getSetLabel, getSetMarker } from '../labels';
+import { getSetLabel } from '../labels';
 import { RecordBadge } from '../workout-stats';
 import { getContentEntities, type EditorMode } from './editor-mode';
 import { FigureInput } from './figure-input';
 import { SetColumns } from './set-columns';
+import { SetMarker } from './set-marker';
+import { useDeleteSet } from './set-sheet';
 import { useSetInput } from './use-set-input';
-
-export function useDeleteSet({ setEntity }: ContentEntities, set: SetEntry): () => void {
-  const { deleteWithUndo } = useMutations();
-  return () => deleteWithUndo([deleteRecord(setEntity, set)], 'Set deleted');
-}
-
-interface SetMarkerProps {
-  readonly set: SetEntry;
-  readonly setNumber: number;
-  readonly label: string;
-  readonly onPress: () => void;
-}
-
-function SetMarker({ set, setNumber, label, onPress }: SetMarkerProps): ReactNode {
-  return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={`${label} options`}
-      onPress={onPress}
-      style={styles.marker}
-    >
-      <>
-        <Text variant="titleMedium" tone="accent">
-          {getSetMarker(set.kind, setNumber)}
-        </Text>
-        {set.rpe !== null && <Text variant="labelSmall" tone="mutedText">{`@${set.rpe}`}</Text>}
-      </>
-    </TouchableRipple>
-  );
-}
 
 interface SetRowProps {
   readonly mode: EditorMode;
@@ -90,6 +59,7 @@ export const SetRow = memo(function SetRow({
 }: SetRowProps): ReactNode {
   const palette = usePalette();
   const context = useCommandContext();
+  const { store } = useSession();
   const { transact } = useMutations();
   const { formatSet } = useFitnessFormatter();
   const input = useSetInput(getContentEntities(mode), set);
@@ -98,12 +68,15 @@ export const SetRow = memo(function SetRow({
   const [errorName, setErrorName] = useState<FigureName>();
   const label = getSetLabel(exerciseName, set.kind, setNumber);
 
-  function logSet(): void {
+  async function logSet(): Promise<void> {
     const invalidName = input.invalidName ?? (isMissingReps(entry.kind, set) ? 'reps' : undefined);
     setErrorName(invalidName);
     if (invalidName) return;
     Keyboard.dismiss();
-    void transact(completeSet(context, entry, set, restSec));
+    // Without a last time, this set is the best suggestion for the following ones.
+    const isFirstTime = entry.kind === 'strength' && !previousSet;
+    const siblings = isFirstTime ? await readRows(store, selectChildren(workoutSetEntity, entry)) : [];
+    await transact([...completeSet(context, entry, set, restSec), ...fillLaterSuggestions(siblings, set)]);
   }
 
   function renderFigure(name: FigureName): ReactNode {
@@ -160,12 +133,5 @@ export const SetRow = memo(function SetRow({
 });
 
 const styles = StyleSheet.create({
-  marker: {
-    width: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.md,
-  },
   record: { paddingLeft: MIN_TOUCH_SIZE + spacing.md, paddingBottom: spacing.sm },
 });

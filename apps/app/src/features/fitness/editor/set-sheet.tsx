@@ -2,10 +2,12 @@ import { moveRecord } from '@all-one/domain/common';
 import {
   editSet,
   getSetNumber,
+  type ContentEntities,
   type ExerciseBlock,
   type SetEntry,
   type SetKind,
 } from '@all-one/domain/fitness';
+import { deleteRecord } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useCommandContext } from '../../../services';
 import {
@@ -20,13 +22,17 @@ import {
 } from '../../../ui';
 import { getSetLabel, SET_KIND_LABELS } from '../labels';
 import { getContentEntities, type EditorMode } from './editor-mode';
-import { useDeleteSet } from './set-row';
 
 const KIND_OPTIONS = Object.entries(SET_KIND_LABELS).map(([value, label]) => ({
   value: value as SetKind,
   label,
 }));
-const RPE_VALUES = [null, 5, 6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
+const RPE_VALUES = [null, 6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
+
+export function useDeleteSet({ setEntity }: ContentEntities, set: SetEntry): () => void {
+  const { deleteWithUndo } = useMutations();
+  return () => deleteWithUndo([deleteRecord(setEntity, set)], 'Set deleted');
+}
 
 interface SetSheetProps {
   readonly mode: EditorMode;

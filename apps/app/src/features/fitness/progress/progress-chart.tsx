@@ -97,7 +97,9 @@ export function ProgressChart({ metrics, performances }: ProgressChartProps): Re
   const metricOptions = metrics.map((value) => ({ value, label: METRIC_LABELS[value] }));
   return (
     <VStack gap="md" style={styles.container}>
-      <SegmentedControl label="Measure" options={metricOptions} value={metric} onChange={setChosenMetric} />
+      {metrics.length > 1 && (
+        <SegmentedControl label="Measure" options={metricOptions} value={metric} onChange={setChosenMetric} />
+      )}
       <SummaryPanel style={styles.panel}>
         {points.length > 0 ? (
           <ChartPanel key={`${metric}/${dayCount}`} metric={metric} points={points} />

@@ -47,9 +47,11 @@ export function ProgressScreen(): ReactNode {
   const startAction = { label: 'Start workout', onPress: () => starter.requestStart({ type: 'empty' }) };
   return (
     <Screen title="Progress">
-      <View style={styles.search}>
-        <SearchBar label="Search exercises" value={searchText} onChangeText={setSearchText} />
-      </View>
+      {(isSearching || exercises?.length !== 0) && (
+        <View style={styles.search}>
+          <SearchBar label="Search exercises" value={searchText} onChangeText={setSearchText} />
+        </View>
+      )}
       <ItemList
         items={exercises && searchExercises(listOwnExercises(exercises), searchText)}
         renderItem={(exercise) => <ExerciseRow exercise={exercise} />}

@@ -2,6 +2,7 @@ import {
   finalizeSets,
   findIncompleteSetMessage,
   formatClockDuration,
+  isSuggestedSet,
   workoutEntity,
 } from '@all-one/domain/fitness';
 import { editRecord } from '@all-one/sync';
@@ -137,7 +138,9 @@ function DoneWorkoutEditor({ workout, blocks }: WorkoutProps): ReactNode {
   return (
     <Screen
       title={workout.name}
-      subtitle="Edit exercises"
+      subtitle={
+        blocks.some(({ sets }) => sets.some(isSuggestedSet)) ? 'Tick the sets you did' : 'Edit exercises'
+      }
       footer={<SubmitSetsButton blocks={blocks} label="Done" onPress={closeEditor} />}
     >
       <ContentEditor mode="done" parent={workout} blocks={blocks} comparison={comparison} />

@@ -13,12 +13,14 @@ import type { ReactNode } from 'react';
 import { useCommandContext, useToday } from '../../../services';
 import {
   DateField,
+  FieldMessage,
   FormScreen,
   Notice,
   RecordLoader,
   useFieldValue,
   useMutations,
   useValidatedForm,
+  VStack,
 } from '../../../ui';
 import { RepeatField } from '../../../ui/repeat/repeat-field';
 import { WorkoutLoader, type WorkoutProps } from '../workout-loader';
@@ -49,7 +51,10 @@ function ScheduleForm({ name, initialValues, notice, buildOperations }: Schedule
   return (
     <FormScreen title={`Schedule ${name}`} form={form}>
       <DateField form={form} name="scheduledFor" label={isRepeating ? 'From' : 'Date'} />
-      <RepeatField form={form} name="repeatRule" label="Repeat" startDate={startDate} />
+      <VStack>
+        <RepeatField form={form} name="repeatRule" label="Repeat" startDate={startDate} />
+        <FieldMessage hint="Choose Custom to pick weekdays." />
+      </VStack>
       {notice !== undefined && <Notice message={notice} />}
     </FormScreen>
   );

@@ -1,12 +1,23 @@
 import {
   getSetNumber,
+  listSupersetPartnerNames,
   type ExerciseBlock,
   type PersonalRecord,
   type SetEntry,
 } from '@all-one/domain/fitness';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { HStack, Icon, ListRow, openRecord, Text, usePalette, VStack } from '../../../ui';
+import {
+  HStack,
+  Icon,
+  ListRow,
+  openRecord,
+  spacing,
+  Text,
+  useFormatter,
+  usePalette,
+  VStack,
+} from '../../../ui';
 import { useFitnessFormatter } from '../../../ui/fitness/use-fitness-formatter';
 import { BlockNotes } from '../block-notes';
 import { getSetMarker } from '../labels';
@@ -17,9 +28,10 @@ export function SetLines({
   records = [],
 }: {
   sets: readonly SetEntry[];
-  records?: readonly Pick<PersonalRecord, 'set'>[];
+  records?: readonly PersonalRecord[];
 }): ReactNode {
   const palette = usePalette();
+  const { formatNumber } = useFormatter();
   const { formatSet } = useFitnessFormatter();
   if (sets.length === 0) return <Text tone="mutedText">No sets</Text>;
   return sets.map((set) => (
@@ -28,7 +40,7 @@ export function SetLines({
         {getSetMarker(set.kind, getSetNumber(sets, set))}
       </Text>
       <Text>{formatSet(set) || '–'}</Text>
-      {set.rpe !== null && <Text tone="mutedText">{`RPE ${set.rpe}`}</Text>}
+      {set.rpe !== null && <Text tone="mutedText">{`RPE ${formatNumber(set.rpe)}`}</Text>}
       {records.some((record) => record.set.id === set.id) && (
         <HStack gap="xs">
           <Icon name="trophy" size={14} color={palette.accent} />
@@ -57,7 +69,7 @@ export function BlockList({ blocks, listSets, records }: BlockListProps): ReactN
         title={name}
         subtitle={
           <VStack gap="xs" style={styles.sets}>
-            <BlockNotes blocks={blocks} block={block} />
+            <BlockNotes partnerNames={listSupersetPartnerNames(blocks, block)} note={entry.note} />
             <SetLines sets={listSets(block)} records={records} />
           </VStack>
         }
@@ -68,4 +80,4 @@ export function BlockList({ blocks, listSets, records }: BlockListProps): ReactN
   });
 }
 
-const styles = StyleSheet.create({ marker: { minWidth: 16 }, sets: { paddingVertical: 4 } });
+const styles = StyleSheet.create({ marker: { minWidth: 16 }, sets: { paddingVertical: spacing.xs } });
