@@ -58,7 +58,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, colors]}
     >
-      <HStack gap="sm">
+      <HStack gap="sm" style={styles.chipContent}>
         {icon && <Icon name={icon} size={18} color={solid} />}
         <Text variant="labelLarge" numberOfLines={1} style={styles.label}>
           {label}
@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1.5,
   },
+  chipContent: { justifyContent: 'center' },
   label: { flexShrink: 1 },
   segments: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md },
   segment: {
