@@ -3,6 +3,7 @@ import { calendarEntities } from './calendar/entities.ts';
 import { lastUsedEntity } from './common/last-used.ts';
 import { fitnessEntities } from './fitness/entities.ts';
 import { mealEntities } from './meals/entities.ts';
+import { modulePreferenceEntity } from './modules/index.ts';
 import { moneyEntities } from './money/entities.ts';
 import { muteEntity } from './notifications/mute.ts';
 import { planEntities } from './plan/entities.ts';
@@ -16,6 +17,7 @@ import { watchEntities } from './watch/entities.ts';
 export const schema = createSchema([
   lastUsedEntity,
   settingsEntity,
+  modulePreferenceEntity,
   friendshipEntity,
   muteEntity,
   reminderLeadEntity,

@@ -1,23 +1,16 @@
+import { MODULE_NAMES, type ModuleName } from '@all-one/domain/modules';
 import { router, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import {
-  AccentProvider,
-  Icon,
-  radius,
-  spacing,
-  Text,
-  usePalette,
-  type AccentName,
-  type IconName,
-} from '../ui';
+import { AccentProvider, Icon, radius, spacing, Text, usePalette, type IconName } from '../ui';
+import { useVisibleModules } from '../ui/modules';
 import { getModuleName } from './route-accent';
 
 interface Tab {
   readonly label: string;
   readonly href: string;
-  readonly accent: AccentName;
+  readonly accent: ModuleName | 'home';
   readonly icon: IconName;
   readonly selectedIcon: IconName;
 }
@@ -36,14 +29,28 @@ const TABS: readonly Tab[] = [
   { label: 'More', href: '/more', accent: 'home', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
 ];
 
-/** Any other module belongs to More. */
-const TAB_HREF_BY_MODULE: Readonly<Record<string, string>> = {
-  index: '/',
-  plan: '/plan',
-  calendar: '/plan',
-  money: '/money',
-  fitness: '/fitness',
+const CALENDAR_TAB: Tab = {
+  label: 'Calendar',
+  href: '/calendar',
+  accent: 'calendar',
+  icon: 'calendar-month-outline',
+  selectedIcon: 'calendar-month',
 };
+
+/** Screens that belong to a tab with another name. Any other screen belongs to More. */
+const PARENT_TAB_HREFS: Readonly<Record<string, string>> = {
+  index: '/',
+  search: '/',
+  week: '/',
+  calendar: '/plan',
+};
+
+/** Calendar takes Plan's tab when only Plan is hidden. */
+function listTabs(visibleModules: readonly ModuleName[]): Tab[] {
+  return TABS.map((tab) =>
+    tab.accent === 'plan' && !visibleModules.includes('plan') ? CALENDAR_TAB : tab,
+  ).filter(({ accent }) => accent === 'home' || visibleModules.includes(accent));
+}
 
 function openTab(href: string): void {
   if (router.canDismiss()) router.dismissAll();
@@ -96,10 +103,14 @@ function TabButton({
 
 export function NavigationBar({ isRail }: { isRail: boolean }): ReactNode {
   const palette = usePalette();
-  const selectedHref = TAB_HREF_BY_MODULE[getModuleName(useSegments())] ?? '/more';
+  const tabs = listTabs(useVisibleModules() ?? MODULE_NAMES);
+  const moduleName = getModuleName(useSegments());
+  const selectedHref =
+    tabs.find(({ href }) => href === `/${moduleName}` || href === PARENT_TAB_HREFS[moduleName])?.href ??
+    '/more';
   return (
     <View role="tablist" style={[isRail ? styles.rail : styles.bar, { borderColor: palette.divider }]}>
-      {TABS.map((tab) => (
+      {tabs.map((tab) => (
         <AccentProvider key={tab.href} accent={tab.accent}>
           <TabButton tab={tab} isSelected={tab.href === selectedHref} isRail={isRail} />
         </AccentProvider>

@@ -1,37 +1,68 @@
+import { addDays } from '@all-one/domain/common';
 import { budgetEntity, getBudgetMonth, type Budget } from '@all-one/domain/money';
 import { selectAll } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useQuery, useToday } from '../../services';
-import { Text, useFormatter } from '../../ui';
+import { HStack, ListRow, Text, useFormatter } from '../../ui';
 import { LimitBar } from '../../ui/money/limit-bar';
-import { useBudgetMonth } from '../../ui/money/use-ledger';
-import { HomeCard } from './home-card';
+import { openTransaction, SignedAmount } from '../../ui/money/transaction-row';
+import { useBudgetMonth, useLedger } from '../../ui/money/use-ledger';
+import { useOpenBudget } from '../../ui/money/use-open-budget';
+import { HomeCard, MAX_CARD_ROWS } from './home-card';
+
+const BILL_NOTICE_DAYS = 3;
 
 function BudgetSummary({ budget }: { budget: Budget }): ReactNode {
   const { formatAmount } = useFormatter();
-  const data = useBudgetMonth(budget, getBudgetMonth(budget, useToday()));
-  if (!data) return null;
-  const { spend, currency, foreignSpend, usage } = data.summary;
+  const month = useBudgetMonth(budget, getBudgetMonth(budget, useToday()));
+  if (!month) return null;
+  const { spend, currency, foreignSpend, usage } = month.summary;
+  const dailyMinorUnits = month.allowance?.daily?.minorUnits;
   return (
     <>
-      <Text variant="headlineMedium">
-        {[{ minorUnits: spend, currency }, ...foreignSpend].map(formatAmount).join(' · ')}
-      </Text>
+      <HStack spread gap="xs">
+        <Text variant="headlineSmall">
+          {[{ minorUnits: spend, currency }, ...foreignSpend].map(formatAmount).join(' · ')}
+        </Text>
+        {dailyMinorUnits ? (
+          <Text tone="mutedText">{`${formatAmount({ minorUnits: dailyMinorUnits, currency })} a day left`}</Text>
+        ) : null}
+      </HStack>
       {usage && <LimitBar label={`${budget.name} budget`} usage={usage} currency={currency} />}
     </>
   );
 }
 
+function DueBills({ budget }: { budget: Budget }): ReactNode {
+  const { formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const ledger = useLedger(budget, { from: today, to: addDays(today, BILL_NOTICE_DAYS) });
+  return [...(ledger?.entries ?? []), ...(ledger?.upcoming ?? [])]
+    .filter(({ billId, kind }) => billId !== null && kind !== 'income')
+    .slice(0, MAX_CARD_ROWS)
+    .map((entry) => (
+      <ListRow
+        key={entry.id}
+        title={entry.note}
+        subtitle={`Bill · ${formatRelativeDate(entry.date, today)}`}
+        trailing={<SignedAmount payment={entry} />}
+        onPress={() => openTransaction(entry)}
+      />
+    ));
+}
+
 export function BudgetCards(): ReactNode {
+  const openBudget = useOpenBudget();
   const budgets = useQuery(selectAll(budgetEntity)) ?? [];
   return budgets.map((budget) => (
     <HomeCard
       key={budget.spaceId}
+      module="money"
       title={budgets.length > 1 ? `Spent this month · ${budget.name}` : 'Spent this month'}
-      icon="wallet-outline"
-      accent="money"
-      href="/money"
       summary={<BudgetSummary budget={budget} />}
-    />
+      onOpen={() => openBudget(budget)}
+    >
+      <DueBills budget={budget} />
+    </HomeCard>
   ));
 }

@@ -23,9 +23,9 @@ import {
 } from '../../ui';
 import { UNCATEGORISED } from '../../ui/money/category-label';
 import { LimitBar } from '../../ui/money/limit-bar';
-import { MonthHeadline } from '../../ui/money/month-headline';
 import type { BudgetMonth } from '../../ui/money/use-ledger';
 import { useSpenderNames } from './ledger-list';
+import { MonthHeadline } from './month-headline';
 
 /** More bars than this would push every transaction off the screen. */
 const MAX_UNFOLDED_BARS = 6;

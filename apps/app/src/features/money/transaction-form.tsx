@@ -1,19 +1,16 @@
-import { addDays, dateType, noteType, recordIdType } from '@all-one/domain/common';
+import { dateType, noteType, recordIdType } from '@all-one/domain/common';
 import {
   addTransaction,
-  categoryEntity,
   changeOccurrence,
   isBillOccurrence,
   listBillOccurrences,
-  listEarlierNotes,
-  sortCategoriesByUse,
   transactionEntity,
   type Budget,
   type MoneyTransaction,
 } from '@all-one/domain/money';
-import { editRecord, selectAll, selectRange } from '@all-one/sync';
+import { editRecord } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
-import { useCommandContext, useQuery, useToday } from '../../services';
+import { useCommandContext, useToday } from '../../services';
 import {
   AmountField,
   ChoiceField,
@@ -28,13 +25,12 @@ import {
   useValidParam,
   VisibilityNotice,
 } from '../../ui';
+import { useDeleteTransaction } from '../../ui/money/transaction-row';
+import { useEntrySuggestions } from '../../ui/money/use-entry-suggestions';
 import { useBillRecords } from '../../ui/money/use-ledger';
 import { CurrentBudget } from './current-budget';
 import { NoteField, type TransactionForm } from './note-field';
 import { CategoryField, KIND_OPTIONS } from './payment-fields';
-import { useDeleteTransaction } from '../../ui/money/transaction-row';
-
-const SUGGESTION_HISTORY_DAYS = 400;
 
 function TransactionFields({
   form,
@@ -45,12 +41,7 @@ function TransactionFields({
   spaceId: string;
   currency: string;
 }): ReactNode {
-  const today = useToday();
-  const categories = useQuery(selectAll(categoryEntity, spaceId)) ?? [];
-  const history =
-    useQuery(
-      selectRange(transactionEntity, 'date', { from: addDays(today, -SUGGESTION_HISTORY_DAYS) }, spaceId),
-    ) ?? [];
+  const { categories, earlierNotes } = useEntrySuggestions(spaceId);
   return (
     <>
       <AmountField
@@ -64,8 +55,8 @@ function TransactionFields({
         submitBehavior="submit"
         onSubmitEditing={() => form.focusField('note')}
       />
-      <NoteField form={form} earlierNotes={listEarlierNotes(history, categories)} />
-      <CategoryField form={form} categories={sortCategoriesByUse(categories, history)} />
+      <NoteField form={form} earlierNotes={earlierNotes} />
+      <CategoryField form={form} categories={categories} />
       <DateField form={form} name="date" label="Date" />
       <VisibilityNotice spaceId={spaceId} />
       <MoreOptions isInitiallyOpen={form.getValues().kind !== 'spending'}>

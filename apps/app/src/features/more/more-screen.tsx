@@ -15,6 +15,9 @@ import {
   type AccentName,
   type IconName,
 } from '../../ui';
+import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
+
+const TAB_MODULE_NAMES = ['plan', 'money', 'fitness'];
 
 interface DestinationRowProps {
   readonly title: string;
@@ -38,38 +41,24 @@ function DestinationRow({ href, icon, accent, ...props }: DestinationRowProps): 
 }
 
 export function MoreScreen(): ReactNode {
+  const moduleNames = useVisibleModules()?.filter((name) => !TAB_MODULE_NAMES.includes(name));
   const requestCount = useQuery(selectByKeys(friendshipEntity, 'status', ['incoming']))?.length ?? 0;
   return (
     <Screen variant="tab" title="More">
       <ScrollBody>
-        <DestinationRow
-          title="Calendar"
-          subtitle="Events and routines"
-          href="/calendar"
-          icon="calendar-month-outline"
-          accent="calendar"
-        />
-        <DestinationRow
-          title="Meals"
-          subtitle="The week's menu and nutrition"
-          href="/meals"
-          icon="silverware-fork-knife"
-          accent="meals"
-        />
-        <DestinationRow
-          title="Shopping"
-          subtitle="Lists to tick off together"
-          href="/shopping"
-          icon="cart-outline"
-          accent="shopping"
-        />
-        <DestinationRow
-          title="Watch"
-          subtitle="Films and series to see"
-          href="/watch"
-          icon="movie-open-outline"
-          accent="watch"
-        />
+        {moduleNames?.map((name) => {
+          const { label, description, icon } = MODULE_APPEARANCES[name];
+          return (
+            <DestinationRow
+              key={name}
+              title={label}
+              subtitle={description}
+              href={`/${name}`}
+              icon={icon}
+              accent={name}
+            />
+          );
+        })}
         <SectionHeader title="You" />
         <DestinationRow
           title="Friends"

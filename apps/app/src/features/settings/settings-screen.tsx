@@ -83,6 +83,13 @@ export function SettingsScreen({ notificationSettings, accountActions }: Setting
       {settings && budget && (
         <ScrollBody>
           <ListRow
+            title="What you use"
+            subtitle="Hide the parts that you don't need"
+            leading={<IconTile name="view-grid-outline" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => router.navigate('/settings/modules')}
+          />
+          <ListRow
             title="Currency"
             subtitle={budget.currency}
             leading={<IconTile name="cash-multiple" />}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useVisibleModules } from '../modules';
 import { SegmentedControl, type Option } from '../selection-controls';
 import { spacing } from '../theme/tokens';
 
@@ -13,6 +14,8 @@ const VIEW_OPTIONS: readonly Option<PlanView>[] = [
 
 /** Moves between the two screens of the Plan tab. It fits in a screen's `headerActions`. */
 export function PlanCalendarSwitch({ current }: { current: PlanView }): ReactNode {
+  const visibleModules = useVisibleModules();
+  if (!VIEW_OPTIONS.every(({ value }) => visibleModules?.includes(value))) return null;
   return (
     <View style={styles.container}>
       <SegmentedControl

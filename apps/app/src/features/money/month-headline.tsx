@@ -1,10 +1,8 @@
 import { formatCount } from '@all-one/domain/common';
 import type { Allowance } from '@all-one/domain/money';
 import type { ReactNode } from 'react';
-import { useFormatter } from '../formatter-context';
-import { VStack } from '../layout';
-import { Text } from '../text';
-import type { BudgetMonth } from './use-ledger';
+import { Text, useFormatter, VStack } from '../../ui';
+import type { BudgetMonth } from '../../ui/money/use-ledger';
 
 function getHeadlineLabel(allowance: Allowance | null): string {
   if (!allowance) return 'Spent';

@@ -1,0 +1,141 @@
+import {
+  detectLineKinds,
+  interpretLine,
+  LINE_KINDS,
+  saveLine,
+  type InterpretedLine,
+  type LineKind,
+} from '@all-one/domain/add-line';
+import { MAX_NAME_LENGTH } from '@all-one/domain/common';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCommandContext, useServices, useToday } from '../../services';
+import {
+  AccentProvider,
+  AddBar,
+  ChipGroup,
+  IconTile,
+  ListRow,
+  navigateBack,
+  Screen,
+  ScrollBody,
+  spacing,
+  useFormatter,
+  useMutations,
+} from '../../ui';
+import { useExclusiveAction } from '../../ui/fitness/use-exclusive-action';
+import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
+import { useDatedLineParser } from '../../ui/plan/use-dated-line-parser';
+import { LINE_KIND_DETAILS } from './line-kinds';
+import { LinePreview } from './line-preview';
+import { useLineTargets, type LoadedTargets } from './use-line-targets';
+
+function FormShortcut({ kind, targets }: { kind: LineKind; targets: LoadedTargets | undefined }): ReactNode {
+  const { label, example, formPath } = LINE_KIND_DETAILS[kind];
+  // Shopping has no form: its list has the add bar.
+  const list = kind === 'shopping' && targets?.shopping.list;
+  const href = list
+    ? { pathname: '/shopping/list', params: { spaceId: list.spaceId, id: list.id } }
+    : formPath;
+  return (
+    <AccentProvider accent={kind}>
+      <ListRow
+        title={label}
+        subtitle={`“${example}”`}
+        leading={<IconTile name={MODULE_APPEARANCES[kind].icon} />}
+        onPress={() => router.replace(href)}
+      />
+    </AccentProvider>
+  );
+}
+
+function useSubmitLine(targets: LoadedTargets | undefined): (line: InterpretedLine | null) => void {
+  const context = useCommandContext();
+  const { clock } = useServices();
+  const { transact, showMessage } = useMutations();
+  return useExclusiveAction(async (line) => {
+    if (!line || !targets) return;
+    const operations = saveLine(context, line, targets, clock.localTime.getSnapshot());
+    if (!operations) {
+      const params = {
+        ...(line.kind === 'watch' && { query: line.query }),
+        ...(line.kind === 'money' && { note: line.note }),
+      };
+      router.replace({ pathname: LINE_KIND_DETAILS[line.kind].formPath, params });
+    } else if (await transact(operations)) {
+      navigateBack();
+      showMessage(`Added to ${MODULE_APPEARANCES[line.kind].label}`, {
+        label: 'Open',
+        onPress: () => router.navigate(`/${line.kind}`),
+      });
+    }
+  });
+}
+
+export function AddLineScreen(): ReactNode {
+  const [text, setText] = useState('');
+  const [chosenKind, setChosenKind] = useState<LineKind | null>(null);
+  const visibleModules = useVisibleModules();
+  const targets = useLineTargets();
+  const submitLine = useSubmitLine(targets);
+  const parseDates = useDatedLineParser();
+  const { separators } = useFormatter();
+  const today = useToday();
+
+  const kinds = LINE_KINDS.filter((kind) => visibleModules?.includes(kind));
+  const options =
+    text.trim() !== '' && targets && parseDates
+      ? { today, separators, parseDates, currency: targets.budget.currency }
+      : null;
+  const kind =
+    options &&
+    (chosenKind ?? detectLineKinds(text, options).find((candidate) => kinds.includes(candidate)) ?? kinds[0]);
+  const line = kind ? interpretLine(kind, text, options) : null;
+  const kindOptions = kinds.map((value) => ({
+    value,
+    label: LINE_KIND_DETAILS[value].label,
+    icon: MODULE_APPEARANCES[value].icon,
+  }));
+
+  function changeText(newText: string): void {
+    setText(newText);
+    if (newText === '') setChosenKind(null);
+  }
+
+  return (
+    <AccentProvider accent={line?.kind ?? 'home'}>
+      <Screen
+        variant="modal"
+        title="Add"
+        footer={
+          <AddBar
+            label="Add anything"
+            value={text}
+            onChangeText={changeText}
+            onAdd={() => submitLine(line)}
+            maxLength={MAX_NAME_LENGTH}
+            autoFocus
+          />
+        }
+      >
+        <ScrollBody>
+          {line && targets ? (
+            <>
+              <LinePreview line={line} targets={targets} />
+              <View style={styles.kinds}>
+                <ChipGroup label="Kind" options={kindOptions} value={line.kind} onChange={setChosenKind} />
+              </View>
+            </>
+          ) : (
+            kinds.map((shortcutKind) => (
+              <FormShortcut key={shortcutKind} kind={shortcutKind} targets={targets} />
+            ))
+          )}
+        </ScrollBody>
+      </Screen>
+    </AccentProvider>
+  );
+}
+
+const styles = StyleSheet.create({ kinds: { padding: spacing.lg } });

@@ -1,0 +1,2 @@
+export * from './interpret-line.ts';
+export * from './line-commands.ts';
