@@ -2,13 +2,15 @@ import {
   formatEpisode,
   markUnwatched,
   markWatched,
+  moveToTop,
+  selectListItems,
   setLastEpisode,
   watchItemEntity,
   type Episode,
   type WatchItem,
 } from '@all-one/domain/watch';
-import { deleteRecord, type Operation } from '@all-one/sync';
-import { useToday } from '../../services';
+import { deleteRecord, readRows, type Operation, type RecordRef } from '@all-one/sync';
+import { useSession, useToday } from '../../services';
 import { openRecord, useMutations } from '../../ui';
 
 interface ItemActions {
@@ -16,6 +18,16 @@ interface ItemActions {
   /** For a row, which leaves the screen when this changes. */
   readonly setWatchedWithMessage: (isWatched: boolean) => Promise<void>;
   readonly logEpisode: (episode: Episode) => Promise<void>;
+}
+
+/** Returns a function that puts a title first in its list's "Up next". */
+export function useMoveToTop(): (item: RecordRef) => Promise<void> {
+  const { store } = useSession();
+  const { transact, showMessage } = useMutations();
+  return async (item) => {
+    const items = await readRows(store, selectListItems(item));
+    if (await transact(moveToTop(items, item))) showMessage('Moved to the top');
+  };
 }
 
 export function useItemActions(item: WatchItem): ItemActions {

@@ -5,7 +5,7 @@ import { Poster } from '../../ui/watch/poster';
 import { useItemActions } from './item-actions';
 import { joinFacts, KIND_LABELS } from './title-text';
 
-export const ROW_POSTER_WIDTH = 60;
+const ROW_POSTER_WIDTH = 60;
 
 export function CatalogRating({ item: { rating, ratingSource } }: { item: WatchItem }): ReactNode {
   if (rating === null) return <Text tone="mutedText">Rating unknown</Text>;
@@ -33,8 +33,8 @@ export function ItemRow({ item, dragHandle, secondaryControl, children }: ItemRo
   const { deleteItem, setWatchedWithMessage } = useItemActions(item);
   const facts = joinFacts(
     item.year,
-    item.type === 'series' && KIND_LABELS.series,
     item.runtime ?? 'Runtime unknown',
+    item.type === 'series' && KIND_LABELS.series,
   );
   return (
     <SwipeRow onDelete={deleteItem}>

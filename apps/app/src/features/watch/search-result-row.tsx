@@ -1,5 +1,4 @@
 import type { TitleSummary } from '@all-one/domain/titles';
-import { containsTitle } from '@all-one/domain/watch';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services';
 import { IconButton, ListRow, playSelectionHaptic, Text, useMutations } from '../../ui';
@@ -17,10 +16,10 @@ interface SearchResultRowProps {
 export function SearchResultRow({ title, target, onPress }: SearchResultRowProps): ReactNode {
   const { titleCatalog } = useServices();
   const { showMessage } = useMutations();
-  const isListed = containsTitle(target.items, title.externalId);
+  const listedItem = target.items.find(({ externalId }) => externalId === title.externalId);
 
   async function addDirectly(): Promise<void> {
-    if (isListed) return showMessage(DUPLICATE_MESSAGE);
+    if (listedItem) return showMessage(DUPLICATE_MESSAGE);
     playSelectionHaptic();
     const detail = await titleCatalog.detail(title.externalId).catch(() => null);
     if (detail) await target.addTitle(detail);
@@ -33,12 +32,12 @@ export function SearchResultRow({ title, target, onPress }: SearchResultRowProps
       subtitle={
         <>
           <Text tone="mutedText">{joinFacts(title.year, KIND_LABELS[title.type])}</Text>
-          {isListed && <Text tone="accent">Added</Text>}
+          {listedItem && <Text tone="accent">{listedItem.watched ? 'Watched' : 'Added'}</Text>}
         </>
       }
       leading={<Poster title={title} width={48} />}
       endControl={
-        <IconButton icon={isListed ? 'check' : 'plus'} label={`Add ${title.title}`} onPress={addDirectly} />
+        <IconButton icon={listedItem ? 'check' : 'plus'} label={`Add ${title.title}`} onPress={addDirectly} />
       }
       onPress={onPress}
     />

@@ -101,7 +101,7 @@ export function StarsField({ item }: { item: WatchItem }): ReactNode {
       </HStack>
       {stars !== null && (
         <Text aria-live="polite" variant="bodySmall" tone="mutedText">
-          {`${formatCount(stars, 'star')}. Tap again ${Number.isInteger(stars) ? 'for a half' : 'to clear'}.`}
+          {`${formatCount(stars, 'star')}. Tap ${Number.isInteger(stars) ? 'the last one again for a half' : 'the half star to clear'}.`}
         </Text>
       )}
       {members.map((member) => (

@@ -9,6 +9,7 @@ import {
   Button,
   EmptyState,
   ListRow,
+  Notice,
   Screen,
   ScrollBody,
   SearchBar,
@@ -118,6 +119,7 @@ function SearchView({ target, initialText }: { target: TargetList; initialText: 
           onChangeText={setText}
         />
         <SegmentedControl label="Type" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        {isOffline && search.status !== 'offline' && <Notice message={OFFLINE_MESSAGE} />}
       </VStack>
       <ScrollBody>
         <VStack aria-live="polite" aria-busy={search.status === 'loading'} style={styles.results}>

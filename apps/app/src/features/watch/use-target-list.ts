@@ -14,6 +14,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useCommandContext, useCurrentItem, useQuery } from '../../services';
 import { useMutations, useRecordParams } from '../../ui';
+import { useMoveToTop } from './item-actions';
 
 export interface TargetList {
   readonly lists: readonly WatchList[];
@@ -33,7 +34,8 @@ function dismissToList({ spaceId, id }: RecordRef): void {
 /** The list that the address names, or else the one used last. Undefined while the lists load. */
 export function useTargetList(): TargetList | undefined {
   const context = useCommandContext();
-  const { transact } = useMutations();
+  const { transact, showMessage } = useMutations();
+  const moveItemToTop = useMoveToTop();
   const requestedSpaceId = useRecordParams()?.spaceId;
   const { items: lists, currentItem } = useCurrentItem(watchListEntity) ?? {};
   const list = lists?.find(({ spaceId }) => spaceId === requestedSpaceId) ?? currentItem;
@@ -42,9 +44,19 @@ export function useTargetList(): TargetList | undefined {
   const [listCreation] = useState(() => addWatchList(context, DEFAULT_WATCH_LIST_NAME));
   const listRef = list ?? listCreation[0];
 
-  function addTitle(title: NewWatchItem): Promise<boolean> {
+  async function addTitle(title: NewWatchItem): Promise<boolean> {
     const listOperations = list ? setLastUsed(context, watchListEntity, list) : listCreation;
-    return transact([...listOperations, ...addTitles(context, listRef, items, [title])]);
+    const operations = addTitles(context, listRef, items, [title]);
+    const isStored = await transact([...listOperations, ...operations]);
+    // The end of a list may be out of sight.
+    const [item] = operations;
+    if (isStored && item && items.some(({ watched }) => !watched)) {
+      showMessage('Added to the end of the list', {
+        label: 'Watch next',
+        onPress: () => moveItemToTop(item),
+      });
+    }
+    return isStored;
   }
 
   return lists && { lists, list, items, addTitle, showList: () => dismissToList(listRef) };

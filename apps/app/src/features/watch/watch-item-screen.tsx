@@ -1,18 +1,13 @@
-import {
-  listUpNext,
-  markWatched,
-  moveToTop,
-  selectListItems,
-  watchItemEntity,
-  type WatchItem,
-} from '@all-one/domain/watch';
+import { markWatched, watchItemEntity, type WatchItem } from '@all-one/domain/watch';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useQuery, useToday } from '../../services';
+import { useToday } from '../../services';
 import {
   Button,
+  Chip,
   DatePicker,
   FieldGroup,
+  HStack,
   IconButton,
   navigateBack,
   openRecord,
@@ -27,7 +22,7 @@ import {
   useOtherMembers,
 } from '../../ui';
 import { EpisodeField } from './episode-controls';
-import { useItemActions } from './item-actions';
+import { useItemActions, useMoveToTop } from './item-actions';
 import { StarsField } from './stars';
 import { TitleFacts, TitleOverview } from './title-overview';
 
@@ -63,32 +58,11 @@ function WatchedDateField({ item }: { item: WatchItem }): ReactNode {
   );
 }
 
-function UpNextButtons({ item }: { item: WatchItem }): ReactNode {
-  const { transact, showMessage } = useMutations();
-  const today = useToday();
-  const items = useQuery(selectListItems(item));
-
-  async function watchNext(listItems: readonly WatchItem[]): Promise<void> {
-    if (await transact(moveToTop(listItems, item))) showMessage('Moved to the top of Up next');
-  }
-
-  return (
-    <>
-      {items && listUpNext(items)[0]?.id !== item.id && (
-        <Button label="Watch next" icon="arrow-collapse-up" onPress={() => watchNext(items)} />
-      )}
-      <Button
-        mode="contained"
-        label="Mark as watched"
-        icon="check"
-        onPress={() => transact(markWatched(item, today))}
-      />
-    </>
-  );
-}
-
 function ItemView({ item }: { item: WatchItem }): ReactNode {
   const { deleteItem, setWatchedWithMessage } = useItemActions(item);
+  const { transact } = useMutations();
+  const moveItemToTop = useMoveToTop();
+  const today = useToday();
   const adder = useOtherMembers(item.spaceId).find(({ id }) => id === item.addedBy);
 
   function deleteAndClose(): void {
@@ -114,7 +88,12 @@ function ItemView({ item }: { item: WatchItem }): ReactNode {
         item.watched ? (
           <Button mode="outlined" label="Move back to Up next" onPress={() => setWatchedWithMessage(false)} />
         ) : (
-          <UpNextButtons item={item} />
+          <Button
+            mode="contained"
+            label="Mark as watched"
+            icon="check"
+            onPress={() => transact(markWatched(item, today))}
+          />
         )
       }
     >
@@ -126,7 +105,13 @@ function ItemView({ item }: { item: WatchItem }): ReactNode {
         </SummaryPanel>
         {item.type === 'series' && <EpisodeField item={item} />}
         <StarsField item={item} />
-        {item.watched && <WatchedDateField item={item} />}
+        {item.watched ? (
+          <WatchedDateField item={item} />
+        ) : (
+          <HStack>
+            <Chip label="Watch next" icon="arrow-collapse-up" onPress={() => moveItemToTop(item)} />
+          </HStack>
+        )}
         {item.note !== '' && (
           <FieldGroup label="Note">
             <Text selectable variant="bodyLarge">

@@ -1,5 +1,5 @@
 import { AnimatedLegendList } from '@legendapp/list/reanimated';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -10,7 +10,9 @@ import { FAB_CLEARANCE } from '../theme/tokens';
 import { getItemKey, type ListItem } from './item-list';
 
 /** How many of a long list's first rows can be dragged. */
-const DRAGGABLE_ROW_COUNT = 15;
+const MAX_DRAGGABLE_COUNT = 30;
+/** About one screen of them is rendered first, and the others in the background. */
+const INITIAL_DRAGGABLE_COUNT = 7;
 
 type MoveHandler = (fromIndex: number, toIndex: number) => void;
 
@@ -151,13 +153,14 @@ export function LongReorderableList<Item extends ListItem>(
 ): ReactNode {
   const { items, getLabel, renderItem, onMove } = props;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const draggableCount = useDeferredValue(MAX_DRAGGABLE_COUNT, INITIAL_DRAGGABLE_COUNT);
 
   function renderLaterRow({ item, index }: { item: Item; index: number }): ReactNode {
     return renderItem(
       item,
       <MoveHandle
         label={getLabel(item)}
-        index={DRAGGABLE_ROW_COUNT + index}
+        index={draggableCount + index}
         itemCount={items.length}
         onMove={onMove}
       />,
@@ -167,8 +170,8 @@ export function LongReorderableList<Item extends ListItem>(
   return (
     <AnimatedLegendList
       refScrollView={scrollRef}
-      ListHeaderComponent={<DraggableRows {...props} rowCount={DRAGGABLE_ROW_COUNT} scrollRef={scrollRef} />}
-      data={items.slice(DRAGGABLE_ROW_COUNT)}
+      ListHeaderComponent={<DraggableRows {...props} rowCount={draggableCount} scrollRef={scrollRef} />}
+      data={items.slice(draggableCount)}
       keyExtractor={getItemKey}
       renderItem={renderLaterRow}
       extraData={renderLaterRow}
