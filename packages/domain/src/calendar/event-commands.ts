@@ -1,4 +1,5 @@
 import { deleteRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
+import { dequal } from 'dequal/lite';
 import { setLastUsed } from '../common/index.ts';
 import { canRuleFollow } from '../recurrence/index.ts';
 import { getCalendarRef } from './calendars.ts';
@@ -14,6 +15,7 @@ import {
   type EventChanges,
 } from './series.ts';
 import { createSeries, setException, updateSeries, type StoredSeries } from './series-records.ts';
+import { moveTimingToDate } from './timing.ts';
 
 /** Which occurrences of a series an edit or a delete applies to. */
 export type SeriesScope = 'single' | 'following' | 'all';
@@ -62,7 +64,12 @@ type EditCommand = (
 ) => Operation[];
 
 const editSingle: EditCommand = (context, { series, date }, changes, spaceId) => {
-  if (spaceId === series.event.spaceId) return setException(context, series.event, { ...changes, date });
+  if (spaceId === series.event.spaceId) {
+    // An occurrence that is moved back to its usual time follows the series again.
+    const hasUsualTiming =
+      dequal(changes.timing, moveTimingToDate(series.event.timing, date)) && isRuleDate(series.event, date);
+    return setException(context, series.event, { ...changes, date, ...(hasUsualTiming && { timing: null }) });
+  }
   const event = { ...findOccurrenceFields(series, date), ...changes };
   return [
     ...createSeries(context, spaceId, { event, exceptions: [] }),

@@ -5,7 +5,7 @@ import {
   extendRuleTo,
   listOccurrenceDates,
   moveOccurrenceDate,
-  moveRuleDays,
+  moveRule,
   moveStartDate,
   parseRule,
   type DateMove,
@@ -110,13 +110,14 @@ export function changeSeries(series: Series, date: string, changes: EventChanges
   if (!hasNewDate && repeat === event.repeat) return changed;
 
   const move = { fromDate: date, toDate: hasNewDate ? timing.startDate : date };
-  const rule = changes.repeat ?? extendRuleTo(moveRuleDays(repeat, move), move.toDate);
+  const rule = changes.repeat ?? moveRule(repeat, event.timing.startDate, move);
   // A new frequency takes its day from the edited occurrence, as the form described it.
   const hasNewFrequency = parseRule(rule)?.frequency !== parseRule(event.repeat)?.frequency;
   const moved = hasNewDate || hasNewFrequency ? moveSeriesDates(changed, rule, move) : changed;
+  const { exceptions } = hasNewFrequency ? changed : moved;
   const alignedEvent = alignSeriesStart(moved.event);
   return {
     event: alignedEvent,
-    exceptions: moved.exceptions.filter((exception) => isRuleDate(alignedEvent, exception.date)),
+    exceptions: exceptions.filter((exception) => isRuleDate(alignedEvent, exception.date)),
   };
 }

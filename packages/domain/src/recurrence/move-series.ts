@@ -7,8 +7,10 @@ import {
   getWeekdayIndex,
 } from '../common/dates.ts';
 import { getMonthPattern, getMonthPatternDays, listMonthPatterns } from './custom-repeat.ts';
+import { listOccurrenceDates } from './occurrence-dates.ts';
 import { buildRule, hasAdvancedParts, parseRule } from './rule-options.ts';
-import { alignStartDate } from './series-bounds.ts';
+import { getRuleEndDate } from './rule-parts.ts';
+import { alignStartDate, extendRuleTo } from './series-bounds.ts';
 
 /** One occurrence's change of date, which the rest of its series is to follow. */
 export interface DateMove {
@@ -26,7 +28,7 @@ export function canRuleFollow(rule: string, { fromDate, toDate }: DateMove): boo
 }
 
 /** Makes a rule that names the day of `fromDate`, such as "second Tuesday", name that of `toDate`. */
-export function moveRuleDays(rule: string, { fromDate, toDate }: DateMove): string {
+function moveRuleDays(rule: string, { fromDate, toDate }: DateMove): string {
   const options = parseRule(rule);
   if (!options || fromDate === toDate || hasAdvancedParts(rule)) return rule;
   if (options.weekdayOrdinal !== null || options.monthDay !== null) {
@@ -65,6 +67,15 @@ export function moveOccurrenceDate(date: string, movedRule: string, { fromDate, 
   if (options.weekdays.length > 0 || options.monthDay !== null) return alignStartDate(movedRule, monthStart);
   const sameDay = `${month}${toDate.slice(7)}`;
   return sameDay < monthEnd ? sameDay : monthEnd;
+}
+
+/** The rule of a series that follows `move`. Its end date grows if the last occurrence would pass it. */
+export function moveRule(rule: string, startDate: string, move: DateMove): string {
+  const movedRule = moveRuleDays(rule, move);
+  const endDate = getRuleEndDate(rule);
+  if (endDate === null) return movedRule;
+  const lastDates = listOccurrenceDates(rule, startDate, { from: move.fromDate, to: endDate }).slice(-7);
+  return lastDates.map((date) => moveOccurrenceDate(date, movedRule, move)).reduce(extendRuleTo, movedRule);
 }
 
 /** The start date of a series that follows `move` and then has `movedRule`. */

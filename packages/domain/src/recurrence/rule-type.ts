@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { isValidDate } from '../common/dates.ts';
-import { getRuleEndDate, splitRule } from './rule-parts.ts';
+import { getRuleEndDate, joinRule, splitRule } from './rule-parts.ts';
 
 const MAX_RULE_LENGTH = 500;
 const WEEKDAY = '(?:MO|TU|WE|TH|FR|SA|SU)';
@@ -31,6 +31,7 @@ export function isValidRule(rule: string): boolean {
   const parts = splitRule(rule);
   const endDate = getRuleEndDate(rule);
   return (
+    joinRule(parts) === rule &&
     parts.FREQ !== undefined &&
     Object.entries(parts).every(([name, value = '']) => PART_PATTERNS.get(name)?.test(value)) &&
     (endDate === null || isValidDate(endDate))

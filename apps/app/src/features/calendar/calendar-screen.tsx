@@ -125,9 +125,17 @@ function CalendarBody({ view }: { view: CalendarView }): ReactNode {
   );
 }
 
-export function CalendarScreen(): ReactNode {
+/** The view that an address last named, or else the one that the user last chose. Undefined while loading. */
+function useCalendarView(): CalendarView | undefined {
   const settings = useQuery(selectAll(calendarSettingsEntity));
-  const view = useValidParam('view', calendarViewType) ?? (settings && (settings[0]?.view ?? 'month'));
+  const viewParam = useValidParam('view', calendarViewType);
+  const [view, setView] = useState(viewParam);
+  if (viewParam && viewParam !== view) setView(viewParam);
+  return view ?? (settings && (settings[0]?.view ?? 'month'));
+}
+
+export function CalendarScreen(): ReactNode {
+  const view = useCalendarView();
   return (
     <Screen variant="tab" title="Calendar" headerActions={<PlanCalendarSwitch current="calendar" />}>
       <ViewActionsProvider>{view && <CalendarBody view={view} />}</ViewActionsProvider>

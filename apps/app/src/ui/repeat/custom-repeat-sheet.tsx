@@ -7,18 +7,17 @@ import {
   listMonthPatterns,
   REPEAT_FREQUENCIES,
   validateCustomRepeat,
-  WEEKDAY_NAMES,
   type CustomRepeat,
   type MonthPattern,
 } from '@all-one/domain/recurrence';
 import type { ReactNode } from 'react';
-import { ChoiceField, FieldGroup } from '../form/choice-fields';
+import { ChoiceField } from '../form/choice-fields';
 import { DateField } from '../form/date-time-fields';
 import { FormSheet } from '../form/form-containers';
 import { NumberField } from '../form/text-fields';
-import { useField, useFieldValue, useValidatedForm, type FieldProps } from '../form/use-validated-form';
-import { HStack } from '../layout';
-import { Chip, type Option } from '../selection-controls';
+import { useFieldValue, useValidatedForm } from '../form/use-validated-form';
+import type { Option } from '../selection-controls';
+import { WeekdaysField } from './weekdays-field';
 
 const FREQUENCY_OPTIONS = REPEAT_FREQUENCIES.map((value) => ({ value, label: FREQUENCY_NAMES[value].label }));
 
@@ -33,33 +32,6 @@ function listMonthOptions(startDate: string): Option<MonthPattern>[] {
     value,
     label: `On ${describeRepeatDays({ frequency: 'monthly', ...getMonthPatternDays(value, startDate) }, startDate)}`,
   }));
-}
-
-function WeekdaysField({ form, name, label }: FieldProps<CustomRepeat>): ReactNode {
-  const { value, error, onChange } = useField<number[]>(form, name);
-  const weekdays = value ?? [];
-
-  function toggleWeekday(weekday: number): void {
-    onChange(
-      weekdays.includes(weekday) ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday],
-    );
-  }
-
-  return (
-    <FieldGroup label={label} error={error}>
-      <HStack wrap gap="sm">
-        {WEEKDAY_NAMES.map((weekdayName, weekday) => (
-          <Chip
-            key={weekdayName}
-            role="checkbox"
-            label={weekdayName.slice(0, 3)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </HStack>
-    </FieldGroup>
-  );
 }
 
 interface CustomRepeatSheetProps {

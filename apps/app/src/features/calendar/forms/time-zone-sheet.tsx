@@ -25,14 +25,19 @@ const ZONES = [
   })),
 ];
 
+/** Zones whose own name or description matches come before those that match by another city. */
 function searchZones(text: string): typeof ZONES {
-  const wordStart = ` ${normalizeText(text)}`;
-  return ZONES.filter(({ searchText }) => ` ${searchText}`.includes(wordStart))
+  const hasMatchingWord = (words: string): boolean => ` ${words}`.includes(` ${normalizeText(text)}`);
+  const matches = ZONES.filter(({ searchText }) => hasMatchingWord(searchText));
+  const bestMatches = matches.filter(({ name, description }) =>
+    hasMatchingWord(normalizeText(`${formatZoneName(name)} ${description}`)),
+  );
+  return [...new Set([...bestMatches, ...matches])]
     .slice(0, MAX_RESULT_COUNT)
     .filter(({ name }) => isSupportedTimeZone(name));
 }
 
-export interface TimeZoneSheetProps {
+interface TimeZoneSheetProps {
   readonly onSelect: (timeZone: string) => void;
   readonly onDismiss: () => void;
 }

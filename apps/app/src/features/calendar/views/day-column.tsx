@@ -179,7 +179,7 @@ const styles = StyleSheet.create({
   wideTitle: { fontSize: 13, lineHeight: 16 },
   overflow: { flex: 1, borderRadius: 4, paddingTop: 3, alignItems: 'center' },
   overflowCount: { fontSize: 10, width: 32, textAlign: 'center' },
-  preview: { borderWidth: 2, boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' },
+  preview: { borderWidth: 2, borderRadius: 4 },
   previewTime: { fontWeight: '700' },
   nowLine: { position: 'absolute', left: 0, right: 0, height: 2, marginTop: -1 },
   nowDot: { width: 10, height: 10, top: -4, left: -5, borderRadius: radius.full },

@@ -65,10 +65,13 @@ export function ItemSurface({
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactNode {
-  const { solid, container } = usePalette().named[item.color];
+  const { background, named } = usePalette();
+  const { solid } = named[item.color];
+  // Stronger than the palette's container, which is too faint to tell colours apart at this size.
+  const tint = `${solid}3D`;
   return (
-    <View style={[styles.surface, { backgroundColor: container, borderColor: solid }, style]}>
-      {children}
+    <View style={[styles.surface, { backgroundColor: background }]}>
+      <View style={[styles.tint, { backgroundColor: tint, borderColor: solid }, style]}>{children}</View>
     </View>
   );
 }
@@ -104,10 +107,11 @@ export function describeItem(item: CalendarItem, date: string, formatter: Format
 }
 
 const styles = StyleSheet.create({
-  text: { lineHeight: 13, letterSpacing: 0 },
+  text: { lineHeight: 13, letterSpacing: -0.1 },
   dayNumber: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
   mutedNumber: { fontWeight: '400' },
-  surface: { flex: 1, borderRadius: 4, borderLeftWidth: 2, paddingLeft: 2, overflow: 'hidden' },
+  surface: { flex: 1, borderRadius: 4, overflow: 'hidden' },
+  tint: { flex: 1, paddingLeft: 3 },
   bar: { justifyContent: 'center' },
   // Wider than any bar, so that a title is clipped instead of giving up two letters for an ellipsis.
   barTitle: { width: 1000, maxWidth: 1000, textAlign: 'left' },
