@@ -10,11 +10,20 @@ interface LeadPickerProps {
   readonly value: LeadMinutes;
   readonly isAllDay: boolean;
   readonly onChange: (minutes: LeadMinutes) => void;
+  /** Shown under the choices. */
+  readonly footer?: ReactNode;
   /** Draws the row, chip or field that shows the lead and opens the choices. */
   readonly renderButton: (valueText: string, openSheet: () => void) => ReactNode;
 }
 
-export function LeadPicker({ title, value, isAllDay, onChange, renderButton }: LeadPickerProps): ReactNode {
+export function LeadPicker({
+  title,
+  value,
+  isAllDay,
+  onChange,
+  footer,
+  renderButton,
+}: LeadPickerProps): ReactNode {
   const { permission, requestPermission } = useServices().notifications;
   const { formatTime } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
@@ -30,7 +39,7 @@ export function LeadPicker({ title, value, isAllDay, onChange, renderButton }: L
     <>
       {renderButton(valueText, () => setIsOpen(true))}
       {isOpen && (
-        <Sheet title={title} onDismiss={() => setIsOpen(false)}>
+        <Sheet title={title} footer={footer} onDismiss={() => setIsOpen(false)}>
           {listLeadChoices(isAllDay).map((minutes) => {
             const choiceText = describeLead(minutes, isAllDay, formatTime);
             return (
