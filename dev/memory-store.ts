@@ -1,11 +1,13 @@
 import {
   applyTransaction,
+  dependsOnDeferred,
   generateId,
   LiveQueryRegistry,
   markRevivals,
   parseOperations,
   RecordLayer,
   type DataStore,
+  type Observable,
   type Operation,
   type Schema,
   type StampedTransaction,
@@ -14,8 +16,12 @@ import {
 
 const STATUS: SyncStatus = { connection: 'online', pendingCount: 0, isInitialized: true };
 
+function observeConstant<Value>(value: Value): Observable<Value> {
+  return { getSnapshot: () => value, subscribe: () => () => {} };
+}
+
 /** A `DataStore` for one user with no server and no persistence. */
-export function createMemoryStore(schema: Schema, userId: string): DataStore {
+export function createMemoryStore(schema: Schema, userId: string, getTime = Date.now): DataStore {
   const actor = { userId, isMemberOf: () => false };
   const committed = new RecordLayer();
   const deferredById = new Map<string, StampedTransaction>();
@@ -45,19 +51,26 @@ export function createMemoryStore(schema: Schema, userId: string): DataStore {
     const transaction = {
       id: generateId(),
       stamp: 0,
+      appliedAt: getTime(),
       operations: markRevivals(parseOperations(schema, candidates), view),
     };
     applyTransaction(schema, view, actor, transaction);
-    for (const operation of transaction.operations) {
-      if ('revive' in operation) commitDeferred(view.getRecord(operation)?.deletionMark ?? '');
+    for (const deferred of deferredById.values()) {
+      if (dependsOnDeferred(transaction.operations, deferred, view)) commitDeferred(deferred.id);
     }
     return transaction;
   }
 
   return {
-    status: { getSnapshot: () => STATUS, subscribe: () => () => {} },
+    status: observeConstant(STATUS),
+    recovery: {
+      notices: observeConstant([]),
+      exportPreviousCopy: () => Promise.reject(new Error('In-memory store has no previous copy')),
+      async dismissNotice() {},
+    },
     subscribeToRejections: () => () => {},
     query: (query) => queries.createLiveQuery(query),
+    queryDeleted: (entities) => queries.createDeletedQuery({ entities, userId, getTime }),
     async transact(operations) {
       committed.putRecords(applyTransaction(schema, committed, actor, prepareTransaction(operations)));
       rebuildView();

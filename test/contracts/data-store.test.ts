@@ -5,10 +5,12 @@ import {
   setCategoryLimit,
   transactionEntity,
 } from '@all-one/domain/money';
+import { schema } from '@all-one/domain/schema';
 import {
   createRecord,
   deleteRecord,
   editRecord,
+  eraseRecord,
   linkRecord,
   MAX_OPERATIONS_PER_TRANSACTION,
   readRows,
@@ -16,9 +18,11 @@ import {
   selectAll,
   selectChildren,
   selectRange,
+  TOMBSTONE_RETENTION_MS,
 } from '@all-one/sync';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.ts';
+import { openDevice, setUpServer } from '../support/backend.ts';
+import { insertUser } from '../support/insert-user.ts';
 import { createMemoryAccount } from '../support/memory-account.ts';
 import { buildPounds, buildSpending, getPersonalBudget } from '../support/money-records.ts';
 
@@ -27,16 +31,22 @@ const server = setUpServer();
 // `getReader` returns the store in which the outcome of the writes is checked.
 const IMPLEMENTATIONS = {
   async 'in-memory store'() {
-    const { store, context } = await createMemoryAccount();
-    return { store, context, getReader: async () => store };
+    let clockOffsetMs = 0;
+    const { store, context } = await createMemoryAccount({ getTime: () => Date.now() + clockOffsetMs });
+    return { store, context, getReader: async () => store, advanceClock: (ms) => (clockOffsetMs += ms) };
   },
   async 'client, offline'() {
-    const device = await openNewUserDevice(server);
+    const device = await openDevice(await insertUser(server));
     device.isOnline = false;
-    return { store: device.store, context: device.context, getReader: async () => device.store };
+    return {
+      store: device.store,
+      context: device.context,
+      getReader: async () => device.store,
+      advanceClock: (ms) => (device.clockOffsetMs += ms),
+    };
   },
   async 'client and server, read on a second device'() {
-    const device = await openNewUserDevice(server);
+    const device = await openDevice(await insertUser(server));
     const secondDevice = await openDevice(device.user);
     async function getReader() {
       await device.sync();
@@ -44,14 +54,19 @@ const IMPLEMENTATIONS = {
       expect(device.rejections).toEqual([]);
       return secondDevice.store;
     }
-    return { store: device.store, context: device.context, getReader };
+    return {
+      store: device.store,
+      context: device.context,
+      getReader,
+      advanceClock: (ms) => (secondDevice.clockOffsetMs += ms),
+    };
   },
 };
 
 describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
-  let store, context, getReader;
+  let store, context, getReader, advanceClock;
   beforeEach(async () => {
-    ({ store, context, getReader } = await IMPLEMENTATIONS[name]());
+    ({ store, context, getReader, advanceClock } = await IMPLEMENTATIONS[name]());
   });
 
   const readQuery = async (query) => readRows(await getReader(), query);
@@ -74,6 +89,7 @@ describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
     const { id, spaceId } = await addSpending();
     expect(await readTransactions()).toEqual([
       {
+        ...transactionEntity.defaults,
         id,
         spaceId,
         parentId: 'default',
@@ -243,5 +259,109 @@ describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
     await addSpending({ note: 'Again' }, { id: 'fixed' });
     await deferred.commit();
     expect(await readNotes()).toEqual(['Again']);
+  });
+
+  test('an edit of a record that a deferred transaction creates is kept', async () => {
+    const creation = buildSpending(context, { note: 'Created' });
+    const deferred = await store.transactDeferred([creation]);
+    await store.transact([editRecord(transactionEntity, creation, { note: 'Edited' })]);
+    await deferred.commit();
+    expect(await readNotes()).toEqual(['Edited']);
+  });
+
+  test('a record restored during its deferred delete survives the commit', async () => {
+    const spending = await addSpending({ note: 'Lunch' });
+    const deferred = await store.transactDeferred([deleteRecord(transactionEntity, spending)]);
+    await store.transact([restoreRecord(transactionEntity, spending)]);
+    await deferred.commit();
+    expect(await readNotes()).toEqual(['Lunch']);
+  });
+
+  describe('recently deleted', () => {
+    async function readDeleted(entities = schema.entities) {
+      const deletedQuery = (await getReader()).queryDeleted(entities);
+      return vi.waitUntil(() => deletedQuery.getSnapshot(), { timeout: 10_000, interval: 5 });
+    }
+
+    const readDeletedNames = async () => (await readDeleted()).map(({ row }) => row.name ?? row.note);
+
+    async function addDeletedSpending(note, options) {
+      const spending = await addSpending({ note }, options);
+      await store.transact([deleteRecord(transactionEntity, spending)]);
+      return spending;
+    }
+
+    test('has the entity, content and deletion time of a deleted record', async () => {
+      const startTime = Date.now();
+      await addDeletedSpending('Lunch');
+      expect(await readDeleted()).toEqual([
+        {
+          entity: transactionEntity,
+          row: expect.objectContaining({ note: 'Lunch' }),
+          deletedAt: expect.toSatisfy((time) => time >= startTime && time <= Date.now()),
+        },
+      ]);
+    });
+
+    test('has only the entities that were asked for', async () => {
+      await addDeletedSpending('Lunch');
+      expect(await readDeleted([budgetEntity])).toEqual([]);
+    });
+
+    test('has a deleted parent and none of its children', async () => {
+      const budget = await addBudget();
+      await addSpending({ note: 'With parent' }, { parent: budget });
+      await addDeletedSpending('Earlier', { parent: budget });
+      await store.transact([deleteRecord(budgetEntity, budget)]);
+      expect(await readDeletedNames()).toEqual(['Household']);
+    });
+
+    test('has a child that was deleted earlier again once its parent is restored', async () => {
+      const budget = await addBudget();
+      await addDeletedSpending('Earlier', { parent: budget });
+      await store.transact([deleteRecord(budgetEntity, budget)]);
+      await store.transact([restoreRecord(budgetEntity, budget)]);
+      expect(await readDeletedNames()).toEqual(['Earlier']);
+    });
+
+    test.each([
+      { age: 'under 30 days', elapsedMs: TOMBSTONE_RETENTION_MS - 3_600_000, expected: ['Lunch'] },
+      { age: 'over 30 days', elapsedMs: TOMBSTONE_RETENTION_MS + 3_600_000, expected: [] },
+    ])('is $expected after $age', async ({ elapsedMs, expected }) => {
+      await addDeletedSpending('Lunch');
+      advanceClock(elapsedMs);
+      expect(await readDeletedNames()).toEqual(expected);
+    });
+
+    test('notifies its subscriber of a delete', async () => {
+      const deletedQuery = store.queryDeleted([transactionEntity]);
+      const observedCounts = [];
+      deletedQuery.subscribe(() => observedCounts.push(deletedQuery.getSnapshot().length));
+      await addDeletedSpending('Lunch');
+      expect(observedCounts).toContain(1);
+    });
+
+    test('loses a record that is erased', async () => {
+      await store.transact([eraseRecord(transactionEntity, await addDeletedSpending('Lunch'))]);
+      expect(await readDeleted()).toEqual([]);
+    });
+
+    test.each([
+      ['erased', (budget) => [deleteRecord(budgetEntity, budget), eraseRecord(budgetEntity, budget)]],
+      ['purged', (budget) => [deleteRecord(budgetEntity, budget, { purge: true })]],
+    ])('loses every descendant of a parent that is %s', async (_verb, buildOperations) => {
+      const budget = await addBudget();
+      await addSpending({ note: 'With parent' }, { parent: budget });
+      await addDeletedSpending('Earlier', { parent: budget });
+      await store.transact(buildOperations(budget));
+      // Creating the parent again would make any child that kept its content restorable.
+      await store.transact([budget]);
+      expect(await readDeleted()).toEqual([]);
+    });
+
+    test('an erase spares a live record', async () => {
+      await store.transact([eraseRecord(transactionEntity, await addSpending({ note: 'Lunch' }))]);
+      expect(await readNotes()).toEqual(['Lunch']);
+    });
   });
 });

@@ -6,7 +6,7 @@ import { createMemoryStore } from '../../dev/memory-store.ts';
 /** A new account in the in-memory store, for testing commands against the real schema. */
 export async function createMemoryAccount({ currency = 'GBP', getTime = Date.now } = {}) {
   const context = { userId: 'user-a', generateId, getTime };
-  const store = createMemoryStore(schema, context.userId);
+  const store = createMemoryStore(schema, context.userId, getTime);
   await store.transact(createInitialRecords(context, { currency, weightUnit: 'kg', distanceUnit: 'km' }));
   return {
     context,

@@ -2,10 +2,10 @@ import { rm } from 'node:fs/promises';
 import { DatabaseSync } from 'node:sqlite';
 import { openSqliteStorage } from '@all-one/sync/client';
 
-/** Opens the phones' storage adapter on Node's SQLite, behind expo-sqlite's method names. */
-export function openNodeSqliteStorage(path) {
+/** Node's SQLite behind expo-sqlite's method names. */
+async function openConnection(path) {
   const database = new DatabaseSync(path);
-  const connection = {
+  return {
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters) => database.prepare(sql).run(...parameters),
     getAllAsync: async (sql, parameters) => database.prepare(sql).all(...parameters),
@@ -21,5 +21,12 @@ export function openNodeSqliteStorage(path) {
       }
     },
   };
-  return openSqliteStorage(connection, () => rm(path, { force: true }));
+}
+
+/** Opens the phones' storage adapter on Node's SQLite. */
+export function openNodeSqliteStorage(path) {
+  return openSqliteStorage(
+    () => openConnection(path),
+    () => rm(path, { force: true }),
+  );
 }

@@ -14,6 +14,8 @@ export interface StampedTransaction {
   /** Becomes the deletion mark of all that the transaction deletes. */
   readonly id: string;
   readonly stamp: number;
+  /** Becomes the deletion time of all that the transaction deletes. Defaults to `stamp`. */
+  readonly appliedAt?: number;
   readonly operations: readonly Operation[];
 }
 
@@ -63,6 +65,7 @@ function applyOperation(context: ApplyContext, entity: Entity, operation: Operat
   }
   if (operation.mode === 'create') return applyCreate(context, entity, operation);
   if (operation.mode === 'edit') return applyEdit(context, entity, operation, operation.fields);
+  if (operation.mode === 'erase') return applyErase(context, operation);
   return applyRestore(context, entity, operation);
 }
 
@@ -89,12 +92,14 @@ function applyCreate(context: ApplyContext, entity: Entity, operation: CreateOpe
     entity: entity.name,
     id: operation.id,
     parentId: parent?.id ?? null,
-    fields,
+    // Under an erased parent, the content could never be restored.
+    fields: parent?.fields === null ? null : fields,
     // A revived record is stamped, so that edits from before its deletion lose.
     stamps: existing ? stampFields(fields, context.transaction.stamp) : {},
     addedBy: context.actor.userId,
     // A child that arrives after its parent's deletion joins that deletion.
     deletionMark: parent?.deletionMark ?? null,
+    deletedAt: parent?.deletedAt ?? null,
   });
 }
 
@@ -115,13 +120,17 @@ function applyEdit(context: ApplyContext, entity: Entity, key: RecordKey, change
   });
 }
 
-/** Lists `root` and those of its descendants that have its deletion mark (null for live ones). */
-function listSubtree(context: ApplyContext, root: StoredRecord): StoredRecord[] {
+/** Lists `root` and its descendants, down to but without those for which `isIncluded` is false. */
+function listSubtree(
+  context: ApplyContext,
+  root: StoredRecord,
+  isIncluded: (record: StoredRecord) => boolean = () => true,
+): StoredRecord[] {
   const children = context.schema
     .listChildEntities(root.entity)
     .flatMap((childEntity) => context.layer.listChildren(root, childEntity.name))
-    .filter((child) => child.deletionMark === root.deletionMark);
-  return [root, ...children.flatMap((child) => listSubtree(context, child))];
+    .filter(isIncluded);
+  return [root, ...children.flatMap((child) => listSubtree(context, child, isIncluded))];
 }
 
 function applyDelete(context: ApplyContext, entity: Entity, operation: DeleteOperation): void {
@@ -131,15 +140,26 @@ function applyDelete(context: ApplyContext, entity: Entity, operation: DeleteOpe
   if (!Object.entries(operation.condition ?? {}).every(([name, value]) => dequal(fields[name], value)))
     return;
 
-  const shouldPurge = operation.purge && getSpaceOwnerId(record.spaceId) === context.actor.userId;
-  for (const descendant of listSubtree(context, record)) {
-    // A restored item comes back unshared.
-    const isErased = shouldPurge || descendant.entity === memberEntity.name;
+  const { id, stamp, appliedAt = stamp } = context.transaction;
+  for (const descendant of listSubtree(context, record, isLive)) {
     context.layer.putRecord({
       ...descendant,
-      fields: isErased ? null : descendant.fields,
-      deletionMark: context.transaction.id,
+      // A restored item comes back unshared.
+      fields: descendant.entity === memberEntity.name ? null : descendant.fields,
+      deletionMark: id,
+      deletedAt: appliedAt,
     });
+  }
+  if (operation.purge && getSpaceOwnerId(record.spaceId) === context.actor.userId)
+    applyErase(context, operation);
+}
+
+function applyErase(context: ApplyContext, key: RecordKey): void {
+  const record = context.layer.getRecord(key);
+  // Another device may have restored the record since.
+  if (!record || record.deletionMark === null) return;
+  for (const descendant of listSubtree(context, record)) {
+    if (descendant.fields) context.layer.putRecord({ ...descendant, fields: null });
   }
 }
 
@@ -152,7 +172,8 @@ function applyRestore(context: ApplyContext, entity: Entity, key: RecordKey): vo
   if (parentKey && !isLive(context.layer.getRecord(parentKey))) {
     throw new RejectionError('not-found', `Parent of the "${entity.name}" to restore is deleted`);
   }
-  for (const descendant of listSubtree(context, record)) {
-    if (descendant.fields) context.layer.putRecord({ ...descendant, deletionMark: null });
-  }
+  const wasDeletedWithRecord = ({ deletionMark, fields }: StoredRecord): boolean =>
+    deletionMark === record.deletionMark && fields !== null;
+  for (const descendant of listSubtree(context, record, wasDeletedWithRecord))
+    context.layer.putRecord({ ...descendant, deletionMark: null, deletedAt: null });
 }

@@ -1,7 +1,7 @@
 import type { Entity } from './entity.ts';
 import { buildSpaceId, getSpaceOwnerId, getSpaceRoot, isPrivateSpace } from './ids.ts';
 import { memberEntity } from './member.ts';
-import type { Operation } from './protocol.ts';
+import { getOperationKind, type Operation } from './protocol.ts';
 import { RejectionError } from './rejection.ts';
 
 export interface Actor {
@@ -19,9 +19,9 @@ function belongsInSpace(entity: Entity, { spaceId, id }: Operation): boolean {
 
 function isAllowedForCollaborator(entity: Entity, operation: Operation, userId: string): boolean {
   if (entity === memberEntity) return operation.type === 'delete' && operation.id === userId;
-  const kind = operation.type === 'update' ? operation.mode : operation.type;
+  const kind = getOperationKind(operation);
   if (entity.shareable) return kind === 'edit' || kind === 'link';
-  return kind !== 'restore';
+  return kind !== 'restore' && kind !== 'erase';
 }
 
 /** The only write-access check. Throws a `RejectionError` unless `actor` may perform `operation`. */

@@ -1,3 +1,4 @@
+import type { DeletedRecord } from './deleted-query.ts';
 import type { Entity, Row } from './entity.ts';
 import type { Operation, Rejection } from './protocol.ts';
 import type { Query } from './query.ts';
@@ -31,13 +32,37 @@ export interface SyncStatus {
   readonly pendingCount: number;
   /** False until this device has downloaded the account once. */
   readonly isInitialized: boolean;
+  /** Part of the device's copy is unreadable. It is replaced as soon as the server answers. */
+  readonly isDamaged?: true;
+}
+
+/**
+ * Why the device has replaced its copy of the data. With `edits-lost`, the damage to its storage
+ * may have reached unsent edits.
+ */
+export type RecoveryNotice = 'server-restored' | 'storage-repaired' | 'edits-lost';
+
+export interface Recovery {
+  /** What the user has yet to be told. It survives a restart. */
+  readonly notices: Observable<readonly RecoveryNotice[]>;
+  /** Returns the JSON text of the records that the device had when it found the server restored. */
+  exportPreviousCopy(): Promise<string>;
+  /** Dismissing `server-restored` deletes the previous copy. */
+  dismissNotice(notice: RecoveryNotice): Promise<void>;
 }
 
 /** One user's data. No method waits for the network. */
 export interface DataStore {
   readonly status: Observable<SyncStatus>;
+  readonly recovery: Recovery;
 
   query<E extends Entity>(query: Query<E>): LiveQuery<E>;
+
+  /**
+   * The user's own records of `entities` that can be restored, most recently deleted first, or
+   * undefined while they load. What was deleted with its parent comes back with it, and is not listed.
+   */
+  queryDeleted(entities: readonly Entity[]): Observable<readonly DeletedRecord[] | undefined>;
 
   /**
    * Applies `operations` atomically and resolves once they are stored on the device. On a broken

@@ -37,6 +37,7 @@ export interface Entity<Output = object, Input = object, IndexName extends strin
   readonly parent: Entity | null;
   readonly shareable: boolean;
   readonly serverManaged: boolean;
+  readonly fieldsType: Type<object>;
   readonly fieldNames: ReadonlySet<string>;
   readonly defaults: Fields;
   readonly references: Readonly<Record<string, Entity | undefined>>;
@@ -92,6 +93,7 @@ export function defineEntity<FieldsType extends Type<object>, IndexName extends 
     parent: options.parent ?? null,
     shareable: options.shareable ?? false,
     serverManaged: options.serverManaged ?? false,
+    fieldsType: options.fields,
     fieldNames,
     defaults: Object.fromEntries(
       properties

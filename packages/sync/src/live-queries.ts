@@ -1,6 +1,8 @@
 import { getOrInsert, groupBy } from './collections.ts';
-import type { LiveQuery } from './data-store.ts';
-import type { Entity, Row } from './entity.ts';
+import type { LiveQuery, Observable } from './data-store.ts';
+import { DeletedQueryResult, type DeletedQuery, type DeletedRecord } from './deleted-query.ts';
+import type { Entity } from './entity.ts';
+import type { LazyResult } from './lazy-result.ts';
 import { QueryResult, type QuerySource } from './query-result.ts';
 import type { Query } from './query.ts';
 import type { RecordKey } from './record.ts';
@@ -9,6 +11,7 @@ import type { RecordKey } from './record.ts';
 export class LiveQueryRegistry {
   private readonly source: QuerySource;
   private readonly subscribedByEntity = new Map<string, Set<QueryResult>>();
+  private readonly subscribedToDeleted = new Set<DeletedQueryResult>();
   /** Rises with every change, so that an unsubscribed query can tell that it is stale. */
   private revision = 0;
 
@@ -17,31 +20,12 @@ export class LiveQueryRegistry {
   }
 
   createLiveQuery<E extends Entity>(query: Query<E>): LiveQuery<E> {
-    const result = new QueryResult(query, this.source);
     const subscribed = getOrInsert(this.subscribedByEntity, query.entity.name, () => new Set());
-    let evaluatedRevision = -1;
+    return this.observeResult(new QueryResult(query, this.source), subscribed) as LiveQuery<E>;
+  }
 
-    const evaluateIfStale = (): void => {
-      if (subscribed.has(result) || evaluatedRevision === this.revision) return;
-      evaluatedRevision = this.revision;
-      result.evaluateQuery();
-    };
-
-    return {
-      getSnapshot() {
-        evaluateIfStale();
-        return result.getRows() as readonly Row<E>[] | undefined;
-      },
-      subscribe(listener) {
-        evaluateIfStale();
-        subscribed.add(result);
-        result.listeners.add(listener);
-        return () => {
-          result.listeners.delete(listener);
-          if (result.listeners.size === 0) subscribed.delete(result);
-        };
-      },
-    };
+  createDeletedQuery(query: DeletedQuery): Observable<readonly DeletedRecord[] | undefined> {
+    return this.observeResult(new DeletedQueryResult(query, this.source), this.subscribedToDeleted);
   }
 
   /** Call after the records with `keys` were added, changed or removed in the source. */
@@ -58,9 +42,39 @@ export class LiveQueryRegistry {
     this.notifyResults(results.filter((result) => result.evaluateQuery()));
   }
 
+  private observeResult<Item>(
+    result: LazyResult<Item>,
+    subscribed: Set<LazyResult<Item>>,
+  ): Observable<readonly Item[] | undefined> {
+    let evaluatedRevision = -1;
+
+    const evaluateIfStale = (): void => {
+      if (subscribed.has(result) || evaluatedRevision === this.revision) return;
+      evaluatedRevision = this.revision;
+      result.evaluateQuery();
+    };
+
+    return {
+      getSnapshot() {
+        evaluateIfStale();
+        return result.getItems();
+      },
+      subscribe(listener) {
+        evaluateIfStale();
+        subscribed.add(result);
+        result.listeners.add(listener);
+        return () => {
+          result.listeners.delete(listener);
+          if (result.listeners.size === 0) subscribed.delete(result);
+        };
+      },
+    };
+  }
+
   // Runs after every result is updated, so that no listener sees half a transaction.
   private notifyResults(results: readonly QueryResult[]): void {
+    const deletedResults = [...this.subscribedToDeleted].filter((result) => result.evaluateQuery());
     this.revision += 1;
-    for (const result of results) result.notifyListeners();
+    for (const result of [...results, ...deletedResults]) result.notifyListeners();
   }
 }

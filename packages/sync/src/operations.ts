@@ -86,6 +86,11 @@ export function restoreRecord(entity: Entity, ref: RecordRef): Operation {
   return { type: 'update', mode: 'restore', ...buildKey(entity, ref) };
 }
 
+/** Erases the content of a deleted record and its descendants for good. Owner only. Spares a live record. */
+export function eraseRecord(entity: Entity, ref: RecordRef): Operation {
+  return { type: 'update', mode: 'erase', ...buildKey(entity, ref) };
+}
+
 /** Sets one of the entity's declared references, or clears it with null. */
 export function linkRecord<E extends Entity>(
   entity: E,

@@ -25,6 +25,7 @@ const createOperationType = targetType.merge({
 });
 const editOperationType = targetType.merge({ type: "'update'", mode: "'edit'", fields: fieldsType });
 const restoreOperationType = targetType.merge({ type: "'update'", mode: "'restore'" });
+const eraseOperationType = targetType.merge({ type: "'update'", mode: "'erase'" });
 const deleteOperationType = targetType.merge({
   type: "'delete'",
   /** The delete applies only while the record's fields have these values. */
@@ -42,6 +43,7 @@ export const operationType = type.or(
   createOperationType,
   editOperationType,
   restoreOperationType,
+  eraseOperationType,
   deleteOperationType,
   linkOperationType,
 );
@@ -50,7 +52,13 @@ export type CreateOperation = typeof createOperationType.infer;
 export type DeleteOperation = typeof deleteOperationType.infer;
 export type Operation = typeof operationType.infer;
 
-const transactionHeaderType = type({
+export type OperationKind = 'create' | 'edit' | 'restore' | 'erase' | 'delete' | 'link';
+
+export function getOperationKind(operation: Operation): OperationKind {
+  return operation.type === 'update' ? operation.mode : operation.type;
+}
+
+export const transactionHeaderType = type({
   id: recordIdType,
   /** Position in its outbox, from 1. */
   number: counterType,
@@ -65,7 +73,11 @@ export type Transaction = typeof transactionHeaderType.infer & { operations: Ope
 /** One exchange both uploads transactions and downloads the changes past `cursors`. */
 export const syncRequestType = type({
   protocolVersion: 'number',
+  /** That of the responses from which `cursors` came. Null before the first. */
+  'epoch?': 'string <= 100 | null',
   outboxId: recordIdType,
+  /** The highest number that the outbox has assigned, which may be past the last of `transactions`. */
+  'lastNumber?': counterType,
   /** By the device's clock. The server derives that clock's error from it. */
   sentAt: 'number.safe',
   // Operations are validated per transaction, so that a malformed one does not block the rest.
@@ -86,9 +98,12 @@ const wireRecordType = type({
   stamps: 'Record<string, number>',
   addedBy: 'string | null',
   deletionMark: 'string | null',
+  deletedAt: 'number | null',
 });
 
 export const syncResponseType = type({
+  /** Changes when the database is restored from a backup. */
+  epoch: 'string',
   /** Every transaction of the request that is not listed here was committed. */
   rejections: rejectionType.array(),
   /** Every space that the user can access. The device drops any other. */
@@ -96,6 +111,10 @@ export const syncResponseType = type({
   hasMore: 'boolean',
 });
 
+/** The body of a 409: the device's copy, or its outbox's numbering, does not continue the server's. */
+export const syncConflictType = type({ code: "'EPOCH_CHANGED' | 'OUTBOX_MISMATCH'" });
+
+export type SyncConflictCode = (typeof syncConflictType.infer)['code'];
 export type SyncRequest = typeof syncRequestType.infer;
 export type SyncResponse = typeof syncResponseType.infer;
 export type Rejection = typeof rejectionType.infer;

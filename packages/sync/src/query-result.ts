@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { compareStrings } from './collections.ts';
 import { convertToRow, type Row } from './entity.ts';
+import { LazyResult } from './lazy-result.ts';
 import { createMatcher, type Query } from './query.ts';
 import { serializeKey, type LiveRecord, type RecordKey, type StoredRecord } from './record.ts';
 
@@ -11,23 +12,21 @@ export interface QuerySource {
 }
 
 /** The rows of one query, maintained incrementally. */
-export class QueryResult {
-  readonly listeners = new Set<() => void>();
+export class QueryResult extends LazyResult<Row> {
   private readonly query: Query;
   private readonly source: QuerySource;
   private readonly isMatch: (record: StoredRecord) => record is LiveRecord;
   private rowsByKey: Map<string, Row> | undefined;
   private sortedRows: Row[] | undefined;
-  private loadError: unknown;
 
   constructor(query: Query, source: QuerySource) {
+    super();
     this.query = query;
     this.source = source;
     this.isMatch = createMatcher(query);
   }
 
-  getRows(): readonly Row[] | undefined {
-    if (this.loadError) throw this.loadError;
+  protected getComputedItems(): readonly Row[] | undefined {
     if (!this.rowsByKey) return undefined;
     this.sortedRows ??= [...this.rowsByKey.values()].sort(
       (left, right) => compareStrings(left.id, right.id) || compareStrings(left.spaceId, right.spaceId),
@@ -35,17 +34,9 @@ export class QueryResult {
     return this.sortedRows;
   }
 
-  notifyListeners(): void {
-    for (const listener of [...this.listeners]) listener();
-  }
-
-  /** Recomputes every row. Returns whether the rows changed; after a load, it notifies by itself. */
-  evaluateQuery(): boolean {
+  protected computeItems(): boolean | Promise<void> {
     const candidates = this.source.findCandidates(this.query);
-    if ('then' in candidates) {
-      void this.evaluateAfterLoad(candidates);
-      return false;
-    }
+    if ('then' in candidates) return candidates;
     const previous = this.rowsByKey;
     const next = new Map<string, Row>();
     let hasChanged = false;
@@ -84,15 +75,5 @@ export class QueryResult {
   private buildRow(record: LiveRecord, previousRow: Row | undefined): Row {
     const row = convertToRow(this.query.entity, record);
     return previousRow && dequal(previousRow, row) ? previousRow : row;
-  }
-
-  private async evaluateAfterLoad(load: Promise<void>): Promise<void> {
-    try {
-      await load;
-      this.loadError = undefined;
-    } catch (error) {
-      this.loadError = error;
-    }
-    if (this.loadError || this.evaluateQuery()) this.notifyListeners();
   }
 }

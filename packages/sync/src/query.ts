@@ -1,5 +1,5 @@
 import type { Entity, IndexNameOf } from './entity.ts';
-import { isLive, type LiveRecord, type RecordRef, type StoredRecord } from './record.ts';
+import { isLive, isRestorable, type LiveRecord, type RecordRef, type StoredRecord } from './record.ts';
 
 /** Matches index keys that are among `keys`, or from `from` to `to` inclusive. */
 export type KeyFilter =
@@ -15,6 +15,13 @@ export interface Query<E extends Entity = Entity> {
 
 /** Indexes that every entity has. They cover tombstones too. */
 export const BUILT_IN_INDEXES = ['id', 'parentId'] as const;
+
+/** The index of tombstones that still have their content, by `formatTimeKey` of their deletion time. */
+export const DELETED_AT_INDEX = 'deletedAt';
+
+export function formatTimeKey(epochMs: number): string {
+  return String(Math.max(0, Math.floor(epochMs))).padStart(16, '0');
+}
 
 type QueryIndexName<E extends Entity> = IndexNameOf<E> | (typeof BUILT_IN_INDEXES)[number];
 
@@ -51,6 +58,7 @@ export function selectChildren<E extends Entity>(entity: E, parent: RecordRef): 
 
 export function getIndexKey(entity: Entity | undefined, index: string, record: StoredRecord): string | null {
   if (index === 'id' || index === 'parentId') return record[index];
+  if (index === DELETED_AT_INDEX) return isRestorable(record) ? formatTimeKey(record.deletedAt) : null;
   if (!entity || !isLive(record)) return null;
   return entity.indexes[index]?.({ ...entity.defaults, ...record.fields }) ?? null;
 }

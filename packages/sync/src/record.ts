@@ -21,10 +21,18 @@ export interface StoredRecord extends RecordKey {
   readonly addedBy: string | null;
   /** Id of the transaction that deleted the record. Null while it is live. */
   readonly deletionMark: string | null;
+  /** When the server received the delete, in epoch milliseconds. Null while the record is live. */
+  readonly deletedAt: number | null;
 }
 
 export interface LiveRecord extends StoredRecord {
   readonly fields: Fields;
+}
+
+/** A tombstone that still has its content. */
+export interface RestorableRecord extends StoredRecord {
+  readonly fields: Fields;
+  readonly deletedAt: number;
 }
 
 /** Synchronous access to the records that a transaction needs, tombstones included. */
@@ -39,4 +47,8 @@ export function serializeKey({ spaceId, entity, id }: RecordKey): string {
 
 export function isLive(record: StoredRecord | undefined): record is LiveRecord {
   return record?.deletionMark === null;
+}
+
+export function isRestorable(record: StoredRecord): record is RestorableRecord {
+  return record.deletedAt !== null && record.fields !== null;
 }

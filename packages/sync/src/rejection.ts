@@ -11,3 +11,8 @@ export class RejectionError extends Error {
     this.reason = reason;
   }
 }
+
+/** `subject` is what `count` counts, such as "records in a space". */
+export function assertWithinLimit(subject: string, count: number, limit: number): void {
+  if (count > limit) throw new RejectionError('limit-exceeded', `${count} ${subject}; the limit is ${limit}`);
+}

@@ -1,13 +1,14 @@
 import type { Entity } from './entity.ts';
-import { MAX_OPERATIONS_PER_TRANSACTION, MAX_TRANSACTION_LENGTH } from './limits.ts';
+import { MAX_NESTING_DEPTH, MAX_OPERATIONS_PER_TRANSACTION, MAX_TRANSACTION_LENGTH } from './limits.ts';
 import { operationType, type Operation } from './protocol.ts';
 import type { Fields } from './record.ts';
-import { RejectionError } from './rejection.ts';
+import { assertWithinLimit, RejectionError } from './rejection.ts';
 import type { Schema } from './schema.ts';
 
-const MAX_NESTING_DEPTH = 8;
 // PostgreSQL's jsonb refuses NUL and lone surrogates. With the `u` flag, a valid pair does not match.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+// The server's JSON parser refuses a whole request that has one of these, which would block the queue.
+const FORBIDDEN_KEYS = ['__proto__', 'prototype'];
 
 function isStorable(value: unknown, depth: number): boolean {
   if (typeof value === 'string') return !UNSTORABLE_CHARACTER.test(value);
@@ -15,20 +16,15 @@ function isStorable(value: unknown, depth: number): boolean {
   if (typeof value !== 'object' || value === null) return true;
   if (depth >= MAX_NESTING_DEPTH) return false;
   return Object.entries(value).every(
-    ([key, child]) => isStorable(key, depth) && isStorable(child, depth + 1),
+    ([key, child]) => !FORBIDDEN_KEYS.includes(key) && isStorable(key, depth) && isStorable(child, depth + 1),
   );
 }
 
 /** Checks all that can be checked of a transaction without reading a record. */
 export function parseOperations(schema: Schema, candidates: readonly unknown[]): Operation[] {
-  if (candidates.length > MAX_OPERATIONS_PER_TRANSACTION) {
-    throw new RejectionError(
-      'limit-exceeded',
-      `Transaction has ${candidates.length} operations; the limit is ${MAX_OPERATIONS_PER_TRANSACTION}`,
-    );
-  }
+  assertWithinLimit('operations in a transaction', candidates.length, MAX_OPERATIONS_PER_TRANSACTION);
   const operations = candidates.map((candidate, index) => {
-    if (!operationType.allows(candidate) || !isStorable(candidate, 0)) {
+    if (!isStorable(candidate, 0) || !operationType.allows(candidate)) {
       throw new RejectionError('invalid', `Operation at index ${index} is malformed`);
     }
     const entity = schema.findEntity(candidate.entity);
@@ -41,12 +37,8 @@ export function parseOperations(schema: Schema, candidates: readonly unknown[]):
     }
     return candidate;
   });
-  if (JSON.stringify(operations).length > MAX_TRANSACTION_LENGTH) {
-    throw new RejectionError(
-      'limit-exceeded',
-      `Transaction exceeds ${MAX_TRANSACTION_LENGTH} characters of JSON`,
-    );
-  }
+  const jsonLength = JSON.stringify(operations).length;
+  assertWithinLimit('characters of JSON in a transaction', jsonLength, MAX_TRANSACTION_LENGTH);
   return operations;
 }
 

@@ -1,8 +1,10 @@
 import { getParentKey } from './apply.ts';
 import { isCreateOperation } from './prepare.ts';
-import type { Operation } from './protocol.ts';
+import { getOperationKind, type Operation, type OperationKind } from './protocol.ts';
 import type { RecordKey, StoredRecord } from './record.ts';
 import type { Schema } from './schema.ts';
+
+const SUBTREE_KINDS: readonly OperationKind[] = ['delete', 'restore', 'erase'];
 
 /** Fetches the records, tombstones included, whose `column` equals a key's `id`. */
 export type RecordFetcher = (
@@ -40,15 +42,16 @@ export async function fetchWorkingSet(
   fetchRecords: RecordFetcher,
 ): Promise<StoredRecord[]> {
   if (operations.length === 0) return [];
-  const deletes = operations.filter((operation) => operation.type === 'delete');
-  const restores = operations.filter(
-    (operation) => operation.type === 'update' && operation.mode === 'restore',
+  const subtreeRoots = operations.filter((operation) => SUBTREE_KINDS.includes(getOperationKind(operation)));
+  // These keep the stored record's parent, whichever one the operation names.
+  const needsStoredParents = operations.some(
+    (operation) => getOperationKind(operation) === 'restore' || 'revive' in operation,
   );
 
   const targets = await fetchRecords('id', [
     ...operations,
     ...listParentKeys(schema, operations.filter(isCreateOperation)),
   ]);
-  const parents = restores.length > 0 ? await fetchRecords('id', listParentKeys(schema, targets)) : [];
-  return targets.concat(parents, await fetchDescendants(schema, [...deletes, ...restores], fetchRecords));
+  const parents = needsStoredParents ? await fetchRecords('id', listParentKeys(schema, targets)) : [];
+  return targets.concat(parents, await fetchDescendants(schema, subtreeRoots, fetchRecords));
 }

@@ -14,6 +14,10 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
     types,
     max: 10,
     connectionTimeoutMillis: 10_000,
+    // When the network between the two is cut silently, these free our connection and its row locks.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
   });
   // Without listeners, a dropped connection, idle or checked out, would end the process.
   pool.on('error', onConnectionError);

@@ -24,7 +24,13 @@ export interface Tables {
   rateLimit: { lastRequest: number };
   profiles: { user_id: string; handle: string; display_name: string };
   throttles: { key_hash: string; attempt_count: number; expires_at: Date };
-  spaces: { id: string; owner_id: string; version: Generated<number> };
+  spaces: {
+    id: string;
+    owner_id: string;
+    version: Generated<number>;
+    record_count: Generated<number>;
+    content_length: Generated<number>;
+  };
   members: { space_id: string; user_id: string };
   records: {
     space_id: string;
@@ -36,13 +42,15 @@ export interface Tables {
     stamps: Record<string, number>;
     added_by: string | null;
     deletion_mark: string | null;
-    deleted_at: Date | null;
+    deleted_at: number | null;
   };
   outboxes: {
     user_id: string;
     id: string;
     last_number: Generated<number>;
+    last_transaction_id: Generated<string>;
     last_stamp: Generated<number>;
+    used_at: Generated<Date>;
     rejections: ColumnType<Rejection[], undefined, string>;
   };
   friendships: {

@@ -13,6 +13,11 @@ export class HttpError extends Error {
   }
 }
 
+/** The session's user has not finished signing up, or has just deleted their account. */
+export function createNoProfileError(): HttpError {
+  return new HttpError(401, 'UNAUTHORIZED', 'User has no profile');
+}
+
 export interface ErrorResponse {
   readonly status: number;
   readonly body: { readonly code: string; readonly message: string };
@@ -28,6 +33,6 @@ export function describeError(error: unknown): ErrorResponse {
 export function parseInput<T extends Type>(inputType: T, input: unknown): T['infer'] {
   const result = inputType(input);
   if (!(result instanceof type.errors)) return result;
-  const paths = result.issues.slice(0, 10).map(({ path }) => path.join('.') || '(root)');
+  const paths = result.issues.slice(0, 10).map(({ path }) => path.join('.').slice(0, 100) || '(root)');
   throw new HttpError(400, 'INVALID_INPUT', `Invalid input at: ${paths.join(', ')}`);
 }

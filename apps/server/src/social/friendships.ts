@@ -1,5 +1,6 @@
 import { friendshipEntity, type Friendship } from '@all-one/domain/social';
 import {
+  assertWithinLimit,
   isCreateOperation,
   memberEntity,
   RejectionError,
@@ -15,6 +16,9 @@ import { buildErasedCopy, buildProfileCopy } from './profile-copy.ts';
 
 type FriendshipRow = Tables['friendships'];
 type UserPair = readonly [string, string];
+
+/** Counts accepted requests too. Incoming ones do not count, or strangers could use up the limit. */
+export const MAX_SENT_FRIEND_REQUESTS = 1000;
 
 export function findFriendship(database: Database, userIds: UserPair): Promise<FriendshipRow | undefined> {
   return database
@@ -77,6 +81,15 @@ async function buildCopy(
   });
 }
 
+async function assertRoomForRequest(database: Database, requesterId: string): Promise<void> {
+  const { count } = await database
+    .selectFrom('friendships')
+    .select(database.fn.countAll<number>().as('count'))
+    .where('requester_id', '=', requesterId)
+    .executeTakeFirstOrThrow();
+  assertWithinLimit('sent friend requests', count + 1, MAX_SENT_FRIEND_REQUESTS);
+}
+
 async function endSharesBetween(writer: SpaceWriter, userIds: UserPair): Promise<void> {
   const shares = await writer.database
     .selectFrom('members')
@@ -107,6 +120,7 @@ export async function applyFriendshipOperation(
   const current = await findFriendship(database, userIds);
   const next = computeNextState(current, operation, userId, writer.now);
   if (next === current) return;
+  if (!current) await assertRoomForRequest(database, userId);
 
   await database
     .deleteFrom('friendships')

@@ -20,6 +20,7 @@ export function buildProfileCopy<E extends Entity>(
     ...buildErasedCopy({ spaceId, entity: entity.name, id }),
     fields: { ...fields, displayName, handle },
     deletionMark: null,
+    deletedAt: null,
   };
 }
 
@@ -34,5 +35,7 @@ export function buildErasedCopy({ spaceId, entity, id }: RecordKey): StoredRecor
     stamps: {},
     addedBy: null,
     deletionMark: generateId(),
+    // With no content there is nothing to restore or expire, so it need not reveal a time.
+    deletedAt: 0,
   };
 }

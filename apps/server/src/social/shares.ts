@@ -1,9 +1,12 @@
 import {
+  assertWithinLimit,
   authorizeOperation,
   getSpaceOwnerId,
   getSpaceRoot,
   isCreateOperation,
   isLive,
+  MAX_JOINED_SPACES,
+  MAX_MEMBERS_PER_SPACE,
   memberEntity,
   RejectionError,
   type Operation,
@@ -13,6 +16,18 @@ import { fetchRecords } from '../sync/record-table.ts';
 import type { SpaceWriter } from '../sync/space-writer.ts';
 import { findFriendship } from './friendships.ts';
 import { buildErasedCopy, buildProfileCopy } from './profile-copy.ts';
+
+async function assertRoomForMember(writer: SpaceWriter, spaceId: string, memberId: string): Promise<void> {
+  assertWithinLimit('members of a space', writer.getMemberIds(spaceId).size + 1, MAX_MEMBERS_PER_SPACE);
+  const { count } = await writer.database
+    .selectFrom('members')
+    .innerJoin('spaces', 'spaces.id', 'space_id')
+    .select(writer.database.fn.countAll<number>().as('count'))
+    .where('user_id', '=', memberId)
+    .where('owner_id', '<>', memberId)
+    .executeTakeFirstOrThrow();
+  assertWithinLimit('items shared with a user', count + 1, MAX_JOINED_SPACES);
+}
 
 async function grantAccess(
   writer: SpaceWriter,
@@ -26,6 +41,7 @@ async function grantAccess(
   const friendship = await findFriendship(writer.database, [ownerId, memberId]);
   if (friendship?.status !== 'accepted')
     throw new RejectionError('forbidden', 'Only an accepted friend can be added as a member');
+  await assertRoomForMember(writer, spaceId, memberId);
 
   for (const userId of [ownerId, memberId]) {
     const profile = await findProfile(writer.database, 'user_id', userId);

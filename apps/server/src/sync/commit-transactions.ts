@@ -1,14 +1,19 @@
 import { schema } from '@all-one/domain/schema';
 import {
   applyTransaction,
+  assertWithinLimit,
   fetchWorkingSet,
   getSpaceOwnerId,
   isCreateOperation,
+  MAX_OWNED_SPACES,
   RecordLayer,
   RejectionError,
+  SpaceUsageTracker,
   type Operation,
   type Rejection,
+  type RecordReader,
   type StampedTransaction,
+  type StoredRecord,
 } from '@all-one/sync';
 import { addChangeEvents } from '../push/push-events.ts';
 import { fetchRecords } from './record-table.ts';
@@ -31,6 +36,39 @@ function listCreatedSpaceIds(operations: readonly Operation[], userId: string): 
     .filter((spaceId) => getSpaceOwnerId(spaceId) === userId);
 }
 
+/** Leaves out the private space, and those just created, which have no record yet. */
+async function countOwnedSpaces({ database }: SpaceWriter, userId: string): Promise<number> {
+  const { count } = await database
+    .selectFrom('spaces')
+    .select(database.fn.countAll<number>().as('count'))
+    .where('owner_id', '=', userId)
+    .where('id', '<>', userId)
+    .where('version', '>', 0)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+function countNewSpaces(before: RecordReader, records: readonly StoredRecord[]): number {
+  return records.filter((record) => schema.findEntity(record.entity)?.shareable && !before.getRecord(record))
+    .length;
+}
+
+/** Returns a function that counts one transaction's records against the limits, or throws a `RejectionError`. */
+function createLimitCheck(
+  writer: SpaceWriter,
+  initialSpaceCount: number,
+): (before: RecordReader, records: readonly StoredRecord[]) => void {
+  const usage = new SpaceUsageTracker(schema, (spaceId) => writer.getUsage(spaceId));
+  let spaceCount = initialSpaceCount;
+  return (before, records) => {
+    const newSpaceCount = countNewSpaces(before, records);
+    if (newSpaceCount > 0) assertWithinLimit('owned items', spaceCount + newSpaceCount, MAX_OWNED_SPACES);
+    for (const [spaceId, spaceUsage] of usage.countChanges(before, records))
+      writer.setUsage(spaceId, spaceUsage);
+    spaceCount += newSpaceCount;
+  };
+}
+
 /** Applies ordinary transactions in order, with a constant number of statements for the whole batch. */
 export async function commitTransactions(
   writer: SpaceWriter,
@@ -40,7 +78,12 @@ export async function commitTransactions(
   const operations = transactions.flatMap((transaction) => transaction.operations);
   const createdSpaceIds = listCreatedSpaceIds(operations, userId);
   await writer.createSpaces(userId, createdSpaceIds);
-  await writer.lockSpaces(operations.map(({ spaceId }) => spaceId));
+  await writer.lockSpaces(
+    operations.map(({ spaceId }) => spaceId),
+    userId,
+  );
+  const spaceCount = createdSpaceIds.length > 0 ? await countOwnedSpaces(writer, userId) : 0;
+  const checkLimits = createLimitCheck(writer, spaceCount);
 
   const actor = { userId, isMemberOf: (spaceId: string) => writer.getMemberIds(spaceId).has(userId) };
   const accessibleOperations = operations.filter(({ spaceId }) => actor.isMemberOf(spaceId));
@@ -52,10 +95,14 @@ export async function commitTransactions(
   );
 
   const changes = new RecordLayer(stored);
+  // Not the stamp, which a device could backdate in order to leave nothing to restore.
+  const appliedAt = writer.now.getTime();
   const rejections: Rejection[] = [];
   for (const transaction of transactions) {
     try {
-      changes.putRecords(applyTransaction(schema, changes, actor, transaction));
+      const records = applyTransaction(schema, changes, actor, { ...transaction, appliedAt });
+      checkLimits(changes, records);
+      changes.putRecords(records);
     } catch (error) {
       rejections.push(convertToRejection(error, transaction.number));
     }

@@ -44,6 +44,7 @@ export class NotificationBus {
     const client = new pg.Client({
       connectionString: this.pool.options.connectionString,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
       connectionTimeoutMillis: 10_000,
     });
     this.listenClient = client;

@@ -1,17 +1,11 @@
 import { schema } from '@all-one/domain/schema';
 import { operationType, parseOperations, type Rejection, type SyncRequest } from '@all-one/sync';
-import { HttpError } from '../http/http-error.ts';
 import { commitSocialTransaction } from '../social/commit-social-transaction.ts';
 import { commitTransactions, convertToRejection, type NumberedTransaction } from './commit-transactions.ts';
+import { assertContinuesOutbox, lockOutbox, saveOutbox } from './outbox-table.ts';
 import { runWrite, type SpaceWriter, type WriteServices } from './space-writer.ts';
 
 type ReceivedTransaction = SyncRequest['transactions'][number];
-
-interface OutboxState {
-  readonly lastNumber: number;
-  readonly lastStamp: number;
-  readonly rejections: Rejection[];
-}
 
 /** How far another server process's clock, and so a stamp that it issued, may be ahead of ours. */
 const MAX_SERVER_SKEW_MS = 60_000;
@@ -46,20 +40,6 @@ function splitIntoBatches(transactions: readonly ReceivedTransaction[]): Receive
   return batches;
 }
 
-/** The row lock makes a repeat of a request wait for the original, and then find nothing to do. */
-function lockOutbox({ database }: SpaceWriter, userId: string, outboxId: string): Promise<OutboxState> {
-  return database
-    .insertInto('outboxes')
-    .values({ user_id: userId, id: outboxId })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['user_id', 'id'])
-        .doUpdateSet((builder) => ({ last_number: builder.ref('outboxes.last_number') })),
-    )
-    .returning(['last_number as lastNumber', 'last_stamp as lastStamp', 'rejections'])
-    .executeTakeFirstOrThrow();
-}
-
 /** Returns the outbox's rejections from the request's first transaction on. */
 async function pushBatch(
   writer: SpaceWriter,
@@ -68,14 +48,12 @@ async function pushBatch(
   batch: readonly ReceivedTransaction[],
   arrivedAt: number,
 ): Promise<Rejection[]> {
-  const outbox = await lockOutbox(writer, userId, request.outboxId);
+  const outbox = await lockOutbox(writer.database, userId, request.outboxId);
+  assertContinuesOutbox(outbox, request);
   // The device moves past a number only once it has stored that transaction's outcome.
   const rejections = outbox.rejections.filter(({ number }) => number >= request.transactions[0]!.number);
   const unhandled = batch.filter(({ number }) => number > outbox.lastNumber);
   if (unhandled.length === 0) return rejections;
-  if (unhandled.some(({ number }, index) => number !== outbox.lastNumber + 1 + index)) {
-    throw new HttpError(409, 'OUTBOX_GAP', `Transaction numbers must continue from ${outbox.lastNumber + 1}`);
-  }
 
   const transactions: NumberedTransaction[] = [];
   let stamp = outbox.lastStamp;
@@ -83,7 +61,8 @@ async function pushBatch(
     stamp = computeStamp(transaction, request.sentAt, arrivedAt, stamp);
     try {
       transactions.push({
-        ...transaction,
+        id: transaction.id,
+        number: transaction.number,
         stamp,
         operations: parseOperations(schema, transaction.operations),
       });
@@ -98,16 +77,9 @@ async function pushBatch(
       : commitTransactions(writer, userId, transactions))),
   );
 
-  await writer.database
-    .updateTable('outboxes')
-    .set({
-      last_number: outbox.lastNumber + unhandled.length,
-      last_stamp: stamp,
-      rejections: JSON.stringify(rejections),
-    })
-    .where('user_id', '=', userId)
-    .where('id', '=', request.outboxId)
-    .execute();
+  const { number: lastNumber, id: lastTransactionId } = unhandled.at(-1)!;
+  const state = { lastNumber, lastTransactionId, lastStamp: stamp, rejections };
+  await saveOutbox(writer.database, userId, request.outboxId, state);
   return rejections;
 }
 

@@ -1,9 +1,14 @@
-import { serializeKey, type RecordKey, type StoredRecord } from '@all-one/sync';
+import { serializeKey, type RecordKey, type SpaceUsage, type StoredRecord } from '@all-one/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 
 export interface VersionedRecord extends StoredRecord {
+  readonly version: number;
+}
+
+export interface SpaceState extends SpaceUsage {
+  readonly id: string;
   readonly version: number;
 }
 
@@ -19,6 +24,7 @@ export function selectRecords(database: Database): SelectQueryBuilder<Tables, 'r
       'stamps',
       'added_by as addedBy',
       'deletion_mark as deletionMark',
+      'deleted_at as deletedAt',
     ]);
 }
 
@@ -48,28 +54,27 @@ export async function fetchRecords(
   return rows;
 }
 
-/** Upserts `records` and raises each space's version to the highest of its records'. */
+/** Upserts `records` and stores the new state of their `spaces`, in one statement. */
 export async function upsertRecords(
   database: Database,
   records: readonly VersionedRecord[],
-  now: Date,
+  spaces: readonly SpaceState[],
 ): Promise<void> {
   await sql`
     with written as (
       insert into records (space_id, entity, id, parent_id, version, fields, stamps, added_by, deletion_mark, deleted_at)
-      select *, case when "deletionMark" is not null then ${now}::timestamptz end
-      from jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as input (
+      select * from jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as input (
         "spaceId" text, entity text, id text, "parentId" text, version bigint,
-        fields jsonb, stamps jsonb, "addedBy" text, "deletionMark" text
+        fields jsonb, stamps jsonb, "addedBy" text, "deletionMark" text, "deletedAt" numeric
       )
       on conflict (space_id, entity, id) do update set
         version = excluded.version, fields = excluded.fields, stamps = excluded.stamps,
-        added_by = excluded.added_by, deletion_mark = excluded.deletion_mark,
-        deleted_at = case when records.deletion_mark = excluded.deletion_mark then records.deleted_at else excluded.deleted_at end
-      returning space_id, version
+        added_by = excluded.added_by, deletion_mark = excluded.deletion_mark, deleted_at = excluded.deleted_at
     )
-    update spaces set version = latest.version
-    from (select space_id, max(version) as version from written group by space_id) as latest
-    where spaces.id = latest.space_id
+    update spaces set version = input.version, record_count = "recordCount", content_length = "contentLength"
+    from jsonb_to_recordset(${JSON.stringify(spaces)}::jsonb) as input (
+      id text, version bigint, "recordCount" integer, "contentLength" bigint
+    )
+    where spaces.id = input.id and spaces.id = any(${spaces.map(({ id }) => id)})
   `.execute(database);
 }

@@ -1,9 +1,9 @@
-import { clientMessageType, type ClientMessage, type ServerMessage } from '@all-one/sync';
+import { clientMessageType, MAX_REQUEST_BYTES, type ClientMessage, type ServerMessage } from '@all-one/sync';
 import type { WebSocket } from '@fastify/websocket';
 import { requireSession } from '../accounts/session.ts';
 import { describeError, HttpError, parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
-import { handleSyncRequest } from './exchange.ts';
+import { handleSyncRequest, type SyncServices } from './exchange.ts';
 import type { NotificationType } from './notification-bus.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
@@ -13,6 +13,7 @@ const IDLE_TIMEOUT_MS = 150_000;
 const SESSION_CHECK_INTERVAL_MS = 60_000;
 /** Application close codes are this plus the HTTP status. */
 const CLOSE_CODE_BASE = 4000;
+const CHANGED_MESSAGE = JSON.stringify({ type: 'changed' } satisfies ServerMessage);
 
 function parseMessage(text: string): ClientMessage {
   try {
@@ -27,24 +28,30 @@ function parseMessage(text: string): ClientMessage {
  * so access is checked in one place and a slow reader holds at most one response.
  */
 export class SocketConnection {
-  private readonly services: Services;
+  private readonly services: Services & SyncServices;
   private readonly socket: WebSocket;
   private session: { userId: string; token: string; checkedAt: number } | undefined;
   private timeout: NodeJS.Timeout;
   private isHandlingMessage = false;
-  private isChangeAnnounced = false;
+  private isSendingAnnouncement = false;
 
-  constructor(services: Services, socket: WebSocket) {
+  constructor(services: Services & SyncServices, socket: WebSocket) {
     this.services = services;
     this.socket = socket;
     this.timeout = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     socket.on('message', (data) =>
       this.handleMessage(String(data)).catch((error: unknown) => this.closeWithError(error)),
     );
+    // Each ping queues a pong, which would pile up for a client that does not read.
+    socket.on('ping', () => {
+      if (socket.bufferedAmount > MAX_REQUEST_BYTES) socket.terminate();
+    });
     socket.once('close', () => clearTimeout(this.timeout));
   }
 
   private async handleMessage(text: string): Promise<void> {
+    // A client whose session was revoked could otherwise ignore the close frame and go on writing.
+    if (this.socket.readyState !== this.socket.OPEN) return;
     if (this.isHandlingMessage)
       throw new HttpError(429, 'REQUEST_IN_PROGRESS', 'Previous message has not been answered');
     this.isHandlingMessage = true;
@@ -60,6 +67,7 @@ export class SocketConnection {
     if (this.session) throw new HttpError(400, 'ALREADY_AUTHENTICATED', 'Socket is already authenticated');
     const userId = await this.checkSession(token);
     if (this.socket.readyState === this.socket.OPEN) {
+      this.socket.once('close', this.services.limiter.sockets.acquireSlot(userId));
       this.socket.once(
         'close',
         this.services.bus.subscribe(userId, (type, origin) => this.handleNotification(type, origin, token)),
@@ -81,7 +89,6 @@ export class SocketConnection {
     const { userId, token, checkedAt } = this.session;
     if (this.services.getTime() - checkedAt > SESSION_CHECK_INTERVAL_MS) await this.checkSession(token);
     this.timeout.refresh();
-    this.isChangeAnnounced = false;
     try {
       return `{"type":"response","status":200,"body":${await handleSyncRequest(this.services, userId, request, this)}}`;
     } catch (error) {
@@ -93,9 +100,10 @@ export class SocketConnection {
   private handleNotification(type: NotificationType, origin: object | undefined, token: string): void {
     if (type === 'sessions-revoked') {
       this.checkSession(token).catch((error: unknown) => this.closeWithError(error));
-    } else if (origin !== this && !this.isChangeAnnounced) {
-      this.isChangeAnnounced = true;
-      this.socket.send(JSON.stringify({ type: 'changed' } satisfies ServerMessage));
+    } else if (origin !== this && !this.isSendingAnnouncement) {
+      // The client asks for changes only after it has read the announcement, so one unsent covers all.
+      this.isSendingAnnouncement = true;
+      this.socket.send(CHANGED_MESSAGE, () => (this.isSendingAnnouncement = false));
     }
   }
 

@@ -1,15 +1,25 @@
-import { getSpaceOwnerId, memberEntity, type StoredRecord } from '@all-one/sync';
+import {
+  getSpaceOwnerId,
+  memberEntity,
+  splitIntoChunks,
+  type SpaceUsage,
+  type StoredRecord,
+} from '@all-one/sync';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../db/database.ts';
 import type { PushEvent } from '../push/push-events.ts';
 import type { CoreServices } from '../services.ts';
-import { upsertRecords } from './record-table.ts';
+import { upsertRecords, type SpaceState } from './record-table.ts';
 
 export type WriteServices = Pick<CoreServices, 'database' | 'bus' | 'pushQueue' | 'getTime'>;
 
+/** Keeps the delete of a full space far below PostgreSQL's limit on one jsonb value. */
+const MAX_RECORDS_PER_STATEMENT = 10_000;
+
 interface LockedSpace {
   version: number;
+  usage: SpaceUsage;
   readonly memberIds: Set<string>;
 }
 
@@ -40,14 +50,21 @@ export class SpaceWriter {
     `.execute(this.database);
   }
 
-  /** Locks those of `spaceIds` that exist, in a fixed order: private spaces first, then by id. */
-  async lockSpaces(spaceIds: readonly string[]): Promise<void> {
+  /**
+   * Locks those of `spaceIds` that exist, in a fixed order: private spaces first, then by id. With
+   * `memberId`, it locks only that user's spaces, so that naming a space cannot stall its members.
+   */
+  async lockSpaces(spaceIds: readonly string[], memberId?: string): Promise<void> {
     const unlockedIds = [...new Set(spaceIds)].filter((spaceId) => !this.lockedSpaces.has(spaceId));
     if (unlockedIds.length === 0) return;
-    const { rows: spaces } = await sql<{ id: string; version: number }>`
-      select id, version from spaces where id = any(${unlockedIds}) order by id <> owner_id, id for no key update
+    const hasMember = sql`and exists (select from members where space_id = id and user_id = ${memberId})`;
+    const { rows: spaces } = await sql<SpaceState>`
+      select id, version, record_count as "recordCount", content_length as "contentLength"
+      from spaces where id = any(${unlockedIds}) ${memberId ? hasMember : sql``}
+      order by id <> owner_id, id for no key update
     `.execute(this.database);
-    for (const { id, version } of spaces) this.lockedSpaces.set(id, { version, memberIds: new Set() });
+    for (const { id, version, ...usage } of spaces)
+      this.lockedSpaces.set(id, { version, usage, memberIds: new Set() });
 
     // A second statement, so that it sees what was committed while the first waited for a lock.
     const members = await this.database
@@ -63,6 +80,15 @@ export class SpaceWriter {
     return this.lockedSpaces.get(spaceId)?.memberIds ?? new Set();
   }
 
+  getUsage(spaceId: string): SpaceUsage {
+    return this.requireLockedSpace(spaceId).usage;
+  }
+
+  /** It is stored with the next records that are written to the space. */
+  setUsage(spaceId: string, usage: SpaceUsage): void {
+    this.requireLockedSpace(spaceId).usage = usage;
+  }
+
   /** `records` must have distinct keys. Writing a `member` record grants or revokes access. */
   async writeRecords(records: readonly StoredRecord[]): Promise<void> {
     if (records.length === 0) return;
@@ -70,8 +96,14 @@ export class SpaceWriter {
       ...record,
       version: ++this.requireLockedSpace(record.spaceId).version,
     }));
-    await upsertRecords(this.database, versionedRecords, this.now);
-    for (const spaceId of new Set(records.map((record) => record.spaceId))) {
+    const spaceIds = [...new Set(records.map((record) => record.spaceId))];
+    const spaces = spaceIds.map((id) => {
+      const { version, usage } = this.requireLockedSpace(id);
+      return { id, version, ...usage };
+    });
+    for (const chunk of splitIntoChunks(versionedRecords, MAX_RECORDS_PER_STATEMENT))
+      await upsertRecords(this.database, chunk, spaces);
+    for (const spaceId of spaceIds) {
       for (const userId of this.getMemberIds(spaceId)) this.affectedUserIds.add(userId);
     }
     for (const record of records)

@@ -5,8 +5,11 @@ import { HttpError } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
 import { handleSyncRequest } from './exchange.ts';
 import { SocketConnection } from './socket-connection.ts';
+import { UserLimiter } from './user-limiter.ts';
 
 export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
+  const syncServices = { ...services, limiter: new UserLimiter(services.getTime) };
+
   // CORS does not cover sockets. React Native sends the server's own address as the origin.
   async function checkOrigin({ headers: { origin, host } }: FastifyRequest): Promise<void> {
     const isAllowed =
@@ -18,12 +21,12 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
 
   app.post(SYNC_PATH, async (request, reply) => {
     const { userId } = await requireSession(services.auth, request.headers.authorization);
-    return reply.type('application/json').send(await handleSyncRequest(services, userId, request.body));
+    return reply.type('application/json').send(await handleSyncRequest(syncServices, userId, request.body));
   });
 
   app.get(
     SOCKET_PATH,
     { websocket: true, preValidation: checkOrigin },
-    (socket) => void new SocketConnection(services, socket),
+    (socket) => void new SocketConnection(syncServices, socket),
   );
 }

@@ -1,65 +1,70 @@
 import { groupBy } from '../collections.ts';
+import type { RecoveryNotice } from '../data-store.ts';
 import { generateId } from '../ids.ts';
 import type { Operation } from '../protocol.ts';
 import type { StoredRecord } from '../record.ts';
 import type { Schema } from '../schema.ts';
 import { fetchWorkingSet } from '../working-set.ts';
-import { StorageError, type DeviceStorage, type StorageWrites } from './device-storage.ts';
+import {
+  DamagedStorageError,
+  StorageError,
+  type DeviceStorage,
+  type StorageWrites,
+} from './device-storage.ts';
+import {
+  EMPTY_METADATA,
+  METADATA_KEY,
+  readMetadata,
+  STORE_FORMAT_VERSION,
+  type Metadata,
+} from './metadata.ts';
 import { Outbox } from './outbox.ts';
+import { keepPreviousCopies } from './previous-copy.ts';
 import { Replica, type PageSelector } from './replica.ts';
 import type { TabCoordinator } from './tab-coordinator.ts';
 
-/** Raise with a migration when the layout of the stored values changes. */
-const STORE_FORMAT_VERSION = 1;
-const METADATA_KEY = 'metadata';
-
-export interface DownloadState {
-  /** The version reached in each accessible space. */
-  readonly cursors: Readonly<Record<string, number>>;
-  readonly isInitialized: boolean;
-}
-
-interface Metadata {
-  readonly formatVersion: number;
-  /** Changes with every write, so that a tab can tell that its memory is stale. */
-  readonly revision: string;
-  readonly download: DownloadState;
-}
-
-const EMPTY_METADATA: Metadata = {
-  formatVersion: STORE_FORMAT_VERSION,
-  revision: '',
-  download: { cursors: {}, isInitialized: false },
-};
-
 type PageLoader = (selectors: readonly PageSelector[]) => Promise<void>;
+
+interface DatabaseListener {
+  /** Runs after memory has been replaced from storage, or reset. */
+  readonly onReload: () => void;
+  readonly onDamage: () => void;
+}
 
 /** The durable state of one device, and the lock under which each tab keeps its memory equal to it. */
 export class DeviceDatabase {
+  readonly storage: DeviceStorage;
   readonly replica: Replica;
   readonly outbox = new Outbox();
   download = EMPTY_METADATA.download;
+  recovery = EMPTY_METADATA.recovery;
 
   private readonly schema: Schema;
-  private readonly storage: DeviceStorage;
   private readonly tabs: TabCoordinator;
-  private readonly onReload: () => void;
+  private readonly listener: DatabaseListener;
   /** Undefined while memory may differ from storage. */
   private revision: string | undefined;
 
-  constructor(schema: Schema, storage: DeviceStorage, tabs: TabCoordinator, onReload: () => void) {
+  constructor(schema: Schema, storage: DeviceStorage, tabs: TabCoordinator, listener: DatabaseListener) {
     this.replica = new Replica(schema, storage);
     this.schema = schema;
     this.storage = storage;
     this.tabs = tabs;
-    this.onReload = onReload;
+    this.listener = listener;
   }
 
   /** Runs `task` under the storage lock, after reloading whatever another tab has written. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.tabs.runExclusive(async () => {
       await this.reloadIfStale();
-      return task();
+      try {
+        return await task();
+      } catch (error) {
+        // A failed reset leaves memory empty and storage as it was.
+        await this.reloadIfStale();
+        if (error instanceof DamagedStorageError) await this.markDamaged();
+        throw error;
+      }
     });
   }
 
@@ -67,22 +72,30 @@ export class DeviceDatabase {
     return this.tabs.runExclusive(() => this.reloadIfStale());
   }
 
-  /** Call under the lock, once memory reflects `writes`. On failure, memory is reset to storage. */
-  async persistWrites(writes: StorageWrites): Promise<void> {
-    const metadata: Metadata = {
-      formatVersion: STORE_FORMAT_VERSION,
-      revision: generateId(),
-      download: this.download,
-    };
-    this.revision = undefined;
+  /**
+   * Call under the lock, once memory reflects `writes`. On failure memory is reset to storage, after
+   * `rollBack` has undone what must not be shown even if storage cannot be read either.
+   */
+  async persistWrites(writes: StorageWrites, rollBack?: () => void): Promise<void> {
     try {
-      await this.storage.writeValues(writes.set(METADATA_KEY, JSON.stringify(metadata)));
+      await this.commitWrites('writeValues', writes);
     } catch (error) {
-      await this.reloadIfStale();
+      rollBack?.();
+      if (error instanceof DamagedStorageError) await this.resetReplica('storage-repaired');
+      else await this.reloadIfStale();
       throw new StorageError('Write to the device store failed', error);
     }
-    this.revision = metadata.revision;
-    this.tabs.broadcastMessage({ type: 'storage-changed' });
+  }
+
+  /** Call under the lock. Keeps only the outbox, previous copies and `writes`; a fresh download follows. */
+  async resetReplica(notice: RecoveryNotice, writes: StorageWrites = new Map()): Promise<void> {
+    await keepPreviousCopies(this.storage, writes);
+    this.outbox.writeAllEntries(writes);
+    this.replica.clearPages();
+    this.download = EMPTY_METADATA.download;
+    this.recovery = { isDamaged: false, notices: [...new Set([...this.recovery.notices, notice])] };
+    await this.commitWrites('replaceValues', writes);
+    this.listener.onReload();
   }
 
   isLoaded(selector: PageSelector): boolean {
@@ -122,20 +135,63 @@ export class DeviceDatabase {
   private readonly loadUnderLock: PageLoader = (selectors) =>
     this.replica.loadPages([...new Set(selectors.flatMap((selector) => this.replica.findPages(selector)))]);
 
-  private async reloadIfStale(): Promise<void> {
-    const [json] = await this.storage.readValues([METADATA_KEY]);
-    const metadata = json ? (JSON.parse(json) as Metadata) : EMPTY_METADATA;
-    if (metadata.revision === this.revision) return;
-    if (metadata.formatVersion > STORE_FORMAT_VERSION) {
-      throw new StorageError(
-        `Device store has format ${metadata.formatVersion}; this release reads up to ${STORE_FORMAT_VERSION}`,
-      );
-    }
-    await this.outbox.reloadEntries(this.storage);
-    await this.replica.reloadHeaders();
-    await this.loadPendingWorkingSet();
-    this.download = metadata.download;
+  private async commitWrites(method: 'writeValues' | 'replaceValues', writes: StorageWrites): Promise<void> {
+    const metadata: Metadata = {
+      formatVersion: STORE_FORMAT_VERSION,
+      revision: generateId(),
+      pageCount: this.replica.pageCount,
+      outboxEntryCount: this.outbox.entryCount,
+      download: this.download,
+      recovery: this.recovery,
+    };
+    this.revision = undefined;
+    await this.storage[method](writes.set(METADATA_KEY, JSON.stringify(metadata)));
     this.revision = metadata.revision;
-    this.onReload();
+    this.tabs.broadcastMessage({ type: 'storage-changed' });
+  }
+
+  /** The mark is stored, so that the tab that syncs learns of it. */
+  private async markDamaged(): Promise<void> {
+    if (this.recovery.isDamaged) return;
+    this.recovery = { ...this.recovery, isDamaged: true };
+    await this.persistWrites(new Map());
+    this.listener.onDamage();
+  }
+
+  private async reloadIfStale(): Promise<void> {
+    const metadata = await readMetadata(this.storage);
+    if (!metadata) return this.recoverWithoutMetadata();
+    if (metadata.revision === this.revision) return;
+
+    const hasOutboxState = await this.outbox.reloadEntries(this.storage);
+    this.recovery = metadata.recovery;
+    if (this.outbox.entryCount < metadata.outboxEntryCount) return this.resetReplica('edits-lost');
+    if (!hasOutboxState || !(await this.reloadReplica(metadata)))
+      return this.resetReplica('storage-repaired');
+    this.revision = metadata.revision;
+    this.listener.onReload();
+  }
+
+  /** A file that is damaged while the app runs may yield less of the outbox than memory still has. */
+  private async recoverWithoutMetadata(): Promise<void> {
+    const isMemoryComplete = this.revision !== undefined;
+    const entryCountInMemory = this.outbox.entryCount;
+    const rollBack = this.outbox.createSavepoint();
+    await this.outbox.reloadEntries(this.storage);
+    if (this.outbox.entryCount < entryCountInMemory) rollBack();
+    await this.resetReplica(isMemoryComplete ? 'storage-repaired' : 'edits-lost');
+  }
+
+  /** Returns false if damage leaves no consistent view to show. */
+  private async reloadReplica({ pageCount, download }: Metadata): Promise<boolean> {
+    try {
+      await this.replica.reloadHeaders(pageCount);
+      this.download = download;
+      await this.loadPendingWorkingSet();
+      return true;
+    } catch (error) {
+      if (error instanceof DamagedStorageError) return false;
+      throw error;
+    }
   }
 }

@@ -1,7 +1,12 @@
 import { deleteDB, openDB } from 'idb';
-import type { DeviceStorage } from './device-storage.ts';
+import { convertStorageErrors, type DeviceStorage, type StorageWrites } from './device-storage.ts';
 
 const STORE_NAME = 'entries';
+
+/** Browsers keep a large value in a file of its own, and report its loss this way. */
+function isDamage(error: unknown): boolean {
+  return error instanceof DOMException && error.name === 'NotReadableError';
+}
 
 export async function openIndexedDbStorage(name: string): Promise<DeviceStorage> {
   const database = await openDB<{ [STORE_NAME]: { key: string; value: string } }>(name, 1, {
@@ -10,23 +15,28 @@ export async function openIndexedDbStorage(name: string): Promise<DeviceStorage>
     blocking: (): void => database.close(),
   });
 
-  return {
-    readValues(keys) {
+  async function commitWrites(writes: StorageWrites, { clear }: { clear: boolean }): Promise<void> {
+    const { store, done } = database.transaction(STORE_NAME, 'readwrite', { durability: 'strict' });
+    const clearing = clear && store.clear();
+    const requests = [...writes].map(([key, value]) =>
+      value === null ? store.delete(key) : store.put(value, key),
+    );
+    await Promise.all([clearing, ...requests, done]);
+  }
+
+  const storage: DeviceStorage = {
+    async readValues(keys) {
       const { store } = database.transaction(STORE_NAME);
       return Promise.all(keys.map((key) => store.get(key)));
     },
-    scanValues: (prefix) => database.getAll(STORE_NAME, IDBKeyRange.bound(prefix, `${prefix}\uFFFF`)),
-    async writeValues(writes) {
-      const { store, done } = database.transaction(STORE_NAME, 'readwrite', { durability: 'strict' });
-      const requests = [...writes].map(([key, value]) =>
-        value === null ? store.delete(key) : store.put(value, key),
-      );
-      await Promise.all([...requests, done]);
-    },
+    scanValues: async (prefix) => database.getAll(STORE_NAME, IDBKeyRange.bound(prefix, `${prefix}\uFFFF`)),
+    writeValues: (writes) => commitWrites(writes, { clear: false }),
+    replaceValues: (writes) => commitWrites(writes, { clear: true }),
     close: async () => database.close(),
     async destroy() {
       database.close();
       await deleteDB(name);
     },
   };
+  return convertStorageErrors(storage, isDamage);
 }

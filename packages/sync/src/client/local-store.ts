@@ -2,13 +2,14 @@ import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
 import type { DeferredTransaction } from '../data-store.ts';
 import { generateId } from '../ids.ts';
-import { findHighestStamp, isCreateOperation, markRevivals } from '../prepare.ts';
-import type { Operation, SyncResponse } from '../protocol.ts';
+import { dependsOnDeferred, findHighestStamp, markRevivals } from '../prepare.ts';
+import type { Operation, SyncRequest, SyncResponse } from '../protocol.ts';
 import type { RecordKey } from '../record.ts';
 import type { Schema } from '../schema.ts';
 import { parseOperations } from '../validate.ts';
 import { DeviceDatabase } from './device-database.ts';
 import type { DeviceStorage, StorageWrites } from './device-storage.ts';
+import type { DownloadState } from './metadata.ts';
 import { OptimisticView } from './optimistic-view.ts';
 import type { DraftTransaction } from './outbox.ts';
 import type { TabCoordinator } from './tab-coordinator.ts';
@@ -44,9 +45,10 @@ export class LocalStore {
   constructor(options: LocalStoreOptions, onChange: () => void) {
     this.options = options;
     this.onChange = onChange;
-    this.database = new DeviceDatabase(options.schema, options.storage, options.tabs, () =>
-      this.rebaseView(undefined),
-    );
+    this.database = new DeviceDatabase(options.schema, options.storage, options.tabs, {
+      onReload: () => this.rebaseView(undefined),
+      onDamage: onChange,
+    });
     this.view = new OptimisticView(options.schema, this.database, options.userId);
   }
 
@@ -66,6 +68,10 @@ export class LocalStore {
     };
   }
 
+  renumberOutbox(): Promise<void> {
+    return this.updateOutbox((writes) => this.database.outbox.renumberQueue(writes));
+  }
+
   /** Commits the deferred transactions whose tab or process has ended. */
   async commitOrphanedTransactions(): Promise<void> {
     const drafts = this.database.outbox.listDeferred();
@@ -74,8 +80,15 @@ export class LocalStore {
     await this.commitDeferred(drafts.filter((draft) => !openTabIds.has(draft.deferringTabId)));
   }
 
-  /** Stores `response`. The server has handled every transaction up to `handledNumber`. */
-  async applyResponse({ spaces, rejections, hasMore }: SyncResponse, handledNumber: number): Promise<void> {
+  /**
+   * Stores the response to `request`. The server has handled every transaction up to `handledNumber`.
+   * Returns false, and stores nothing, if the replica was reset while the request was in flight.
+   */
+  async applyResponse(
+    request: SyncRequest,
+    { epoch, spaces, rejections, hasMore }: SyncResponse,
+    handledNumber: number,
+  ): Promise<boolean> {
     const { database } = this;
     const records = spaces.flatMap((space) =>
       space.records.map((record) => ({ spaceId: space.id, ...record })),
@@ -83,7 +96,9 @@ export class LocalStore {
     const cursors = Object.fromEntries(spaces.map((space) => [space.id, space.cursor]));
     const rejectedNumbers = new Set(rejections.map(({ number }) => number));
 
-    await database.runExclusive(async () => {
+    return database.runExclusive(async () => {
+      const isSameOutbox = handledNumber === 0 || request.outboxId === database.outbox.id;
+      if (!isSameOutbox || !dequal(request.cursors, database.download.cursors)) return false;
       await database.replica.loadPages(database.replica.findCoveringPages(records));
       const writes: StorageWrites = new Map();
       const previous = database.download;
@@ -95,8 +110,8 @@ export class LocalStore {
         ({ number }) => rejectedNumbers.has(number) || (!hasMore && number <= handledNumber),
         writes,
       );
-      database.download = { cursors, isInitialized: previous.isInitialized || !hasMore };
-      if (writes.size === 0 && dequal(previous, database.download)) return;
+      database.download = { epoch, cursors, isInitialized: previous.isInitialized || !hasMore };
+      if (writes.size === 0 && dequal(previous, database.download)) return true;
 
       // The view goes first: the server holds these records, so showing them needs no local write.
       try {
@@ -105,6 +120,7 @@ export class LocalStore {
       } finally {
         await database.persistWrites(writes);
       }
+      return true;
     });
   }
 
@@ -115,9 +131,15 @@ export class LocalStore {
     const editedAt = this.options.getTime();
     return this.runInOrder(async () => {
       const parsedOperations = parseOperations(this.options.schema, candidates);
-      await this.database.loadWorkingSet(parsedOperations);
-      const operations = markRevivals(parsedOperations, this.view);
-      await this.commitDeferred(this.findDeferredDeletesRevivedBy(operations));
+      let operations: Operation[];
+      let download: DownloadState;
+      // A response that is stored during these waits can add to the working set.
+      do {
+        ({ download } = this.database);
+        await this.database.loadWorkingSet(parsedOperations);
+        operations = markRevivals(parsedOperations, this.view);
+        await this.commitDeferred(this.findPrerequisites(operations));
+      } while (download !== this.database.download);
 
       const minStamp = findHighestStamp(operations, this.database.replica);
       const draft = { id: generateId(), editedAt, minStamp, operations, deferringTabId };
@@ -127,11 +149,10 @@ export class LocalStore {
     });
   }
 
-  /** Such a delete must be queued first, or it would later delete the revived record. */
-  private findDeferredDeletesRevivedBy(operations: readonly Operation[]): DraftTransaction[] {
-    const revivals = operations.filter((operation) => isCreateOperation(operation) && operation.revive);
-    const deletionMarks = new Set(revivals.map((operation) => this.view.getRecord(operation)?.deletionMark));
-    return this.database.outbox.listDeferred().filter((draft) => deletionMarks.has(draft.id));
+  private findPrerequisites(operations: readonly Operation[]): DraftTransaction[] {
+    return this.database.outbox
+      .listDeferred()
+      .filter((deferred) => dependsOnDeferred(operations, deferred, this.view));
   }
 
   private saveDraft(draft: DraftTransaction): Promise<void> {
@@ -169,9 +190,10 @@ export class LocalStore {
 
   private async updateOutbox(mutate: (writes: StorageWrites) => void): Promise<void> {
     await this.database.runExclusive(async () => {
+      const rollBack = this.database.outbox.createSavepoint();
       const writes: StorageWrites = new Map();
       mutate(writes);
-      await this.database.persistWrites(writes);
+      await this.database.persistWrites(writes, rollBack);
     });
     this.onChange();
   }

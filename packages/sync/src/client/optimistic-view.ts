@@ -1,13 +1,17 @@
 import { applyTransaction } from '../apply.ts';
 import type { Actor } from '../authorize.ts';
+import { MAX_MEMBERS_PER_SPACE } from '../limits.ts';
 import { LiveQueryRegistry } from '../live-queries.ts';
 import { memberEntity } from '../member.ts';
+import { isCreateOperation } from '../prepare.ts';
+import type { Operation } from '../protocol.ts';
 import type { QuerySource } from '../query-result.ts';
 import type { Query } from '../query.ts';
 import { RecordLayer } from '../record-layer.ts';
-import type { RecordKey, RecordReader, RecordRef, StoredRecord } from '../record.ts';
-import { RejectionError } from '../rejection.ts';
+import { isLive, type RecordKey, type RecordReader, type RecordRef, type StoredRecord } from '../record.ts';
+import { assertWithinLimit, RejectionError } from '../rejection.ts';
 import type { Schema } from '../schema.ts';
+import { SpaceUsageTracker, type SpaceUsage } from '../space-usage.ts';
 import type { DeviceDatabase } from './device-database.ts';
 import type { DraftTransaction } from './outbox.ts';
 
@@ -21,6 +25,7 @@ export class OptimisticView implements QuerySource, RecordReader {
   private readonly database: DeviceDatabase;
   private readonly actor: Actor;
   private overlay: RecordLayer;
+  private usage: SpaceUsageTracker;
   /** Shared spaces that the user has left, in a transaction that is still pending. */
   private leftSpaceIds = new Set<string>();
 
@@ -29,6 +34,7 @@ export class OptimisticView implements QuerySource, RecordReader {
     this.database = database;
     this.actor = { userId, isMemberOf: (spaceId) => typeof database.download.cursors[spaceId] === 'number' };
     this.overlay = new RecordLayer(database.replica);
+    this.usage = new SpaceUsageTracker(schema, this.getConfirmedUsage);
   }
 
   getRecord(key: RecordKey): StoredRecord | undefined {
@@ -49,8 +55,14 @@ export class OptimisticView implements QuerySource, RecordReader {
       .filter((record) => !this.leftSpaceIds.has(record.spaceId));
   }
 
+  /** Returns the records that pending transactions have changed. */
+  listPendingRecords(): StoredRecord[] {
+    return this.overlay.listOwnRecords();
+  }
+
   /** Lays one more transaction on top, or throws a `RejectionError`. */
   pushTransaction(draft: DraftTransaction): void {
+    for (const operation of draft.operations) this.assertRoomForMember(operation);
     const leftSpaceCount = this.leftSpaceIds.size;
     const changedRecords = this.applyDraft(draft);
     if (this.leftSpaceIds.size === leftSpaceCount) this.queries.publishChanges(changedRecords);
@@ -65,6 +77,7 @@ export class OptimisticView implements QuerySource, RecordReader {
     const previousRecords = this.overlay.listOwnRecords();
     const hadLeftSpaces = this.leftSpaceIds.size > 0;
     this.overlay = new RecordLayer(this.database.replica);
+    this.usage = new SpaceUsageTracker(this.schema, this.getConfirmedUsage);
     this.leftSpaceIds = new Set();
     for (const draft of pending) {
       try {
@@ -78,12 +91,35 @@ export class OptimisticView implements QuerySource, RecordReader {
     else this.queries.publishChanges([...changedKeys, ...previousRecords, ...this.overlay.listOwnRecords()]);
   }
 
-  private applyDraft({ id, operations }: DraftTransaction): StoredRecord[] {
+  private assertRoomForMember(operation: Operation): void {
+    if (operation.entity !== memberEntity.name || !isCreateOperation(operation)) return;
+    const { entity, spaceId } = operation;
+    const pendingChange = this.listPendingRecords()
+      .filter((record) => record.entity === entity && record.spaceId === spaceId)
+      .reduce((total, record) => total + (isLive(record) ? 1 : -1), 0);
+    const memberCount = this.database.replica.countLiveRecords({ entity, spaceId }) + pendingChange;
+    assertWithinLimit('members of a space', memberCount + 1, MAX_MEMBERS_PER_SPACE);
+  }
+
+  /** Page headers have the count. The length of confirmed content is left to the server to check. */
+  private readonly getConfirmedUsage = (spaceId: string): SpaceUsage => ({
+    recordCount: this.schema.entities
+      .filter((entity) => !entity.serverManaged)
+      .reduce(
+        (total, { name }) => total + this.database.replica.countLiveRecords({ entity: name, spaceId }),
+        0,
+      ),
+    contentLength: 0,
+  });
+
+  private applyDraft({ id, operations, editedAt }: DraftTransaction): StoredRecord[] {
     const records = applyTransaction(this.schema, this.overlay, this.actor, {
       id,
       operations,
       stamp: PENDING_STAMP,
+      appliedAt: editedAt,
     });
+    this.usage.countChanges(this.overlay, records);
     this.overlay.putRecords(records);
     for (const operation of operations) {
       const isLeaving =

@@ -1,7 +1,9 @@
+import { type } from 'arktype';
 import { generateId } from '../ids.ts';
 import { MAX_TRANSACTION_LENGTH, MAX_TRANSACTIONS_PER_REQUEST } from '../limits.ts';
-import type { Transaction } from '../protocol.ts';
+import { operationType, transactionHeaderType, type Transaction } from '../protocol.ts';
 import type { DeviceStorage, StorageWrites } from './device-storage.ts';
+import { salvageValues } from './stored-values.ts';
 
 const STATE_KEY = 'outbox';
 const QUEUED_PREFIX = 'queued/';
@@ -13,9 +15,12 @@ export interface DraftTransaction extends Omit<Transaction, 'number'> {
   readonly deferringTabId?: string;
 }
 
-interface OutboxState {
-  readonly id: string;
-  readonly lastNumber: number;
+const stateType = type({ id: 'string', lastNumber: 'number' });
+const queuedType = transactionHeaderType.merge({ operations: operationType.array() });
+const deferredType = queuedType.omit('number').merge({ deferringTabId: 'string' });
+
+function createState(): typeof stateType.infer {
+  return { id: generateId(), lastNumber: 0 };
 }
 
 function getQueuedKey({ number }: Transaction): string {
@@ -27,7 +32,7 @@ function getQueuedKey({ number }: Transaction): string {
  * ones. Each mutator updates memory and adds what must be persisted to `writes`.
  */
 export class Outbox {
-  private state: OutboxState = { id: generateId(), lastNumber: 0 };
+  private state = createState();
   private queue: Transaction[] = [];
   private deferredById = new Map<string, DraftTransaction>();
 
@@ -35,19 +40,27 @@ export class Outbox {
     return this.state.id;
   }
 
+  get lastNumber(): number {
+    return this.state.lastNumber;
+  }
+
+  get entryCount(): number {
+    return this.queue.length + this.deferredById.size;
+  }
+
   get queuedCount(): number {
     return this.queue.length;
   }
 
-  async reloadEntries(storage: DeviceStorage): Promise<void> {
-    const [stateJson] = await storage.readValues([STATE_KEY]);
-    const queue = (await storage.scanValues(QUEUED_PREFIX)).map((json) => JSON.parse(json) as Transaction);
-    const deferred = (await storage.scanValues(DEFERRED_PREFIX)).map(
-      (json) => JSON.parse(json) as DraftTransaction,
-    );
-    this.state = stateJson ? (JSON.parse(stateJson) as OutboxState) : { id: generateId(), lastNumber: 0 };
+  /** Skips damaged entries, which the caller notices by `entryCount`. Returns false if the state is lost. */
+  async reloadEntries(storage: DeviceStorage): Promise<boolean> {
+    const [state] = await salvageValues(storage, STATE_KEY, stateType.allows);
+    const queue = await salvageValues(storage, QUEUED_PREFIX, queuedType.allows);
+    const deferred = await salvageValues(storage, DEFERRED_PREFIX, deferredType.allows);
+    this.state = state ?? { ...createState(), lastNumber: queue.at(-1)?.number ?? 0 };
     this.queue = queue;
     this.deferredById = new Map(deferred.map((draft) => [draft.id, draft]));
+    return state !== undefined || queue.length === 0;
   }
 
   listDeferred(): DraftTransaction[] {
@@ -96,6 +109,34 @@ export class Outbox {
   removeQueued(shouldRemove: (transaction: Transaction) => boolean, writes: StorageWrites): void {
     for (const transaction of this.queue.filter(shouldRemove)) writes.set(getQueuedKey(transaction), null);
     this.queue = this.queue.filter((transaction) => !shouldRemove(transaction));
+  }
+
+  /** Continues under a new id, numbered from 1, because the server cannot follow the present numbering. */
+  renumberQueue(writes: StorageWrites): void {
+    const { queue } = this;
+    this.removeQueued(() => true, writes);
+    this.state = createState();
+    writes.set(STATE_KEY, JSON.stringify(this.state));
+    for (const transaction of queue) this.enqueueDraft(transaction, writes);
+  }
+
+  /** Adds the whole outbox to `writes`, for a store that is being rebuilt. */
+  writeAllEntries(writes: StorageWrites): void {
+    writes.set(STATE_KEY, JSON.stringify(this.state));
+    for (const transaction of this.queue) writes.set(getQueuedKey(transaction), JSON.stringify(transaction));
+    for (const draft of this.listDeferred()) this.addDraft(draft, writes);
+  }
+
+  /** Returns a function that puts memory back as it is now. */
+  createSavepoint(): () => void {
+    const { state } = this;
+    const queue = [...this.queue];
+    const deferredById = new Map(this.deferredById);
+    return () => {
+      this.state = state;
+      this.queue = queue;
+      this.deferredById = deferredById;
+    };
   }
 
   private enqueueDraft(

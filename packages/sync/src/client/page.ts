@@ -1,8 +1,10 @@
+import { type } from 'arktype';
 import { compareStrings } from '../collections.ts';
 import type { Entity } from '../entity.ts';
 import { generateId } from '../ids.ts';
-import { BUILT_IN_INDEXES, getIndexKey, type KeyFilter } from '../query.ts';
-import type { StoredRecord } from '../record.ts';
+import { BUILT_IN_INDEXES, DELETED_AT_INDEX, getIndexKey, type KeyFilter } from '../query.ts';
+import { isLive, type StoredRecord } from '../record.ts';
+import { parseStoredValue } from './stored-values.ts';
 
 // IndexedDB costs about the same per value whatever its size, so records are stored in pages.
 const MAX_PAGE_SIZE = 256;
@@ -10,17 +12,20 @@ const MAX_PAGE_SIZE = 256;
 type KeyRange = readonly [min: string, max: string];
 
 /** What is known of a page without loading it. */
-export interface PageHeader {
-  readonly pageId: string;
-  readonly spaceId: string;
-  readonly entity: string;
+export const pageHeaderType = type({
+  pageId: 'string',
+  spaceId: 'string',
+  entity: 'string',
   /** The page holds the ids from this one up to the next page's `firstId`. */
-  readonly firstId: string;
+  firstId: 'string',
   /** Changes with every write, which tells another tab to reload the page. */
-  readonly revision: string;
+  revision: 'string',
+  liveCount: 'number',
   /** Per index, the range of the page's keys, or null if it has none. */
-  readonly keyRanges: Readonly<Record<string, KeyRange | null>>;
-}
+  keyRanges: type.object.as<Readonly<Record<string, KeyRange | null>>>(),
+});
+
+export type PageHeader = Readonly<typeof pageHeaderType.infer>;
 
 /** A run of one entity's records in one space. */
 export interface Page {
@@ -31,7 +36,7 @@ export interface Page {
 
 export function createEmptyPage(spaceId: string, entity: string): Page {
   return {
-    header: { pageId: generateId(), spaceId, entity, firstId: '', revision: '', keyRanges: {} },
+    header: { pageId: generateId(), spaceId, entity, firstId: '', revision: '', liveCount: 0, keyRanges: {} },
     records: new Map(),
   };
 }
@@ -72,7 +77,7 @@ export function rebuildPage(
 ): Page[] {
   const sortedRecords = [...records].sort((left, right) => compareStrings(left.id, right.id));
   const pageSize = Math.ceil(sortedRecords.length / Math.ceil(sortedRecords.length / MAX_PAGE_SIZE));
-  const indexNames = [...BUILT_IN_INDEXES, ...Object.keys(entity?.indexes ?? {})];
+  const indexNames = [...BUILT_IN_INDEXES, DELETED_AT_INDEX, ...Object.keys(entity?.indexes ?? {})];
   const pages: Page[] = [];
   for (let offset = 0; offset < sortedRecords.length; offset += pageSize) {
     const pageRecords = sortedRecords.slice(offset, offset + pageSize);
@@ -80,8 +85,9 @@ export function rebuildPage(
       indexNames.map((index) => [index, computeKeyRange(entity, index, pageRecords)]),
     );
     const identity = offset === 0 ? {} : { pageId: generateId(), firstId: pageRecords[0]!.id };
+    const liveCount = pageRecords.filter(isLive).length;
     pages.push({
-      header: { ...header, ...identity, revision: generateId(), keyRanges },
+      header: { ...header, ...identity, revision: generateId(), liveCount, keyRanges },
       records: new Map(pageRecords.map((record) => [record.id, record])),
     });
   }
@@ -95,27 +101,43 @@ type RecordTuple = [
   stamps: StoredRecord['stamps'],
   addedBy: StoredRecord['addedBy'],
   deletionMark: StoredRecord['deletionMark'],
+  deletedAt: StoredRecord['deletedAt'],
 ];
+
+const RECORD_TUPLE_LENGTH: RecordTuple['length'] = 7;
+
+// A shallow check, because opening a screen runs it on every record that it loads.
+function isRecordTuples(value: unknown): value is RecordTuple[] {
+  return (
+    Array.isArray(value) &&
+    value.every((tuple) => Array.isArray(tuple) && tuple.length >= RECORD_TUPLE_LENGTH)
+  );
+}
 
 export function encodeRecords(records: Iterable<StoredRecord>): string {
   return JSON.stringify(
-    Array.from(records, ({ id, parentId, fields, stamps, addedBy, deletionMark }): RecordTuple => [
+    Array.from(records, ({ id, parentId, fields, stamps, addedBy, deletionMark, deletedAt }): RecordTuple => [
       id,
       parentId,
       fields,
       stamps,
       addedBy,
       deletionMark,
+      deletedAt,
     ]),
   );
 }
 
-export function decodeRecords({ spaceId, entity }: PageHeader, json: string): Map<string, StoredRecord> {
-  const tuples = JSON.parse(json) as RecordTuple[];
+/** Throws a `DamagedStorageError` if `json` is missing or malformed. */
+export function decodeRecords(
+  { spaceId, entity }: PageHeader,
+  json: string | undefined,
+): Map<string, StoredRecord> {
+  const tuples = parseStoredValue('page', json, isRecordTuples);
   return new Map(
-    tuples.map(([id, parentId, fields, stamps, addedBy, deletionMark]) => [
+    tuples.map(([id, parentId, fields, stamps, addedBy, deletionMark, deletedAt]) => [
       id,
-      { spaceId, entity, id, parentId, fields, stamps, addedBy, deletionMark },
+      { spaceId, entity, id, parentId, fields, stamps, addedBy, deletionMark, deletedAt },
     ]),
   );
 }

@@ -1,17 +1,19 @@
+import { getParentKey } from '../apply.ts';
 import { compareStrings, getOrInsert, groupBy } from '../collections.ts';
 import type { KeyFilter } from '../query.ts';
 import type { RecordKey, RecordReader, RecordRef, StoredRecord } from '../record.ts';
 import type { Schema } from '../schema.ts';
-import { StorageError, type DeviceStorage, type StorageWrites } from './device-storage.ts';
+import { DamagedStorageError, type DeviceStorage, type StorageWrites } from './device-storage.ts';
 import {
   createEmptyPage,
   decodeRecords,
   encodeRecords,
   mayMatch,
+  pageHeaderType,
   rebuildPage,
   type Page,
-  type PageHeader,
 } from './page.ts';
+import { ignoreDamage, parseStoredValue } from './stored-values.ts';
 
 const HEADER_PREFIX = 'header/';
 const PAGE_PREFIX = 'page/';
@@ -56,12 +58,18 @@ export class Replica implements RecordReader {
     this.storage = storage;
   }
 
+  get pageCount(): number {
+    return this.listAllPages().length;
+  }
+
   /** Reads the headers, and after the first call also the pages that another tab has written. */
-  async reloadHeaders(): Promise<void> {
+  async reloadHeaders(expectedCount: number): Promise<void> {
     const knownPages = new Map(this.listAllPages().map((page) => [page.header.revision, page]));
-    const headers = (await this.storage.scanValues(HEADER_PREFIX)).map(
-      (json) => JSON.parse(json) as PageHeader,
+    const headers = (await this.storage.scanValues(HEADER_PREFIX)).map((json) =>
+      parseStoredValue('page header', json, pageHeaderType.allows),
     );
+    if (headers.length !== expectedCount)
+      throw new DamagedStorageError(`Device store has ${headers.length} of ${expectedCount} page headers`);
     headers.sort((left, right) => compareStrings(left.firstId, right.firstId));
     const pages = headers.map((header) => knownPages.get(header.revision) ?? { header, records: undefined });
     if (this.isOpen) await this.loadPages(pages.filter(({ header }) => !knownPages.has(header.revision)));
@@ -69,6 +77,23 @@ export class Replica implements RecordReader {
     this.isOpen = true;
     this.tables = new Map();
     for (const page of pages) this.getTable(page.header).push(page);
+  }
+
+  /** Forgets every page. The caller removes them from storage. */
+  clearPages(): void {
+    this.tables = new Map();
+    this.isOpen = false;
+  }
+
+  countLiveRecords(selector: PageSelector): number {
+    return this.findPages(selector).reduce((total, { header }) => total + header.liveCount, 0);
+  }
+
+  /** Returns the records of every page that is not damaged. */
+  async salvageRecords(): Promise<StoredRecord[]> {
+    const pages = this.listAllPages();
+    for (const page of pages) await ignoreDamage(() => this.loadPages([page]));
+    return pages.flatMap((page) => [...(page.records?.values() ?? [])]);
   }
 
   findPages({ entity, spaceId, filter }: PageSelector): Page[] {
@@ -92,10 +117,7 @@ export class Replica implements RecordReader {
       unloadedPages.map(({ header }) => PAGE_PREFIX + header.pageId),
     );
     unloadedPages.forEach((page, index) => {
-      const json = values[index];
-      if (json === undefined)
-        throw new StorageError(`Page ${page.header.pageId} is missing from the device store`);
-      page.records = decodeRecords(page.header, json);
+      page.records = decodeRecords(page.header, values[index]);
     });
   }
 
@@ -111,6 +133,10 @@ export class Replica implements RecordReader {
   }
 
   listChildren(parent: RecordRef, childEntity: string): StoredRecord[] {
+    const entity = this.schema.findEntity(childEntity);
+    const parentKey = entity && getParentKey(entity, { spaceId: parent.spaceId, parentId: parent.id });
+    // A parent that is still pending has no confirmed children, and no pages were loaded for it.
+    if (!parentKey || !this.getRecord(parentKey)) return [];
     const filter = { index: 'parentId', keys: [parent.id] };
     return this.listRecords({ entity: childEntity, spaceId: parent.spaceId, filter }).filter(
       (record) => record.parentId === parent.id,

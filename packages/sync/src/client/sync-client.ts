@@ -6,14 +6,17 @@ import type {
   DeferredTransaction,
   LiveQuery,
   Observable,
+  Recovery,
   SyncStatus,
   Unsubscribe,
 } from '../data-store.ts';
+import type { DeletedRecord } from '../deleted-query.ts';
 import type { Entity } from '../entity.ts';
 import type { Operation, Rejection } from '../protocol.ts';
 import type { Query } from '../query.ts';
 import { SyncExchange } from './exchange.ts';
 import { LocalStore, type LocalStoreOptions } from './local-store.ts';
+import { dismissNotice, exportPreviousCopy } from './recovery.ts';
 import { SyncLoop } from './sync-loop.ts';
 import type { TabMessage } from './tab-coordinator.ts';
 import type { SyncTransport } from './transport.ts';
@@ -24,6 +27,7 @@ export interface SyncClientOptions extends LocalStoreOptions {
 
 interface SyncClientEvents {
   status: () => void;
+  storeChanged: () => void;
   rejections: (rejections: readonly Rejection[]) => void;
 }
 
@@ -32,6 +36,18 @@ export class SyncClient implements DataStore {
   readonly status: Observable<SyncStatus> = {
     getSnapshot: () => this.currentStatus,
     subscribe: (listener) => this.events.on('status', listener),
+  };
+
+  readonly recovery: Recovery = {
+    notices: {
+      getSnapshot: () => this.store.database.recovery.notices,
+      subscribe: (listener) => this.events.on('storeChanged', listener),
+    },
+    exportPreviousCopy: () => exportPreviousCopy(this.store),
+    dismissNotice: async (notice) => {
+      await dismissNotice(this.store, notice);
+      this.events.emit('storeChanged');
+    },
   };
 
   private readonly options: SyncClientOptions;
@@ -60,12 +76,18 @@ export class SyncClient implements DataStore {
     this.options = options;
     this.store = new LocalStore(options, () => {
       this.updateStatus(this.currentStatus.connection);
+      this.events.emit('storeChanged');
       this.loop?.flushOutbox();
     });
   }
 
   query<E extends Entity>(query: Query<E>): LiveQuery<E> {
     return this.store.view.queries.createLiveQuery(query);
+  }
+
+  queryDeleted(entities: readonly Entity[]): Observable<readonly DeletedRecord[] | undefined> {
+    const { userId, getTime } = this.options;
+    return this.store.view.queries.createDeletedQuery({ entities, userId, getTime });
   }
 
   transact(operations: readonly Operation[]): Promise<void> {
@@ -137,8 +159,13 @@ export class SyncClient implements DataStore {
   }
 
   private updateStatus(connection: ConnectionState): void {
-    const { outbox, download } = this.store.database;
-    const status = { connection, pendingCount: outbox.queuedCount, isInitialized: download.isInitialized };
+    const { outbox, download, recovery } = this.store.database;
+    const status: SyncStatus = {
+      connection,
+      pendingCount: outbox.queuedCount,
+      isInitialized: download.isInitialized,
+      ...(recovery.isDamaged && { isDamaged: true }),
+    };
     if (dequal(status, this.currentStatus)) return;
     this.currentStatus = status;
     this.events.emit('status');

@@ -19,6 +19,8 @@ function classifyError(error: unknown): ConnectionState {
   if (error instanceof StorageError) return 'storage-error';
   if (error instanceof HttpStatusError && error.status === 401) return 'unauthorized';
   if (error instanceof HttpStatusError && error.status === 426) return 'outdated';
+  // A rate limit only slows the queue down.
+  if (error instanceof HttpStatusError && error.status === 429) return 'online';
   return 'offline';
 }
 

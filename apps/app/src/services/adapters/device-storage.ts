@@ -3,8 +3,9 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 export async function openDeviceStorage(name: string): Promise<Pick<SyncClientOptions, 'storage' | 'tabs'>> {
   const fileName = `${name}.db`;
-  const storage = await openSqliteStorage(await openDatabaseAsync(fileName), () =>
-    deleteDatabaseAsync(fileName),
+  const storage = await openSqliteStorage(
+    () => openDatabaseAsync(fileName),
+    () => deleteDatabaseAsync(fileName),
   );
   return { storage, tabs: createSingleTabCoordinator() };
 }

@@ -1,8 +1,18 @@
+-- One row. After a restore from a backup, `update sync_epoch set id = default` makes devices download afresh.
+create table sync_epoch (
+  id uuid not null default gen_random_uuid()
+);
+create unique index sync_epoch_single_row_idx on sync_epoch ((true));
+insert into sync_epoch default values;
+
 create table spaces (
   id text collate "C" primary key,
   owner_id text not null references profiles on delete cascade,
   -- Raised once per changed record, under this row's lock.
-  version bigint not null default 0
+  version bigint not null default 0,
+  -- Of the live records, for the limits on a space.
+  record_count integer not null default 0,
+  content_length bigint not null default 0
 );
 create index spaces_owner_id_idx on spaces (owner_id);
 
@@ -24,7 +34,10 @@ create table records (
   stamps jsonb not null,
   added_by text,
   deletion_mark text,
-  deleted_at timestamptz,
+  -- Epoch milliseconds, like the stamps.
+  deleted_at bigint,
+  -- Bounds a response without reading the fields that it leaves out.
+  content_bytes integer not null generated always as (coalesce(octet_length(fields::text), 0)) stored,
   primary key (space_id, entity, id),
   check ((deletion_mark is null) = (deleted_at is null)),
   check (fields is not null or deletion_mark is not null)
@@ -39,7 +52,9 @@ create table outboxes (
   user_id text not null references profiles on delete cascade,
   id text not null,
   last_number bigint not null default 0,
+  last_transaction_id text not null default '',
   last_stamp bigint not null default 0,
+  used_at timestamptz not null default now(),
   -- Kept until a later request shows that the device has received them.
   rejections jsonb not null default '[]',
   primary key (user_id, id)
