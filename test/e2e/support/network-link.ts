@@ -17,13 +17,13 @@ function createDelayStream(getDelayMs) {
 }
 
 /** A TCP proxy between one browser and the server, so that a test can really cut or slow the connection. */
-export async function startNetworkLink(serverPort) {
+export async function startNetworkLink(serverPort, serverHost = '127.0.0.1') {
   const openSockets = new Set();
   let isCut = false;
   let delayMs = 0;
   const proxy = createServer({ noDelay: true }, (client) => {
     if (isCut) return client.destroy();
-    const upstream = connect({ port: serverPort, host: '127.0.0.1', noDelay: true });
+    const upstream = connect({ port: serverPort, host: serverHost, noDelay: true });
     for (const [socket, peer] of [
       [client, upstream],
       [upstream, client],
