@@ -22,7 +22,9 @@ export class TestDevice {
   isDroppingResponses = false;
   clockOffsetMs = 0;
   rejections = [];
-  #path = join(tmpdir(), `all-one-${randomUUID()}.db`);
+  /** `{ request, response }` of the first exchange since this was last cleared. */
+  firstExchange;
+  path = join(tmpdir(), `all-one-${randomUUID()}.db`);
   #requestCount = 0;
   #lastCompleteRequest = 0;
 
@@ -61,9 +63,15 @@ export class TestDevice {
     return readRows(this.store, selectAll(entity));
   }
 
-  /** Discards all that is in memory, as killing the app would. */
-  async restart() {
+  /** Discards all that is in memory, as killing the app would. `changeFile` gets the store's path. */
+  async restart(changeFile) {
     await this.store.close();
+    await this.reopen(changeFile);
+  }
+
+  /** `restart` for a store that is already closed. */
+  async reopen(changeFile) {
+    await changeFile?.(this.path);
     await this.#openStore();
   }
 
@@ -73,7 +81,7 @@ export class TestDevice {
 
   async #openStore() {
     const network = createNetworkTransport(this.user.serverUrl, () => this.user.token);
-    this.storage = await openNodeSqliteStorage(this.#path);
+    this.storage = await openNodeSqliteStorage(this.path);
     this.tabs = createSingleTabCoordinator();
     this.store = await SyncClient.open({
       schema,
@@ -94,6 +102,7 @@ export class TestDevice {
     const requestNumber = ++this.#requestCount;
     const response = await network.sendRequest(request, options);
     if (this.isDroppingResponses || !this.isOnline) throw new Error('Simulated lost response');
+    this.firstExchange ??= { request, response };
     if (response.status === 200 && !response.body.hasMore) this.#lastCompleteRequest = requestNumber;
     return response;
   }
