@@ -1,0 +1,163 @@
+import { createInitialRecords } from '@all-one/domain/account';
+import {
+  authorizeOperation,
+  editRecord,
+  isPrivateSpace,
+  RECORD_ID_PATTERN,
+  serializeKey,
+  type CreateOperation,
+  type Entity,
+  type Fields,
+} from '@all-one/sync';
+import { dequal } from 'dequal/lite';
+import { ImportError } from '../import-error.ts';
+import type { ItemSummary } from '../import/import-plan.ts';
+import { undoCreation, type ImportSource, type PlanBuilder } from '../import/plan-builder.ts';
+import { pickFields, validateFields } from '../import/record-fields.ts';
+import { forEachInSlices } from '../time-slices.ts';
+import {
+  BACKUP_ENTITIES,
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  backupRecordType,
+  backupType,
+  readOwnedRows,
+  splitCompoundId,
+  type BackupRecord,
+} from './backup-format.ts';
+
+type Backup = typeof backupType.infer;
+
+const NEWER_VERSION_MESSAGE =
+  'This backup is from a newer version of All One. Update the app, then import it again.';
+
+/** A user id is part of every space id, and those also occur inside other ids and in fields. */
+function replaceUserId(value: unknown, oldId: string, newId: string): unknown {
+  if (Array.isArray(value)) return value.map((item) => replaceUserId(item, oldId, newId));
+  if (typeof value === 'object' && value !== null) {
+    return Object.fromEntries(
+      Object.entries(value).map(([name, child]) => [name, replaceUserId(child, oldId, newId)]),
+    );
+  }
+  if (typeof value !== 'string' || !value.includes(oldId) || !RECORD_ID_PATTERN.test(value)) return value;
+  return splitCompoundId(value)
+    .map((segment) => (segment === oldId ? newId : segment))
+    .join('');
+}
+
+function buildCreation(entity: Entity, { spaceId, id, parentId, fields }: BackupRecord): CreateOperation {
+  return { type: 'update', mode: 'create', entity: entity.name, spaceId, id, parentId, fields };
+}
+
+/** "workoutSet" becomes "Workout set". */
+function describeEntity(name: string): string {
+  return name
+    .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+    .replace(/^./, (letter) => letter.toUpperCase());
+}
+
+function summarizeRecord({ entity, fields }: CreateOperation): ItemSummary {
+  const title = fields.name ?? fields.title ?? fields.note;
+  return title && typeof title === 'string'
+    ? { title, detail: describeEntity(entity) }
+    : { title: describeEntity(entity) };
+}
+
+/** What the account holds now, by key, as the operations that would create it. */
+async function readAccount(plan: PlanBuilder): Promise<Map<string, CreateOperation>> {
+  const recordsByKey = new Map<string, CreateOperation>();
+  for (const entity of BACKUP_ENTITIES) {
+    await forEachInSlices(await readOwnedRows(plan.environment, entity), (row) => {
+      const creation = buildCreation(entity, { ...row, fields: pickFields(entity, row) as Fields });
+      recordsByKey.set(serializeKey(creation), creation);
+    });
+  }
+  return recordsByKey;
+}
+
+/** The keys of the settings and budget that sign-up created. None once any budget, calendar or list is in use. */
+function listReplaceableKeys(
+  plan: PlanBuilder,
+  storedByKey: ReadonlyMap<string, CreateOperation>,
+): Set<string> {
+  const initialRecords = createInitialRecords(plan.environment.context, {
+    currency: 'USD',
+    weightUnit: 'kg',
+    distanceUnit: 'km',
+  });
+  const initialKeys = new Set(initialRecords.map(serializeKey));
+  const isUnused = [...storedByKey].every(
+    ([key, { spaceId }]) => isPrivateSpace(spaceId) || initialKeys.has(key),
+  );
+  return isUnused ? initialKeys : new Set();
+}
+
+async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Promise<void> {
+  const { userId } = plan.environment.context;
+  const storedByKey = await readAccount(plan);
+  const replaceableKeys = listReplaceableKeys(plan, storedByKey);
+  if (replaceableKeys.size === 0)
+    plan.notices.push('This account is already in use, so only what it lacks is added.');
+  const restoredKeys = new Set<string>();
+
+  function planRecord(entity: Entity, record: unknown): void {
+    const ownRecord = replaceUserId(record, ownerId, userId);
+    if (!backupRecordType.allows(ownRecord)) throw new ImportError('It is damaged.');
+    if (Object.keys(ownRecord.fields).some((name) => !entity.fieldNames.has(name)))
+      throw new ImportError(NEWER_VERSION_MESSAGE);
+    const creation = buildCreation(entity, ownRecord);
+    authorizeOperation(entity, creation, { userId, isMemberOf: () => false });
+    const parentKey =
+      entity.parent && serializeKey({ ...creation, entity: entity.parent.name, id: creation.parentId ?? '' });
+    if (parentKey && !restoredKeys.has(parentKey)) throw new ImportError('What it belongs to is missing.');
+
+    const key = serializeKey(creation);
+    const stored = storedByKey.get(key);
+    const summary = summarizeRecord(creation);
+    if (!stored) plan.addItem(summary, [creation]);
+    else if (!replaceableKeys.has(key) || dequal(stored.fields, creation.fields)) plan.existing.push(summary);
+    else {
+      validateFields(entity, creation.fields);
+      const [edit, undoEdit] = [creation, stored].map(({ fields }) => editRecord(entity, stored, fields));
+      plan.addChange({ kind: 'update', summary, operations: [edit!], undoOperations: [undoEdit!] });
+    }
+    restoredKeys.add(key);
+  }
+
+  for (const entity of BACKUP_ENTITIES) {
+    const getLocation = (_: unknown, index: number): string => `${describeEntity(entity.name)} ${index + 1}`;
+    await plan.readItems(records[entity.name] ?? [], getLocation, (record) => planRecord(entity, record));
+  }
+  // Starter categories that the user had deleted.
+  for (const key of replaceableKeys) {
+    const stored = storedByKey.get(key);
+    if (!stored?.parentId || restoredKeys.has(key)) continue;
+    plan.addChange({
+      kind: 'remove',
+      summary: summarizeRecord(stored),
+      operations: [undoCreation(stored)],
+      undoOperations: [stored],
+    });
+  }
+  // Replacements go first: after an interruption the account is in use, and a second run only adds.
+  plan.changes.sort((left, right) => Number(left.kind === 'add') - Number(right.kind === 'add'));
+}
+
+function parseBackup(text: string): Backup {
+  const version = Number(/"version"\s*:\s*(\d+)/.exec(text)?.[1]);
+  if (version > BACKUP_VERSION) throw new ImportError(NEWER_VERSION_MESSAGE);
+  try {
+    return backupType.assert(JSON.parse(text));
+  } catch (error) {
+    throw new ImportError('This backup is damaged or incomplete.', { cause: error });
+  }
+}
+
+export function recognizeBackup(text: string): ImportSource | null {
+  if (!/^\s*(?:\{|\[\s*\{)/.test(text)) return null;
+  if (!text.includes(`"${BACKUP_FORMAT}"`)) throw new ImportError("This JSON file isn't an All One backup.");
+  const backup = parseBackup(text);
+  const isKnownEntity = (name: string): boolean => BACKUP_ENTITIES.some((entity) => entity.name === name);
+  if (!Object.keys(backup.records).every(isKnownEntity)) throw new ImportError(NEWER_VERSION_MESSAGE);
+  return { formatName: 'All One backup', module: 'backup', fillPlan: (plan) => planRestore(plan, backup) };
+}

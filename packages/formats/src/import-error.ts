@@ -1,0 +1,11 @@
+import { truncateText } from './text/words.ts';
+
+/** A file, or one item of it, cannot be read. `message` is shown to the user and names the cause. */
+export class ImportError extends Error {}
+
+const MAX_QUOTE_LENGTH = 40;
+
+/** Quotes a value from the file for use in a message. */
+export function quoteValue(text: string): string {
+  return `“${truncateText(text, MAX_QUOTE_LENGTH)}”`;
+}

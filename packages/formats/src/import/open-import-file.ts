@@ -1,0 +1,42 @@
+import { recognizeBackup } from '../backup/restore-backup.ts';
+import { recognizeCalendar } from '../calendar/plan-events.ts';
+import { ImportError } from '../import-error.ts';
+import { recognizeBankCsv } from '../money/bank-csv.ts';
+import { recognizeOfx } from '../money/ofx.ts';
+import { recognizeQif } from '../money/qif.ts';
+import { recognizeTransactionsCsv } from '../money/transactions-csv.ts';
+import { recognizeTickTick } from '../tasks/ticktick.ts';
+import { recognizeTodoist } from '../tasks/todoist.ts';
+import { parseCsv } from '../text/csv.ts';
+import { decodeFile, type ImportFile } from '../text/decode-file.ts';
+import { recognizeTitles } from '../watch/read-titles.ts';
+import { recognizeWorkouts } from '../workouts/read-workouts.ts';
+import type { ImportSource } from './plan-builder.ts';
+
+async function recognizeCsv(text: string, fileName: string): Promise<ImportSource | null> {
+  if (/^\s*<[!?a-z]/.test(text)) return null;
+  const rows = await parseCsv(text);
+  return (
+    recognizeTransactionsCsv(rows) ??
+    recognizeWorkouts(rows) ??
+    recognizeTodoist(rows) ??
+    recognizeTickTick(rows) ??
+    recognizeTitles(rows, fileName) ??
+    recognizeBankCsv(rows)
+  );
+}
+
+/** Recognises a file by its content. Rejects with an `ImportError` that names the cause. */
+export async function openImportFile(file: ImportFile): Promise<ImportSource> {
+  const text = await decodeFile(file);
+  const source =
+    recognizeBackup(text) ??
+    recognizeCalendar(text) ??
+    recognizeOfx(text) ??
+    recognizeQif(text) ??
+    (await recognizeCsv(text, file.name));
+  if (source) return source;
+  throw new ImportError(
+    "This file has no rows with a date and an amount, and it isn't a workout log, calendar, task list, film list or backup that All One knows.",
+  );
+}

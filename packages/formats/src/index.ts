@@ -1,0 +1,10 @@
+export { exportBackup } from './backup/export-backup.ts';
+export { exportCalendar } from './calendar/export-calendar.ts';
+export { ImportError } from './import-error.ts';
+export type * from './import/import-plan.ts';
+export { openImportFile } from './import/open-import-file.ts';
+export { planImport, type ImportSource } from './import/plan-builder.ts';
+export { ImportRun } from './import/run-import.ts';
+export { exportTransactions } from './money/transactions-csv.ts';
+export type { ImportFile } from './text/decode-file.ts';
+export { exportWorkouts } from './workouts/export-workouts.ts';
