@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { createInitialRecords } from '@all-one/domain/account';
 import { getLocalTime } from '@all-one/domain/common';
 import { schema } from '@all-one/domain/schema';
-import { ImportError, ImportRun, openImportFile, planImport } from '@all-one/formats';
+import { ImportError, openImportFile, planImport, runImport } from '@all-one/formats';
 import { generateId } from '@all-one/sync';
 import { SUMMARIZERS } from './inspect-summaries.ts';
 import { createMemoryStore } from './memory-store.ts';
@@ -51,7 +51,7 @@ async function inspectFile(filePath: string): Promise<object> {
     );
   if (questions.length > 0) return { format: source.formatName, questions };
 
-  await new ImportRun(store, plan).storeChanges();
+  await runImport({ store, context, now }, plan, { ...source, fileName: basename(filePath) });
   const summary = await SUMMARIZERS[source.module](store, from && to ? { from, to } : undefined);
   const unreadable = plan.problems.map(({ location, message }) => `${location}: ${message}`);
   return { format: source.formatName, ...summary, questions, unreadable };

@@ -2,7 +2,7 @@ import { createSchema } from '@all-one/sync';
 import { calendarEntities } from './calendar/entities.ts';
 import { lastUsedEntity } from './common/last-used.ts';
 import { fitnessEntities } from './fitness/entities.ts';
-import { importLayoutEntity } from './imports/index.ts';
+import { importEntities } from './imports/index.ts';
 import { mealEntities } from './meals/entities.ts';
 import { modulePreferenceEntity } from './modules/index.ts';
 import { moneyEntities } from './money/entities.ts';
@@ -21,7 +21,7 @@ export const schema = createSchema([
   modulePreferenceEntity,
   friendshipEntity,
   muteEntity,
-  importLayoutEntity,
+  ...importEntities,
   reminderLeadEntity,
   ...moneyEntities,
   ...fitnessEntities,

@@ -1,7 +1,9 @@
 import { truncateText } from './text/words.ts';
 
 /** A file, or one item of it, cannot be read. `message` is shown to the user and names the cause. */
-export class ImportError extends Error {}
+export class ImportError extends Error {
+  override readonly name = 'ImportError';
+}
 
 const MAX_QUOTE_LENGTH = 40;
 

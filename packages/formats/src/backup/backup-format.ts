@@ -1,3 +1,4 @@
+import { lastImportEntity } from '@all-one/domain/imports';
 import { schema } from '@all-one/domain/schema';
 import { readRows, selectAll, type Entity, type Row } from '@all-one/sync';
 import { type } from 'arktype';
@@ -19,9 +20,14 @@ function getDepth({ parent }: Entity): number {
   return parent ? getDepth(parent) + 1 : 0;
 }
 
-/** Parents first. Friendships and memberships involve other people, so only the server can create them. */
+/** Only the server can create friendships and memberships, and an undo log applies to one account alone. */
+function isBackedUp(entity: Entity): boolean {
+  return !entity.serverManaged && (entity.parent ?? entity) !== lastImportEntity;
+}
+
+/** Parents first. */
 export const BACKUP_ENTITIES = schema.entities
-  .filter(({ serverManaged }) => !serverManaged)
+  .filter(isBackedUp)
   .sort((left, right) => getDepth(left) - getDepth(right));
 
 /** Compound ids join user ids, space ids and record ids with these separators. The result keeps them. */

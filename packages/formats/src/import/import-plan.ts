@@ -76,3 +76,6 @@ export interface ExportFile {
   readonly mimeType: string;
   readonly text: string;
 }
+
+/** Receives a fraction from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;

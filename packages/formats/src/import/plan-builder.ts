@@ -1,3 +1,4 @@
+import type { ImportModule } from '@all-one/domain/imports';
 import { schema } from '@all-one/domain/schema';
 import { isCreateOperation, parseOperations, RejectionError, type Operation } from '@all-one/sync';
 import { ImportError } from '../import-error.ts';
@@ -18,7 +19,7 @@ import { validateFields } from './record-fields.ts';
 /** A recognised file. It is planned again whenever the user changes an answer. */
 export interface ImportSource {
   readonly formatName: string;
-  readonly module: 'money' | 'fitness' | 'calendar' | 'plan' | 'watch' | 'backup';
+  readonly module: ImportModule;
   readonly fillPlan: (plan: PlanBuilder) => Promise<void>;
 }
 

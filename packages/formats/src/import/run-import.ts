@@ -1,20 +1,17 @@
-import { schema } from '@all-one/domain/schema';
-import {
-  MAX_OPERATIONS_PER_TRANSACTION,
-  MAX_TRANSACTION_LENGTH,
-  readRows,
-  selectChildren,
-  splitIntoChunks,
-  type DataStore,
-  type Operation,
-} from '@all-one/sync';
+import { lastImportEntity, type LastImport } from '@all-one/domain/imports';
+import { createRecord, deleteRecord, editRecord, readRows, selectAll, type RecordRef } from '@all-one/sync';
 import { yieldIfDue } from '../time-slices.ts';
-import type { ImportChange, ImportPlan, Writes } from './import-plan.ts';
+import type {
+  ImportChange,
+  ImportPlan,
+  ProgressListener,
+  TransferEnvironment,
+  Writes,
+} from './import-plan.ts';
+import { splitToFitTransaction } from './transaction-size.ts';
+import { createUndoSteps } from './undo-log.ts';
 
-/** Receives a fraction from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
-
-/** Small enough for a phone to apply without a visible stall. */
+/** In operations. Small enough for a phone to apply without a visible stall. */
 const BATCH_SIZE = 250;
 /** How many operations a network lookup counts as, so that progress is reported as often. */
 const LOOKUP_SIZE = 20;
@@ -35,69 +32,65 @@ function splitIntoBatches(changes: readonly ImportChange[]): ImportChange[][] {
   return batches;
 }
 
-/** Uses one transaction, unless `operations` exceed its limits. */
-async function storeOperations(store: DataStore, operations: readonly Operation[]): Promise<void> {
-  const isWithinLimits =
-    operations.length <= MAX_OPERATIONS_PER_TRANSACTION &&
-    JSON.stringify(operations).length < MAX_TRANSACTION_LENGTH * 0.9;
-  await yieldIfDue();
-  if (isWithinLimits || operations.length === 1) return store.transact(operations);
-  for (const half of splitIntoChunks(operations, Math.ceil(operations.length / 2)))
-    await storeOperations(store, half);
+/** An item takes several transactions only if it alone exceeds the limits of one. */
+async function storeWrites(
+  { store, context }: TransferEnvironment,
+  lastImport: RecordRef,
+  batch: readonly Writes[],
+): Promise<void> {
+  for (const part of splitToFitTransaction(batch, (writes) => [
+    ...writes.operations,
+    ...writes.undoOperations,
+  ])) {
+    const operations = [
+      ...createUndoSteps(
+        context,
+        lastImport,
+        part.flatMap(({ undoOperations }) => undoOperations),
+      ),
+      ...part.flatMap((writes) => writes.operations),
+    ];
+    const transactions =
+      part.length > 1 ? [operations] : splitToFitTransaction(operations, (operation) => [operation]);
+    for (const transaction of transactions) await store.transact(transaction);
+    await yieldIfDue();
+  }
 }
 
-async function hasChildren(store: DataStore, parent: Operation): Promise<boolean> {
-  const childEntities = schema.listChildEntities(parent.entity);
-  const children = await Promise.all(
-    childEntities.map((entity) => readRows(store, selectChildren(entity, parent))),
-  );
-  return children.some((rows) => rows.length > 0);
-}
+/** Stores `plan` in many small transactions, each with the means to undo it. */
+export async function runImport(
+  environment: TransferEnvironment,
+  plan: ImportPlan,
+  { fileName, module }: Pick<LastImport, 'fileName' | 'module'>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { store, context, now } = environment;
+  const changeCount = plan.changes.length;
+  if (plan.options.some(({ value }) => value === null)) throw new Error('plan has an unanswered question');
+  if (changeCount === 0) return;
 
-/** Stores a plan in many small transactions, and can undo as much of it as was stored. */
-export class ImportRun {
-  private readonly store: DataStore;
-  private readonly plan: ImportPlan;
-  private readonly storedWrites: Writes[] = [];
+  const previousImports = await readRows(store, selectAll(lastImportEntity));
+  const lastImport = createRecord(context, lastImportEntity, {
+    fileName,
+    module,
+    changeCount,
+    date: now.date,
+  });
+  await store.transact([
+    ...previousImports.map((row) => deleteRecord(lastImportEntity, row, { purge: true })),
+    lastImport,
+  ]);
+  await storeWrites(environment, lastImport, [plan.setup]);
 
-  constructor(store: DataStore, plan: ImportPlan) {
-    if (plan.options.some(({ value }) => value === null)) throw new Error('plan has an unanswered question');
-    this.store = store;
-    this.plan = plan;
-  }
-
-  async storeChanges(onProgress?: ProgressListener): Promise<void> {
-    const { setup, changes } = this.plan;
-    if (changes.length === 0) return;
-    await storeOperations(this.store, setup.operations);
-    for (const batch of splitIntoBatches(changes)) {
-      const writes = await Promise.all(batch.map((change) => change.resolveWrites?.() ?? change));
-      await storeOperations(
-        this.store,
-        writes.flatMap(({ operations }) => operations),
-      );
-      this.storedWrites.push(...writes);
-      onProgress?.(this.storedWrites.length / changes.length);
-    }
-  }
-
-  async undoChanges(onProgress?: ProgressListener): Promise<void> {
-    const operations = [...this.storedWrites].reverse().flatMap(({ undoOperations }) => undoOperations);
-    const allOperations = [...operations, ...this.plan.setup.undoOperations];
-    const isSpaceDeletion = ({ type, entity }: Operation): boolean =>
-      type === 'delete' && schema.findEntity(entity)!.shareable;
-
-    const batches = splitIntoChunks(
-      allOperations.filter((operation) => !isSpaceDeletion(operation)),
-      BATCH_SIZE,
+  let storedCount = 0;
+  for (const batch of splitIntoBatches(plan.changes)) {
+    await storeWrites(
+      environment,
+      lastImport,
+      await Promise.all(batch.map((change) => change.resolveWrites?.() ?? change)),
     );
-    for (const [index, batch] of batches.entries()) {
-      await storeOperations(this.store, batch);
-      onProgress?.((index + 1) / batches.length);
-    }
-    // A calendar or list stays if the user has added to it or shared it since the import.
-    for (const deletion of allOperations.filter(isSpaceDeletion)) {
-      if (!(await hasChildren(this.store, deletion))) await this.store.transact([deletion]);
-    }
+    storedCount += batch.length;
+    onProgress?.(storedCount / changeCount);
   }
+  await store.transact([editRecord(lastImportEntity, lastImport, { isComplete: true })]);
 }
