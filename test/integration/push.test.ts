@@ -4,7 +4,7 @@ import {
   getCalendarRef,
   getDefaultCalendarSpaceId,
 } from '@all-one/domain/calendar';
-import { budgetEntity } from '@all-one/domain/money';
+import { budgetEntity, transactionEntity } from '@all-one/domain/money';
 import { setMuted } from '@all-one/domain/notifications';
 import { shoppingListEntity } from '@all-one/domain/shopping';
 import { friendshipEntity, removeFriendship, removeMember, sendFriendRequest } from '@all-one/domain/social';
@@ -14,6 +14,7 @@ import { createPushClient } from '@all-one/server/push/push-client';
 import { createRecord, editRecord } from '@all-one/sync';
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startPrintingPushes } from '../../dev/print-pushes.ts';
+import { searchDatabase } from '../support/account-api.ts';
 import { openNewUserDevice, setUpServer } from '../support/backend.ts';
 import { makeFriends, shareItem } from '../support/device.ts';
 import { buildSpending, getPersonalBudget } from '../support/money-records.ts';
@@ -96,6 +97,26 @@ describe('tokens', () => {
     const pushToken = await registerPushToken(server, user);
     await sendRequest(server, method, path, { token: user.token, body });
     expect(await hasStoredToken(pushToken)).toBe(false);
+  });
+
+  test('signing a phone out from another device removes its token', async () => {
+    const user = await signUpUser(server);
+    const pushToken = await registerPushToken(server, user);
+    const body = { email: user.email, password: PASSWORD };
+    const { token } = await sendRequest(server, 'POST', '/api/auth/sign-in/email', { body });
+    await sendRequest(server, 'DELETE', '/api/account/other-devices', { token });
+    expect(await hasStoredToken(pushToken)).toBe(false);
+  });
+
+  test('a deleted account leaves no ticket or cooldown behind', async () => {
+    const { user, pushToken } = (await setUpSharedBudget()).phoneB;
+    const listPushRows = async () =>
+      (await searchDatabase(server, user.id, pushToken)).filter(({ table }) =>
+        table.startsWith('public.push_'),
+      );
+    expect(await listPushRows()).not.toEqual([]);
+    await sendRequest(server, 'DELETE', '/api/account', { token: user.token, body: { password: PASSWORD } });
+    expect(await listPushRows()).toEqual([]);
   });
 
   test('an expired session receives nothing', async () => {
@@ -305,6 +326,31 @@ describe('when the push service is failing', () => {
     await addSpending(phoneA);
     expect(await listPushes(server, phoneB.pushToken)).toHaveLength(1);
     expect(statuses).toEqual([]);
+  });
+
+  test("one device's refused request neither blocks nor repeats another's", async () => {
+    const { phoneA, phoneB, addSpending } = await setUpSharedBudget();
+    const body = { email: phoneB.user.email, password: PASSWORD };
+    const refusedToken = await registerPushToken(
+      server,
+      await sendRequest(server, 'POST', '/api/auth/sign-in/email', { body }),
+    );
+    server.pushReceiver.interceptSend = (messages) =>
+      messages.some(({ to }) => to === refusedToken) ? 400 : undefined;
+    await addSpending(phoneA);
+    expect(await listPushes(server, phoneB.pushToken)).toHaveLength(1);
+  });
+
+  test('a write reaches the other member even if its job cannot be enqueued', async () => {
+    const { phoneA, phoneB, addSpending } = await setUpSharedBudget();
+    const renameFunction = (from, to) =>
+      server.services.pool.query(`alter function graphile_worker.${from} rename to ${to}`);
+    await renameFunction('add_job', 'unavailable');
+    onTestFinished(() => renameFunction('unavailable', 'add_job'));
+    await addSpending(phoneA);
+    await phoneB.sync();
+    expect(await phoneB.readAll(transactionEntity)).toHaveLength(1);
+    expect(await listPushes(server, phoneB.pushToken)).toEqual([]);
   });
 
   test('writes and mail carry on while every push worker hangs', async () => {

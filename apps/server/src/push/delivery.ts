@@ -66,8 +66,9 @@ export async function sendMessages(
   const requests = [...groupBy(messages, ({ to }) => to)].map(([token, deviceMessages]) =>
     sendToDevice(services, token, deviceMessages),
   );
-  await Promise.allSettled(requests);
-  await Promise.any(requests);
+  const failures = (await Promise.allSettled(requests)).filter((result) => result.status === 'rejected');
+  if (failures.length === requests.length) throw failures[0]!.reason;
+  for (const { reason } of failures) services.logger.warn({ err: reason }, 'Push request failed');
 }
 
 /** Reads the receipts that are due, a page at a time. A ticket with no receipt yet is kept for the next run. */

@@ -11,7 +11,7 @@ export function NotificationSettings(): ReactNode {
   const lead = useLead(DEFAULT_LEAD_ID);
   const setLead = useSetLead(DEFAULT_LEAD_ID);
   if (lead === undefined) return null;
-  const allDayLine = lead === null ? '' : `\nWithout a time: ${describeLead(lead, true, formatTime)}`;
+  const allDayLine = lead === null ? '' : `\nAll-day: ${describeLead(lead, true, formatTime).toLowerCase()}`;
   return (
     <>
       <SectionHeader title="Notifications" />
