@@ -10,6 +10,7 @@ import {
   swipeRow,
   tapButton,
 } from './support/interactions.ts';
+import { getPickerField } from './support/pickers.ts';
 
 const getDay = (page, weekday) => page.getByRole('group', { name: weekday });
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
@@ -43,7 +44,7 @@ test('acceptance 11: 500 and 700 kcal on Monday total 1,200 against the target',
   await expect(monday.getByRole('progressbar', { name: 'Calories' })).toHaveAttribute('aria-valuenow', '60');
 });
 
-test('the grid starts on Monday in the United States, across the new year', async ({
+test('the grid and the date picker start on Monday in the United States', async ({
   openPage,
   user,
   device,
@@ -57,6 +58,12 @@ test('the grid starts on Monday in the United States, across the new year', asyn
   await expect(getDay(page, 'Sunday')).toContainText('700 kcal');
   await tapButton(page, 'Next week');
   await expect(getDay(page, /day/).first()).toHaveAccessibleName('Monday, January 4');
+
+  await tapButton(page, 'Add lunch on Monday');
+  await getPickerField(page, 'Date').tap();
+  const getDayTop = async (day) =>
+    (await page.getByTestId(`react-native-paper-dates-day-2027-0-${day}`).boundingBox()).y;
+  await expect.poll(async () => (await getDayTop(10)) - (await getDayTop(4))).toBe(0);
 });
 
 test('a suggested meal brings its figures and ingredients', async ({ page }) => {

@@ -23,13 +23,15 @@ import {
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
 import { useMealDays } from '../../ui/meals/use-meal-days';
 import { CopyDaySheet } from './copy-day-sheet';
-import { useDateParam, useDeleteMeal, useEatersLabel } from './meal-hooks';
+import { useDateParam, useDeleteMeal, useEatersLabel, usePlanLabel } from './meal-hooks';
 import { MealMenu } from './meal-menu';
 import { openIngredients, openMeal, openNewMeal, openTargets } from './meal-navigation';
 import { NutrientTotal, useNutritionLabel } from './nutrient-total';
 
 function MealRow({ entry }: { entry: MealEntry }): ReactNode {
-  const subtitle = [useNutritionLabel(entry), useEatersLabel(entry)].filter(Boolean).join(' · ');
+  const subtitle = [useNutritionLabel(entry), useEatersLabel(entry), usePlanLabel(entry)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <SwipeRow onDelete={useDeleteMeal(entry)}>
       <ListRow

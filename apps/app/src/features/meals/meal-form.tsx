@@ -10,6 +10,7 @@ import {
   type MealEntry,
   type MealEntryFields,
   type MealPlan,
+  type SavedMeal,
 } from '@all-one/domain/meals';
 import { selectAll } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
@@ -29,6 +30,7 @@ import {
   useValidParam,
   VisibilityNotice,
   type Draft,
+  type Form,
 } from '../../ui';
 import { ShareableItemChooser } from '../../ui/sharing/shareable-item-chooser';
 import { EatersField, MealSuggestions, NutritionFields, RecipeFields, ScheduleFields } from './meal-fields';
@@ -54,6 +56,27 @@ function CopyMealButton({ entry }: { entry: MealEntry }): ReactNode {
   );
 }
 
+interface SaveMealChipProps {
+  readonly form: Form<MealEntryFields>;
+  readonly savedMeals: readonly SavedMeal[];
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+function SaveMealChip({ form, savedMeals, ...chipProps }: SaveMealChipProps): ReactNode {
+  const savedMeal = findSavedMeal(savedMeals, useFieldValue(form, 'name') ?? '');
+  return (
+    <HStack>
+      <Chip
+        role="checkbox"
+        icon={chipProps.isSelected ? 'bookmark' : 'bookmark-outline'}
+        label={savedMeal ? 'Update my saved meal too' : 'Keep in saved meals'}
+        {...chipProps}
+      />
+    </HStack>
+  );
+}
+
 function MealForm({ plans, initialSpaceId, initialValues, entry, onDelete }: MealFormProps): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
@@ -70,7 +93,6 @@ function MealForm({ plans, initialSpaceId, initialValues, entry, onDelete }: Mea
         ...(shouldSaveMeal ? saveMeal(context, savedMeals, values) : []),
       ]),
   });
-  const isAlreadySaved = Boolean(findSavedMeal(savedMeals, useFieldValue(form, 'name') ?? ''));
   // A suggestion can bring a recipe, which the user should see.
   const [showsRecipe, setShowsRecipe] = useState(Boolean(initialValues.ingredients || initialValues.note));
 
@@ -100,15 +122,12 @@ function MealForm({ plans, initialSpaceId, initialValues, entry, onDelete }: Mea
       <VisibilityNotice spaceId={spaceId} />
       <MoreOptions key={String(showsRecipe)} isInitiallyOpen={showsRecipe}>
         <RecipeFields form={form} />
-        <HStack>
-          <Chip
-            role="checkbox"
-            icon={shouldSaveMeal ? 'bookmark' : 'bookmark-outline'}
-            label={isAlreadySaved ? 'Update my saved meal too' : 'Keep in saved meals'}
-            isSelected={shouldSaveMeal}
-            onPress={() => setShouldSaveMeal(!shouldSaveMeal)}
-          />
-        </HStack>
+        <SaveMealChip
+          form={form}
+          savedMeals={savedMeals}
+          isSelected={shouldSaveMeal}
+          onPress={() => setShouldSaveMeal(!shouldSaveMeal)}
+        />
       </MoreOptions>
     </FormScreen>
   );

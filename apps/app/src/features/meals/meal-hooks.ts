@@ -1,8 +1,9 @@
 import { dateType, formatCount } from '@all-one/domain/common';
-import { mealEntryEntity, type MealEntry } from '@all-one/domain/meals';
-import { deleteRecord, type Operation } from '@all-one/sync';
-import { useSession, useToday } from '../../services';
+import { mealEntryEntity, mealPlanEntity, type MealEntry } from '@all-one/domain/meals';
+import { deleteRecord, selectAll, type Operation } from '@all-one/sync';
+import { useQuery, useSession, useToday } from '../../services';
 import { useFormatter, useMutations, useOtherMembers, useValidParam } from '../../ui';
+import { useShareableItemOptions } from '../../ui/sharing/shareable-item-chooser';
 
 /** The address's `date`, or today. */
 export function useDateParam(): string {
@@ -35,6 +36,13 @@ export function useEatersLabel({ spaceId, eaterIds }: MealEntry): string {
   if (!eaterIds) return '';
   const eaters = [{ id: userId, displayName: 'you' }, ...members].filter(({ id }) => eaterIds.includes(id));
   return `For ${eaters.map(({ displayName }) => displayName).join(', ') || 'someone else'}`;
+}
+
+/** Names the meal's plan. Empty when the user has only one. */
+export function usePlanLabel({ spaceId }: MealEntry): string {
+  const options = useShareableItemOptions(useQuery(selectAll(mealPlanEntity)) ?? []);
+  const option = options.find(({ value }) => value === spaceId);
+  return option && options.length > 1 ? option.label : '';
 }
 
 /** Returns a function that formats a date as "Mon 11". */

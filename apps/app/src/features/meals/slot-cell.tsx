@@ -3,7 +3,6 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import {
-  getItemKey,
   Icon,
   radius,
   spacing,
@@ -36,7 +35,7 @@ function MealTile({ entry, cellLabel, isEaten }: MealTileProps): ReactNode {
       accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
       onAccessibilityAction={swipe?.onDelete}
       onPress={() => !swipe?.isSwiping() && openMeal(entry)}
-      style={[styles.tile, { backgroundColor: isEaten ? palette.accentPanel : palette.panel }]}
+      style={[styles.tile, { backgroundColor: isEaten ? palette.accentContainer : palette.panel }]}
     >
       <VStack>
         <Text variant="labelMedium" numberOfLines={3} style={styles.tileText}>
@@ -79,9 +78,11 @@ export function SlotCell({ day, slot }: { day: MealDay; slot: MealSlot }): React
       </TouchableRipple>
     );
   }
-  return entries.map((entry) => (
+  // Swipe gestures are slow to mount, so tiles are reused across weeks. The count in the key keeps
+  // a deleted tile's swipe state from passing to the next one.
+  return entries.map((entry, index) => (
     <SwipeableMealTile
-      key={getItemKey(entry)}
+      key={`${index}/${entries.length}`}
       entry={entry}
       cellLabel={cellLabel}
       isEaten={day.eatenEntries.includes(entry)}

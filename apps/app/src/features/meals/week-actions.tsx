@@ -12,6 +12,7 @@ import { useCommandContext, useQuery } from '../../services';
 import { ActionSheet, IconButton, MenuButton, ShareSheet, useMutations, type Action } from '../../ui';
 import { useStoreCopies } from './meal-hooks';
 import { openIngredients, openTargets } from './meal-navigation';
+import { useIsNarrow } from './use-is-narrow';
 
 const REPEAT_WEEK_COUNTS = [1, 2, 4, 8];
 
@@ -44,6 +45,7 @@ function RepeatWeekSheet({ week, entries, onDismiss }: WeekProps & { onDismiss: 
 export function WeekActions({ plan, week, entries }: WeekProps & { plan: MealPlan | undefined }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
+  const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState<'share' | 'repeat' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -65,8 +67,8 @@ export function WeekActions({ plan, week, entries }: WeekProps & { plan: MealPla
 
   return (
     <>
-      <IconButton {...shoppingAction} />
-      <IconButton {...shareAction} />
+      {!isNarrow && <IconButton {...shoppingAction} />}
+      {!isNarrow && <IconButton {...shareAction} />}
       <MenuButton
         title="Meals"
         actions={[

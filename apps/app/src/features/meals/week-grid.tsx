@@ -1,6 +1,6 @@
 import { MEAL_SLOTS, type MealDay, type MealSlot } from '@all-one/domain/meals';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSettings, useToday } from '../../services';
 import {
@@ -20,9 +20,7 @@ import { useFormatDay } from './meal-hooks';
 import { openDay, openTargets } from './meal-navigation';
 import { NutrientTotal } from './nutrient-total';
 import { SlotCell } from './slot-cell';
-
-/** The window width, at the default text size, below which four columns no longer hold a word. */
-const MIN_FOUR_COLUMN_WIDTH = 310;
+import { useIsNarrow } from './use-is-narrow';
 
 function DayHeader({ day: { date, totals } }: { day: MealDay }): ReactNode {
   const formatDay = useFormatDay();
@@ -67,7 +65,7 @@ function SlotLabel({ slot }: { slot: MealSlot }): ReactNode {
 function DayRow({ day, hasTwoColumns }: { day: MealDay; hasTwoColumns: boolean }): ReactNode {
   const { formatDate } = useFormatter();
   return (
-    <VStack role="group" aria-label={formatDate(day.date, 'long')} style={styles.row}>
+    <VStack role="group" aria-label={formatDate(day.date, 'long')} style={[styles.row, styles.dayRow]}>
       <DayHeader day={day} />
       <HStack wrap={hasTwoColumns} gap="xs" style={styles.cells}>
         {MEAL_SLOTS.map((slot) => (
@@ -83,8 +81,7 @@ function DayRow({ day, hasTwoColumns }: { day: MealDay; hasTwoColumns: boolean }
 
 /** Days by slots. With large text, each day's four slots take two lines. */
 export function WeekGrid({ days }: { days: readonly MealDay[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
+  const hasTwoColumns = useIsNarrow();
   return (
     <>
       {!hasTwoColumns && (
@@ -97,8 +94,9 @@ export function WeekGrid({ days }: { days: readonly MealDay[] }): ReactNode {
         </HStack>
       )}
       <ScrollBody>
-        {days.map((day) => (
-          <DayRow key={day.date} day={day} hasTwoColumns={hasTwoColumns} />
+        {/* Keyed by weekday, so that changing week reuses the rows. */}
+        {days.map((day, weekdayIndex) => (
+          <DayRow key={weekdayIndex} day={day} hasTwoColumns={hasTwoColumns} />
         ))}
       </ScrollBody>
     </>
@@ -107,6 +105,7 @@ export function WeekGrid({ days }: { days: readonly MealDay[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  dayRow: { paddingBottom: spacing.md },
   cells: { alignItems: 'flex-start' },
   halfWidthCell: { flexGrow: 1, flexBasis: '40%' },
   slotLabel: { textAlign: 'center' },
@@ -114,7 +113,7 @@ const styles = StyleSheet.create({
   dayContent: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', paddingVertical: spacing.xs },
   dayLabel: { minWidth: 76 },
   today: { fontWeight: '700' },
-  totals: { flexGrow: 1, flexBasis: 100, columnGap: spacing.md },
+  totals: { flexGrow: 1, flexBasis: 100, columnGap: spacing.md, rowGap: spacing.xs },
   kcal: { flexGrow: 1, flexBasis: 148 },
   proteinG: { flexGrow: 1, flexBasis: 112 },
 });

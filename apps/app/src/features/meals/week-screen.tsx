@@ -110,7 +110,7 @@ function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan 
         </View>
       )}
       {entries?.length === 0 && <EmptyWeekNotice week={week} isShown={isShown} />}
-      {days && <WeekGrid key={week.from} days={days} />}
+      {days && <WeekGrid days={days} />}
       {defaultDay && (
         <FloatingButton
           label="Add meal"
