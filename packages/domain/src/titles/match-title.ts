@@ -6,7 +6,7 @@ import {
   type TitleKind,
   type TitleSummary,
 } from './catalog.ts';
-import { compactTitle } from './search-terms.ts';
+import { compactTitle, findImdbId } from './search-terms.ts';
 
 /** What another app's export says about a title. */
 export interface TitleReference {
@@ -38,7 +38,8 @@ export async function matchTitle(
   catalog: TitleCatalog,
   reference: TitleReference,
 ): Promise<TitleDetail | null> {
-  const { title, year, imdbId } = reference;
+  const { title, year } = reference;
+  const imdbId = findImdbId(reference.imdbId ?? '');
   let match = imdbId ? (await catalog.search(imdbId))[0] : undefined;
   if (year !== null) match ??= await findByName(catalog, `${title} ${year}`, reference);
   match ??= await findByName(catalog, title, reference);

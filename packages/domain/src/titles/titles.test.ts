@@ -8,6 +8,7 @@ test.each([
   [{ title: 'AMELIE', year: 2002 }, 'sample-movie-amelie-2001'],
   [{ title: 'Fargo', year: null, type: 'series' }, 'sample-series-fargo-2014'],
   [{ title: 'Jaws', year: 1975, imdbId: 'tt9999999' }, 'sample-movie-jaws-1975'],
+  [{ title: 'Jaws', year: 1975, imdbId: 'up' }, 'sample-movie-jaws-1975'],
   [{ title: 'Dune', year: 2000 }, undefined],
   [{ title: 'Blade', year: 1982 }, undefined],
   [{ title: 'M', year: null }, undefined],
