@@ -28,7 +28,14 @@ function BudgetSummary({ budget }: { budget: Budget }): ReactNode {
           <Text tone="mutedText">{`${formatAmount({ minorUnits: dailyMinorUnits, currency })} a day left`}</Text>
         ) : null}
       </HStack>
-      {usage && <LimitBar label={`${budget.name} budget`} usage={usage} currency={currency} />}
+      {usage && (
+        <LimitBar
+          label={`${budget.name} budget`}
+          usage={usage}
+          currency={currency}
+          isPartial={usage.limit - usage.remaining !== spend}
+        />
+      )}
     </>
   );
 }

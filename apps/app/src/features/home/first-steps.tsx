@@ -28,7 +28,8 @@ export function FirstSteps({
         <VStack gap="xs">
           <Text variant="titleLarge">A clear day</Text>
           <Text variant="bodyLarge" tone="mutedText">
-            Start anywhere, and your day fills in here. Or type below: “12.50 lunch”, “dentist tue 3pm”.
+            Start anywhere, and your day fills in here. Or add anything in one line: “12.50 lunch”, “dentist
+            tue 3pm”.
           </Text>
         </VStack>
       )}

@@ -45,7 +45,14 @@ function TrendRow({
           {formatter.formatAmount({ minorUnits: spend, currency: budget.currency })}
         </Text>
       </HStack>
-      {usage && <LimitBar label={`${title} budget`} usage={usage} currency={budget.currency} />}
+      {usage && (
+        <LimitBar
+          label={`${title} budget`}
+          usage={usage}
+          currency={budget.currency}
+          isPartial={usage.limit - usage.remaining !== spend}
+        />
+      )}
     </VStack>
   );
 }

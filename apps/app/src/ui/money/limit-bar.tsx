@@ -13,16 +13,16 @@ const LEVEL_STYLES = {
   exceeded: { fill: 'error', tone: 'error', icon: 'alert-circle' },
 } as const;
 
+interface LimitBarProps {
+  readonly label: string;
+  readonly usage: LimitUsage;
+  readonly currency: string;
+  /** The figure above the bar also counts categories that have no limit. */
+  readonly isPartial?: boolean;
+}
+
 /** Spend against a limit: amber from 80%, red above 100%, and each also said in words. */
-export function LimitBar({
-  label,
-  usage,
-  currency,
-}: {
-  label: string;
-  usage: LimitUsage;
-  currency: string;
-}): ReactNode {
+export function LimitBar({ label, usage, currency, isPartial }: LimitBarProps): ReactNode {
   const palette = usePalette();
   const { formatAmount } = useFormatter();
   const { fill, tone, icon } = LEVEL_STYLES[usage.level];
@@ -33,6 +33,7 @@ export function LimitBar({
       <ProgressBar label={label} fraction={usage.barFraction} color={palette[fill]} />
       <HStack spread gap="xs">
         <Text variant="bodySmall" tone={usage.remaining < 0 ? 'error' : 'mutedText'}>
+          {isPartial && 'With a limit: '}
           {usage.remaining < 0 ? `${difference} over ${limit}` : `${difference} left of ${limit}`}
         </Text>
         <HStack gap="xs">

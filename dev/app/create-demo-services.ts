@@ -1,0 +1,25 @@
+import type { AppServices } from '../../apps/app/src/services';
+import { createSystemClock } from '../../apps/app/src/services/adapters/system-clock';
+import { createJsonTitleCatalog } from '../titles/json-catalog.ts';
+import { createConstant } from './create-constant';
+import { createDemoAccounts } from './demo-accounts';
+
+export function createDemoServices(): AppServices {
+  const clock = createSystemClock();
+  const accounts = createDemoAccounts(clock);
+  void accounts.restoreSession();
+  return {
+    accounts,
+    clock,
+    monitoring: { setRoute() {}, reportError: console.error },
+    notifications: {
+      permission: createConstant('unsupported'),
+      canReceivePush: false,
+      requestPermission: async () => {},
+      openSettings: null,
+      subscribeToTaps: () => () => {},
+    },
+    titleCatalog: createJsonTitleCatalog(),
+    resolveUrl: (path) => path,
+  };
+}
