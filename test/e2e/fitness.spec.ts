@@ -11,6 +11,7 @@ import {
 import { test as base, expect, setOffline, TODAY } from './support/fixtures.ts';
 import {
   chooseOption,
+  countTaps,
   dragHandleTo,
   dragTouch,
   getButton,
@@ -87,15 +88,11 @@ test('one tap logs a set that repeats last time', async ({ page, device, driver 
   await driver.logWorkout('2027-01-11', [[SQUAT, buildLift(62.5, 5)]]);
   await startTemplate(page, driver, [[SQUAT]]);
   await expect(getGroup(page, 'Squat')).toContainText('62.5 kg × 5');
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('touchstart', () => (window.tapCount += 1), { capture: true });
-  });
 
-  await getTick(page, 'Squat set 1').tap();
+  const tapCount = await countTaps(page, () => getTick(page, 'Squat set 1').tap());
   const loggedSet = buildLift(62.5, 5, { isCompleted: true });
   await expect.poll(() => device.readAll(workoutSetEntity)).toMatchObject([loggedSet, loggedSet]);
-  expect(await page.evaluate(() => window.tapCount)).toBe(1);
+  expect(tapCount).toBe(1);
 });
 
 test('an offline session survives the app being killed', async ({ page, driver }) => {

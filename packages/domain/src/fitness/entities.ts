@@ -50,8 +50,6 @@ export const workoutEntity = defineEntity({
     /** The planned date. With `repeatRule`, the date on which the series starts. */
     scheduledFor: dateType.or('null').default(null),
     repeatRule: repeatRuleType.or('null').default(null),
-    /** The repeating planned workout of which this is the occurrence on `scheduledFor`. */
-    seriesId: referenceType,
     /** The local date of `startedAt` where the workout took place. Null while planned. */
     date: dateType.or('null').default(null),
     startedAt: timestampType.or('null').default(null),
@@ -66,7 +64,6 @@ export const workoutEntity = defineEntity({
   indexes: {
     openStatus: ({ status }) => (status === 'done' ? null : status),
     doneDate: ({ status, date }) => (status === 'done' ? date : null),
-    occurrenceDate: ({ seriesId, scheduledFor }) => (seriesId === null ? null : scheduledFor),
   },
 });
 
@@ -75,6 +72,18 @@ export const workoutSkipEntity = defineEntity({
   name: 'workoutSkip',
   parent: workoutEntity,
   fields: type({ date: dateType }),
+  indexes: { date: ({ date }) => date },
+});
+
+/**
+ * The occurrence of a repeating planned workout that its parent fulfils. It is a record of its own so
+ * that the ticks of a session, which edit the workout, do not wake the schedule's queries.
+ */
+export const startedOccurrenceEntity = defineEntity({
+  name: 'workoutOccurrence',
+  parent: workoutEntity,
+  fields: type({ planId: recordIdType, date: dateType }),
+  references: { planId: workoutEntity },
   indexes: { date: ({ date }) => date },
 });
 
@@ -139,6 +148,7 @@ export const fitnessEntities = [
   templateSetEntity,
   workoutEntity,
   workoutSkipEntity,
+  startedOccurrenceEntity,
   workoutExerciseEntity,
   workoutSetEntity,
 ];
@@ -147,6 +157,7 @@ export type Exercise = Row<typeof exerciseEntity>;
 export type ExerciseKind = Exercise['kind'];
 export type WorkoutTemplate = Row<typeof templateEntity>;
 export type Workout = Row<typeof workoutEntity>;
+export type StartedOccurrence = Row<typeof startedOccurrenceEntity>;
 export type WorkoutSkip = Row<typeof workoutSkipEntity>;
 /** One exercise within a workout or a template. */
 export type ExerciseEntry = Row<typeof workoutExerciseEntity>;

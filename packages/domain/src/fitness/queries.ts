@@ -1,6 +1,7 @@
 import { compareStrings, selectByKeys, selectRange, type Query, type RecordRef } from '@all-one/sync';
 import type { DateRange } from '../common/index.ts';
 import {
+  startedOccurrenceEntity,
   workoutEntity,
   workoutExerciseEntity,
   workoutSkipEntity,
@@ -22,9 +23,8 @@ export function selectDoneWorkouts(range: Partial<DateRange> = {}): Query<typeof
   return selectRange(workoutEntity, 'doneDate', range);
 }
 
-/** The workouts that were started from a series' occurrences in `range`. */
-export function selectStartedOccurrences(range: Partial<DateRange>): Query<typeof workoutEntity> {
-  return selectRange(workoutEntity, 'occurrenceDate', range);
+export function selectStartedOccurrences(range: Partial<DateRange>): Query<typeof startedOccurrenceEntity> {
+  return selectRange(startedOccurrenceEntity, 'date', range);
 }
 
 export function selectWorkoutSkips(range: Partial<DateRange>): Query<typeof workoutSkipEntity> {

@@ -5,6 +5,7 @@ import { findNextOccurrence, listOccurrenceDates, repeatRuleType } from '../recu
 import {
   workoutEntity,
   workoutSkipEntity,
+  type StartedOccurrence,
   type Workout,
   type WorkoutSkip,
   type WorkoutTemplate,
@@ -24,7 +25,7 @@ export interface WorkoutOccurrence {
 /** The rows of `selectPlannedWorkouts`, `selectStartedOccurrences` and `selectWorkoutSkips`. */
 export interface ScheduleRecords {
   readonly plans: readonly Workout[];
-  readonly startedOccurrences: readonly Workout[];
+  readonly startedOccurrences: readonly StartedOccurrence[];
   readonly skips: readonly WorkoutSkip[];
 }
 
@@ -34,7 +35,7 @@ function buildOccurrence(plan: Workout, date: string): WorkoutOccurrence {
 
 function isPending({ startedOccurrences, skips }: ScheduleRecords, plan: Workout, date: string): boolean {
   return (
-    !startedOccurrences.some(({ seriesId, scheduledFor }) => seriesId === plan.id && scheduledFor === date) &&
+    !startedOccurrences.some((started) => started.planId === plan.id && started.date === date) &&
     !skips.some((skip) => skip.parentId === plan.id && skip.date === date)
   );
 }

@@ -1,7 +1,13 @@
 import { createRecord, editRecord, type CommandContext, type DataStore, type Operation } from '@all-one/sync';
 import type { LocalTime } from '../common/index.ts';
 import { copyBlock, createBlocks, type BlockDraft } from './drafts.ts';
-import { WORKOUT_CONTENT, workoutEntity, type Workout, type WorkoutTemplate } from './entities.ts';
+import {
+  startedOccurrenceEntity,
+  WORKOUT_CONTENT,
+  workoutEntity,
+  type Workout,
+  type WorkoutTemplate,
+} from './entities.ts';
 import { readBlocks, readTemplateDrafts } from './readers.ts';
 import type { WorkoutOccurrence } from './schedule.ts';
 
@@ -36,25 +42,23 @@ export async function readSourceDrafts(store: DataStore, source: WorkoutSource):
 function activateWorkout(
   context: CommandContext,
   source: WorkoutSource,
-  { date, time }: LocalTime,
-): Operation {
-  const fields = { status: 'active', date, startedAt: context.getTime() } as const;
+  localTime: LocalTime,
+): [Operation, ...Operation[]] {
+  const fields = { status: 'active', date: localTime.date, startedAt: context.getTime() } as const;
+  const createWorkout = (name: string, templateId: string | null): Operation =>
+    createRecord(context, workoutEntity, { ...fields, name, templateId });
   switch (source.type) {
     case 'empty':
-      return createRecord(context, workoutEntity, { ...fields, name: getDefaultWorkoutName(time) });
-    case 'template': {
-      const { name, id } = source.template;
-      return createRecord(context, workoutEntity, { ...fields, name, templateId: id });
-    }
-    case 'repeat': {
-      const { name, templateId } = source.workout;
-      return createRecord(context, workoutEntity, { ...fields, name, templateId });
-    }
+      return [createWorkout(getDefaultWorkoutName(localTime.time), null)];
+    case 'template':
+      return [createWorkout(source.template.name, source.template.id)];
+    case 'repeat':
+      return [createWorkout(source.workout.name, source.workout.templateId)];
     case 'planned': {
-      const { plan, date: scheduledFor } = source.occurrence;
-      if (plan.repeatRule === null) return editRecord(workoutEntity, plan, fields);
-      const { name, templateId, id: seriesId } = plan;
-      return createRecord(context, workoutEntity, { ...fields, name, templateId, seriesId, scheduledFor });
+      const { plan, date } = source.occurrence;
+      if (plan.repeatRule === null) return [editRecord(workoutEntity, plan, fields)];
+      const parent = createWorkout(plan.name, plan.templateId);
+      return [parent, createRecord(context, startedOccurrenceEntity, { planId: plan.id, date }, { parent })];
     }
   }
 }
@@ -66,6 +70,6 @@ export function startWorkout(
   drafts: readonly BlockDraft[],
   localTime: LocalTime,
 ): [Operation, ...Operation[]] {
-  const workout = activateWorkout(context, source, localTime);
-  return [workout, ...createBlocks(context, WORKOUT_CONTENT, workout, drafts)];
+  const operations = activateWorkout(context, source, localTime);
+  return [...operations, ...createBlocks(context, WORKOUT_CONTENT, operations[0], drafts)];
 }
