@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type Action } from './buttons';
@@ -11,9 +12,17 @@ export interface EmptyStateProps {
   /** One line that says what to do next. */
   readonly message: string;
   readonly action?: Action;
+  readonly secondaryAction?: Action;
 }
 
-export function EmptyState({ icon, message, action }: EmptyStateProps): ReactNode {
+/** Offered by each module that can be filled from another app's file. */
+export const IMPORT_ACTION: Action = {
+  label: 'Import',
+  icon: 'file-import-outline',
+  onPress: () => router.navigate('/import'),
+};
+
+export function EmptyState({ icon, message, action, secondaryAction }: EmptyStateProps): ReactNode {
   return (
     <VStack gap="lg" style={styles.container}>
       <IconTile name={icon} size={64} />
@@ -21,6 +30,7 @@ export function EmptyState({ icon, message, action }: EmptyStateProps): ReactNod
         {message}
       </Text>
       {action && <Button mode="contained" {...action} />}
+      {secondaryAction && <Button {...secondaryAction} />}
     </VStack>
   );
 }

@@ -17,6 +17,7 @@ import { useCommandContext, useQuery, useToday } from '../../services';
 import {
   DatePicker,
   HStack,
+  IMPORT_ACTION,
   MenuButton,
   PeriodSwitcher,
   Screen,
@@ -73,6 +74,7 @@ function CalendarMenu({ date }: { date: string }): ReactNode {
             onPress: () => router.navigate('/calendar/calendars'),
           },
           { label: 'Go to date', icon: 'calendar-search', onPress: () => setIsPickingDate(true) },
+          IMPORT_ACTION,
         ]}
       />
       {isPickingDate && (

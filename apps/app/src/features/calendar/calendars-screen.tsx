@@ -13,6 +13,7 @@ import {
   ColorField,
   FormSheet,
   IconTile,
+  IMPORT_ACTION,
   ItemList,
   Screen,
   ShareableItemRow,
@@ -20,6 +21,7 @@ import {
   useMutations,
   useValidatedForm,
 } from '../../ui';
+import { useFileExport } from '../../ui/transfer/use-file-export';
 
 type CalendarFields = FieldsOf<typeof calendarEntity>;
 
@@ -48,6 +50,7 @@ function CalendarSheet({ initialValues, buildOperation, ...props }: CalendarShee
 function CalendarRow({ calendar, isHidden }: { calendar: Calendar; isHidden: boolean }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
+  const exportFile = useFileExport();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -57,7 +60,15 @@ function CalendarRow({ calendar, isHidden }: { calendar: Calendar; isHidden: boo
         summary={isHidden ? 'Hidden' : undefined}
         leading={<IconTile name={isHidden ? 'eye-off-outline' : 'calendar-blank'} color={calendar.color} />}
         selection={{ role: 'checkbox', isSelected: !isHidden }}
-        actions={[{ label: 'Change colour', icon: 'palette-outline', onPress: () => setIsEditing(true) }]}
+        actions={[
+          { label: 'Change colour', icon: 'palette-outline', onPress: () => setIsEditing(true) },
+          {
+            label: 'Export as ICS',
+            icon: 'export-variant',
+            onPress: () =>
+              exportFile((formats, environment) => formats.exportCalendar(environment, calendar)),
+          },
+        ]}
         onPress={() => transact(setCalendarHidden(context, calendar, !isHidden))}
       />
       {isEditing && (
@@ -84,7 +95,11 @@ export function CalendarsScreen(): ReactNode {
         renderItem={(calendar) => (
           <CalendarRow calendar={calendar} isHidden={isCalendarHidden(preferences ?? [], calendar.spaceId)} />
         )}
-        empty={{ icon: 'calendar-multiple', message: 'Keep a calendar for work, study or family.' }}
+        empty={{
+          icon: 'calendar-multiple',
+          message: 'Keep a calendar for work, study or family.',
+          secondaryAction: IMPORT_ACTION,
+        }}
         addAction={{ label: 'New calendar', onPress: () => setIsAdding(true) }}
       />
       {isAdding && (

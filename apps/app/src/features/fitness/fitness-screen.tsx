@@ -4,7 +4,7 @@ import { groupBy, selectAll } from '@all-one/sync';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useQuery } from '../../services';
-import { Button, ItemList, MenuButton, Screen, SectionHeader, useFormatter } from '../../ui';
+import { Button, IMPORT_ACTION, ItemList, MenuButton, Screen, SectionHeader, useFormatter } from '../../ui';
 import { useWorkoutStarter } from '../../ui/fitness/use-workout-starter';
 import { useRecentWorkouts } from '../../ui/fitness/workout-hooks';
 import { WeekPanel } from './progress/week-panel';
@@ -74,7 +74,11 @@ export function FitnessScreen(): ReactNode {
               <Button label="Show earlier workouts" onPress={() => setShowsAllHistory(true)} />
             )
           }
-          empty={{ icon: 'dumbbell', message: 'No workouts yet. Start your first one.' }}
+          empty={{
+            icon: 'dumbbell',
+            message: 'No workouts yet. Start your first one.',
+            secondaryAction: IMPORT_ACTION,
+          }}
           addAction={{
             label: 'Start workout',
             icon: 'play',

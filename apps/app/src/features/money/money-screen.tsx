@@ -3,7 +3,15 @@ import { getBudgetMonth, type Budget, type MoneyTransaction } from '@all-one/dom
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../services';
-import { Button, IconButton, PeriodSwitcher, Screen, useFormatter, useSharingLabel } from '../../ui';
+import {
+  Button,
+  IconButton,
+  IMPORT_ACTION,
+  PeriodSwitcher,
+  Screen,
+  useFormatter,
+  useSharingLabel,
+} from '../../ui';
 import { getCategoryLabel, UNCATEGORISED } from '../../ui/money/category-label';
 import { useBudgetMonth } from '../../ui/money/use-ledger';
 import { CurrentBudget } from './current-budget';
@@ -42,7 +50,11 @@ function MonthLedger({ budget, month }: { budget: Budget; month: string }): Reac
           <UpcomingBills entries={data.upcoming.filter(matchesFilter)} categories={data.categories} />
         </>
       }
-      empty={{ icon: 'receipt-text-outline', message: 'Nothing recorded this month.' }}
+      empty={{
+        icon: 'receipt-text-outline',
+        message: 'Nothing recorded this month.',
+        secondaryAction: IMPORT_ACTION,
+      }}
       addAction={{ label: 'Add transaction', onPress: () => router.navigate('/money/new-transaction') }}
     />
   );

@@ -11,7 +11,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalTime, useToday } from '../../services';
-import { Button, ItemList, SectionHeader, spacing } from '../../ui';
+import { Button, IMPORT_ACTION, ItemList, SectionHeader, spacing } from '../../ui';
 import type { EntryTagsProps } from '../../ui/plan/entry-tags';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';
 import { useOpenEntries, useRecentTicks } from '../../ui/plan/use-plan-entries';
@@ -114,6 +114,7 @@ export function PlanList({ type }: { type: PlanItemType | null }): ReactNode {
       empty={{
         icon: 'check-circle-outline',
         message: type ? `No ${type}s to do.` : 'Nothing to do. Try “Pay rent friday”.',
+        secondaryAction: IMPORT_ACTION,
         action: {
           label: `Add ${type ?? 'task'}`,
           icon: 'plus',

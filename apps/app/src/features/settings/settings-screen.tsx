@@ -106,6 +106,21 @@ export function SettingsScreen({ notificationSettings, accountActions }: Setting
             settings={settings}
           />
           {notificationSettings}
+          <SectionHeader title="Your data" />
+          <ListRow
+            title="Import"
+            subtitle="From your bank, another app or a backup"
+            leading={<IconTile name="file-import-outline" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => router.navigate('/import')}
+          />
+          <ListRow
+            title="Export"
+            subtitle="A backup, spreadsheets and calendars"
+            leading={<IconTile name="file-export-outline" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => router.navigate('/export')}
+          />
           <SectionHeader title="Account" />
           <ProfileRow profile={profile} subtitle={`@${profile.handle}\n${email}`} />
           {accountActions}

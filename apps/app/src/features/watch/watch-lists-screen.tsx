@@ -14,6 +14,7 @@ import { useCommandContext, useQuery } from '../../services';
 import {
   Icon,
   IconButton,
+  IMPORT_ACTION,
   ItemList,
   NameSheet,
   openRecord,
@@ -95,7 +96,11 @@ export function WatchListsScreen(): ReactNode {
       <ItemList
         items={lists}
         renderItem={(list) => <WatchListRow list={list} />}
-        empty={{ icon: 'movie-open-outline', message: 'Start a list of films and series to see.' }}
+        empty={{
+          icon: 'movie-open-outline',
+          message: 'Start a list of films and series to see.',
+          secondaryAction: IMPORT_ACTION,
+        }}
         addAction={{ label: 'New list', onPress: () => setIsAdding(true) }}
       />
       {isAdding && <NameSheet title="New list" onSubmit={createList} onDismiss={() => setIsAdding(false)} />}

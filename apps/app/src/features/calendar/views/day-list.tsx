@@ -1,8 +1,17 @@
-import type { CalendarItem } from '@all-one/domain/calendar';
+import { calendarEntity, type CalendarItem } from '@all-one/domain/calendar';
 import { countDaysBetween } from '@all-one/domain/common';
+import { selectAll } from '@all-one/sync';
 import type { ReactElement, ReactNode } from 'react';
-import { useToday } from '../../../services';
-import { ItemList, ListRow, SectionHeader, SwipeRow, useFormatter, type Action } from '../../../ui';
+import { useQuery, useToday } from '../../../services';
+import {
+  IMPORT_ACTION,
+  ItemList,
+  ListRow,
+  SectionHeader,
+  SwipeRow,
+  useFormatter,
+  type Action,
+} from '../../../ui';
 import { CalendarItemRow } from '../../../ui/calendar/calendar-item-row';
 import { useViewActions } from './view-actions';
 
@@ -51,11 +60,16 @@ interface DayListProps {
 
 /** Items under their dates. A swipe deletes one. */
 export function DayList({ days, ...props }: DayListProps): ReactNode {
+  const hasNoCalendar = useQuery(selectAll(calendarEntity))?.length === 0;
   return (
     <ItemList
       items={days?.flatMap(listEntries)}
       renderItem={renderEntry}
-      empty={{ icon: 'calendar-blank-outline', message: 'Nothing planned yet.' }}
+      empty={{
+        icon: 'calendar-blank-outline',
+        message: 'Nothing planned yet.',
+        secondaryAction: hasNoCalendar ? IMPORT_ACTION : undefined,
+      }}
       {...props}
     />
   );

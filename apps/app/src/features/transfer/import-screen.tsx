@@ -1,0 +1,95 @@
+import { lastImportEntity, type ImportModule } from '@all-one/domain/imports';
+import { selectAll } from '@all-one/sync';
+import type { ReactNode } from 'react';
+import { useQuery } from '../../services';
+import {
+  AccentProvider,
+  Button,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  SummaryPanel,
+  Text,
+  VStack,
+} from '../../ui';
+import { ImportPreview } from './import-preview';
+import { LastImportPanel } from './last-import-panel';
+import { ModuleIcon, MODULES } from './modules';
+import { useImportDraft } from './use-import-draft';
+import { useImportJob, type JobProgress } from './use-import-job';
+
+function ProgressPanel({ label, fraction }: JobProgress): ReactNode {
+  return (
+    <SummaryPanel>
+      <Text variant="titleLarge">{`${label}… ${Math.round(fraction * 100)}%`}</Text>
+      <ProgressBar label={label} fraction={fraction} />
+      <Text tone="mutedText">You can keep using the app.</Text>
+    </SummaryPanel>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const { draft, isPlanning, errorMessage, pickFile, setAnswer, discardDraft } = useImportDraft();
+  const { progress, startImport, startUndo } = useImportJob();
+  const lastImport = useQuery(selectAll(lastImportEntity))?.at(-1);
+
+  if (draft) {
+    const confirmImport = (): void => {
+      void startImport(draft);
+      discardDraft();
+    };
+    return (
+      <AccentProvider accent={MODULES[draft.source.module].accent}>
+        <ImportPreview
+          draft={draft}
+          isPlanning={isPlanning}
+          onAnswer={setAnswer}
+          onImport={confirmImport}
+          onCancel={discardDraft}
+        />
+      </AccentProvider>
+    );
+  }
+
+  const footer = (
+    <VStack gap="md">
+      {errorMessage ? (
+        <Notice isError message={errorMessage} />
+      ) : (
+        <Text tone="mutedText">
+          Up to 20 MB, or 150 MB for a backup. The file is read on this device, and you see a preview first.
+        </Text>
+      )}
+      <Button
+        mode="contained"
+        icon="file-outline"
+        label={isPlanning ? 'Reading the file' : 'Choose a file'}
+        loading={isPlanning}
+        disabled={isPlanning || progress !== null}
+        onPress={pickFile}
+      />
+    </VStack>
+  );
+  return (
+    <Screen title="Import" footer={footer}>
+      <ScrollBody>
+        {progress && <ProgressPanel {...progress} />}
+        {!progress && lastImport && (
+          <LastImportPanel lastImport={lastImport} onUndo={() => startUndo(lastImport)} />
+        )}
+        <SectionHeader title="What you can bring in" />
+        {(Object.keys(MODULES) as ImportModule[]).map((module) => (
+          <ListRow
+            key={module}
+            title={MODULES[module].title}
+            subtitle={MODULES[module].sources}
+            leading={<ModuleIcon module={module} />}
+          />
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { LastImport } from '@all-one/domain/imports';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '../../services';
+import { Button, ConfirmSheet, HStack, SummaryPanel, Text, useFormatter, VStack } from '../../ui';
+import { MODULES, useItemCountFormatter } from './modules';
+
+export function LastImportPanel({
+  lastImport,
+  onUndo,
+}: {
+  lastImport: LastImport;
+  onUndo: () => void;
+}): ReactNode {
+  const { module, fileName, date, changeCount, isComplete } = lastImport;
+  const today = useToday();
+  const { formatRelativeDate } = useFormatter();
+  const formatItemCount = useItemCountFormatter(module);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <SummaryPanel>
+      <VStack gap="xs">
+        <Text variant="titleLarge">
+          {isComplete ? `Imported ${formatItemCount(changeCount)}` : "This import didn't finish"}
+        </Text>
+        <Text tone="mutedText">{`${fileName} · ${formatRelativeDate(date, today)}`}</Text>
+        {!isComplete && <Text>Choose the file again to add the rest.</Text>}
+      </VStack>
+      <HStack wrap gap="sm">
+        <Button
+          mode="outlined"
+          label={`Open ${MODULES[module].name}`}
+          onPress={() => router.dismissTo(MODULES[module].path)}
+        />
+        <Button label="Undo import" onPress={() => setIsConfirming(true)} />
+      </HStack>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Undo this import?"
+          message="What it added is removed, with any edits that you have made to it since. What it changed is put back."
+          actions={[{ label: 'Undo', isDestructive: true, onPress: onUndo }]}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </SummaryPanel>
+  );
+}
