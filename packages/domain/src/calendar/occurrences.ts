@@ -1,10 +1,10 @@
 import { groupBy } from '@all-one/sync';
 import { addDays, countDaysBetween, type DateRange } from '../common/index.ts';
-import { listOccurrenceDates } from '../recurrence/index.ts';
 import type { Calendar, CalendarEvent, EventException, EventFields, ExceptionFields } from './entities.ts';
 import { compareItems, overlapsRange, type CalendarItem } from './items.ts';
 import { convertToLocalTiming, type LocalTiming } from './local-timing.ts';
 import { MAX_ZONE_SHIFT_DAYS } from './queries.ts';
+import { listSeriesDates } from './series-dates.ts';
 import { moveTimingToDate } from './timing.ts';
 
 /** The fields in which one occurrence can differ from its series. */
@@ -44,13 +44,14 @@ export function getOccurrenceFields(
 
 /** The occurrence dates that may touch `range`, each with its exception. */
 function listCandidates(
-  { repeat, timing: { startDate, endDate } }: CalendarEvent,
+  event: CalendarEvent,
   exceptions: readonly EventException[],
   { from, to }: DateRange,
 ): [date: string, exception?: EventException][] {
-  if (repeat === null) return startDate <= to && endDate >= from ? [[startDate]] : [];
+  const { startDate, endDate } = event.timing;
+  if (event.repeat === null) return startDate <= to && endDate >= from ? [[startDate]] : [];
   const earliestStart = startDate === endDate ? from : addDays(from, countDaysBetween(endDate, startDate));
-  const dates = listOccurrenceDates(repeat, startDate, { from: earliestStart, to });
+  const dates = listSeriesDates(event, { from: earliestStart, to });
   const candidates = new Map<string, EventException | undefined>(dates.map((date) => [date, undefined]));
   for (const exception of exceptions) {
     const { date, timing, isCancelled } = exception;

@@ -5,7 +5,7 @@ import {
   type DayLayout,
   type OverflowBlock,
 } from '@all-one/domain/calendar';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useLocalTime, useToday } from '../../../services';
 import { radius, spacing, useFormatter, usePalette } from '../../../ui';
@@ -21,7 +21,8 @@ const WIDE_BLOCK_WIDTH = 84;
 /** A narrower block clips its words instead of breaking them after every few letters. */
 const MIN_TITLE_WIDTH = 60;
 
-function ItemBlock({
+/** Memoised, because every step of a drag redraws the columns. */
+const ItemBlock = memo(function ItemBlock({
   block,
   date,
   dayWidth,
@@ -36,6 +37,8 @@ function ItemBlock({
   const formatter = useFormatter();
   const { item } = block;
   const isWide = block.width * dayWidth >= WIDE_BLOCK_WIDTH;
+  // The top of a night's second part is usually scrolled out of view.
+  const endsInMorning = item.startDate !== date && block.endMinute >= 4 * 60;
   const hasSecondLine = block.endMinute - block.startMinute >= 40;
   return (
     <Pressable
@@ -47,7 +50,10 @@ function ItemBlock({
       delayLongPress={DRAG_HOLD_MS}
       style={({ pressed }) => [getBlockStyle(block), (pressed || isDragged) && styles.dimmed]}
     >
-      <ItemSurface item={item} style={isWide ? styles.wideBlock : styles.narrowBlock}>
+      <ItemSurface
+        item={item}
+        style={[isWide ? styles.wideBlock : styles.narrowBlock, endsInMorning && styles.titleAtEnd]}
+      >
         <GridText
           numberOfLines={hasSecondLine ? undefined : 1}
           style={isWide ? styles.wideTitle : styles.narrowTitle}
@@ -62,7 +68,7 @@ function ItemBlock({
       </ItemSurface>
     </Pressable>
   );
-}
+});
 
 function OverflowButton({ overflow, date }: { overflow: OverflowBlock; date: string }): ReactNode {
   const palette = usePalette();
@@ -173,6 +179,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   dimmed: { opacity: 0.45 },
   overlay: { pointerEvents: 'none' },
+  titleAtEnd: { justifyContent: 'flex-end', paddingBottom: 3 },
   narrowBlock: { paddingTop: 3 },
   wideBlock: { paddingTop: 3, paddingLeft: spacing.xs + 2, paddingRight: 2, borderLeftWidth: 3 },
   narrowTitle: { minWidth: MIN_TITLE_WIDTH, textAlign: 'left' },

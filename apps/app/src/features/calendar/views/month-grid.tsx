@@ -6,7 +6,7 @@ import {
   type CalendarItem,
 } from '@all-one/domain/calendar';
 import { formatCount, getMonth, getWeekStart, listDates } from '@all-one/domain/common';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { HStack, radius, spacing, useFormatter, usePalette } from '../../../ui';
@@ -26,7 +26,7 @@ interface DayCellProps extends BarColumn {
   readonly onPress: (date: string) => void;
 }
 
-function DayCell({
+const DayCell = memo(function DayCell({
   date,
   itemCount,
   hiddenCount,
@@ -56,7 +56,7 @@ function DayCell({
       </>
     </TouchableRipple>
   );
-}
+});
 
 interface MonthGridProps {
   readonly month: string;
@@ -73,7 +73,15 @@ type WeekRowProps = Omit<MonthGridProps, 'preferredHeight' | 'onStep'> & {
   laneCount: number;
 };
 
-function WeekRow({ month, items, selectedDate, onDayPress, weekStart, laneCount }: WeekRowProps): ReactNode {
+/** Memoised, so that selecting a day redraws only the weeks that it leaves and enters. */
+const WeekRow = memo(function WeekRow({
+  month,
+  items,
+  selectedDate,
+  onDayPress,
+  weekStart,
+  laneCount,
+}: WeekRowProps): ReactNode {
   const palette = usePalette();
   const scale = useGridFontScale();
   const { bars, columns } = layOutBars(items, getWeekRange(weekStart), laneCount);
@@ -85,9 +93,9 @@ function WeekRow({ month, items, selectedDate, onDayPress, weekStart, laneCount 
         { height: barsTop + laneCount * LANE_HEIGHT * scale + 3, borderColor: palette.divider },
       ]}
     >
-      {columns.map((column) => (
+      {columns.map((column, weekday) => (
         <DayCell
-          key={column.date}
+          key={weekday}
           {...column}
           isInMonth={getMonth(column.date) === month}
           isSelected={column.date === selectedDate}
@@ -97,14 +105,14 @@ function WeekRow({ month, items, selectedDate, onDayPress, weekStart, laneCount 
       ))}
       <View aria-hidden style={[styles.bars, { top: barsTop }]}>
         {bars.map((bar) => (
-          <View key={bar.item.key} style={getBarStyle(bar, 7, LANE_HEIGHT * scale)}>
+          <View key={`${bar.laneIndex}/${bar.firstColumn}`} style={getBarStyle(bar, 7, LANE_HEIGHT * scale)}>
             <BarSurface item={bar.item} />
           </View>
         ))}
       </View>
     </View>
   );
-}
+});
 
 export function MonthGrid({ preferredHeight, onStep, selectedDate, ...props }: MonthGridProps): ReactNode {
   const { formatDate } = useFormatter();
@@ -125,9 +133,10 @@ export function MonthGrid({ preferredHeight, onStep, selectedDate, ...props }: M
           </GridText>
         ))}
       </HStack>
-      {weekStarts.map((weekStart) => (
+      {/* Weeks, cells and bars are keyed by position, so that another month reuses their views. */}
+      {weekStarts.map((weekStart, weekIndex) => (
         <WeekRow
-          key={weekStart}
+          key={weekIndex}
           {...props}
           weekStart={weekStart}
           laneCount={laneCount}

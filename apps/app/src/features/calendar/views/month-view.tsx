@@ -1,6 +1,6 @@
 import { getPeriodRange, overlapsRange } from '@all-one/domain/calendar';
 import { getMonth } from '@all-one/domain/common';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useCalendarItems } from '../use-calendar-items';
 import { DayList } from './day-list';
@@ -16,9 +16,11 @@ export function MonthView({ date, addAction, onStep }: ViewProps): ReactNode {
   const { height } = useWindowDimensions();
   const items = useCalendarItems(getPeriodRange('month', date));
   const dayItems = items?.filter((item) => overlapsRange(item, { from: date, to: date }));
+  // Swipeable rows are slow to mount, so the grid answers a tap first.
+  const days = useDeferredValue(dayItems && [[date, dayItems] as const]);
   return (
     <DayList
-      days={dayItems && [[date, dayItems]]}
+      days={days}
       addAction={addAction}
       header={
         <MonthGrid

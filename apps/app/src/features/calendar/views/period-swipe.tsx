@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { cancelPress } from './cancel-press';
 
 const STEP_DISTANCE = 64;
 /** A flick counts for the distance that it would cover in this time. */
@@ -27,6 +28,7 @@ export function PeriodSwipe({ onStep, style, children }: PeriodSwipeProps): Reac
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
+      scheduleOnRN(cancelPress);
       const distance = translationX + velocityX * FLICK_SECONDS;
       if (!canceled && Math.abs(distance) >= STEP_DISTANCE) {
         const direction = distance < 0 ? 1 : -1;
