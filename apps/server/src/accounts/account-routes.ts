@@ -13,6 +13,7 @@ import type { Services } from '../services.ts';
 import { createProfile } from './create-profile.ts';
 import { deleteAccount } from './delete-account.ts';
 import { requireProvenSession, sendConfirmationCode } from './identity-proof.ts';
+import { assertUnguessable } from './password-policy.ts';
 import { changePassword, PASSWORD_PROVIDER_ID } from './passwords.ts';
 import { findProfile } from './profiles.ts';
 import { requireSession, type Session } from './session.ts';
@@ -50,6 +51,7 @@ export function registerAccountRoutes(app: FastifyInstance, services: Services):
     if (!registration.password && !hasPassword && !hasSocialIdentity) {
       throw new HttpError(400, 'INVALID_INPUT', 'password is required of a user with no social identity');
     }
+    if (registration.password) assertUnguessable(registration.password, session.email);
     await consumeAttempt(services, 'claim-handle', session.userId);
     await createProfile(services, session.userId, registration);
     return getAccount(database, session);
@@ -69,7 +71,10 @@ export function registerAccountRoutes(app: FastifyInstance, services: Services):
   });
 
   app.put('/api/account/password', async (request) => {
+    const { email } = await requireSession(auth, request.headers.authorization);
     const { proof, newPassword } = parseInput(passwordChangeType, request.body);
+    // Before the proof, which uses up a mailed code.
+    assertUnguessable(newPassword, email);
     const session = await requireProvenSession(services, request.headers.authorization, proof);
     await changePassword(services, session, newPassword);
     return getAccount(database, session);

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
 import { callAuthRoute, getClientAddress, readIssuedToken, sendIssuedToken } from './auth-gateway.ts';
+import { assertUnguessable } from './password-policy.ts';
 import { changePassword } from './passwords.ts';
 import { revokeSessionByToken } from './revoke-sessions.ts';
 import { requireSession } from './session.ts';
@@ -12,7 +13,7 @@ import { consumeAttempt, resetClientAttempts } from './throttle.ts';
 const addressType = type({ email: emailType.pipe((email) => email.toLowerCase()) });
 const codeSignInType = addressType.merge({ otp: codeType });
 const passwordSignInType = addressType.merge({ password: currentPasswordType });
-const passwordResetType = type({ password: newPasswordType });
+const passwordResetType = addressType.merge({ password: newPasswordType });
 
 /** Exposes only the better-auth routes that the app uses, each with only the body fields it needs. */
 export function registerAuthRoutes(app: FastifyInstance, services: Services): void {
@@ -36,7 +37,8 @@ export function registerAuthRoutes(app: FastifyInstance, services: Services): vo
   // Takes a sign-in code. better-auth stores a reset code only for a known address, which the
   // response to a fourth wrong guess then reveals.
   app.post('/api/auth/reset-password', async (request, reply) => {
-    const { password } = parseInput(passwordResetType, request.body);
+    const { email, password } = parseInput(passwordResetType, request.body);
+    assertUnguessable(password, email);
     const response = await signInWithCode(request);
     const session = await requireSession(services.auth, `Bearer ${readIssuedToken(response)}`);
     await changePassword(services, session, password);

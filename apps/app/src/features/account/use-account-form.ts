@@ -9,6 +9,7 @@ const FIELD_ISSUES: Readonly<Record<string, FieldIssue>> = {
   INVALID_EMAIL: { field: 'email', message: 'Enter your email address' },
   INVALID_EMAIL_OR_PASSWORD: { field: 'password', message: 'Wrong email or password' },
   INVALID_PASSWORD: { field: 'password', message: 'Wrong password' },
+  GUESSABLE_PASSWORD: { field: 'newPassword', message: 'Choose a password that is harder to guess' },
   INVALID_OTP: { field: 'code', message: "That code isn't right" },
   OTP_EXPIRED: { field: 'code', message: 'That code has expired. Send a new one.' },
   OTP_LOCKED: { field: 'code', message: 'Too many wrong codes. Send a new one.' },
