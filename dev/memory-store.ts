@@ -1,6 +1,6 @@
 import {
   applyTransaction,
-  dependsOnDeferred,
+  findPrerequisites,
   generateId,
   LiveQueryRegistry,
   markRevivals,
@@ -47,7 +47,10 @@ export function createMemoryStore(schema: Schema, userId: string, getTime = Date
     if (transaction) committed.putRecords(applyTransaction(schema, committed, actor, transaction));
   }
 
-  function prepareTransaction(candidates: readonly Operation[]): StampedTransaction {
+  function prepareTransaction(
+    candidates: readonly Operation[],
+    { isDeferred = false } = {},
+  ): StampedTransaction {
     const transaction = {
       id: generateId(),
       stamp: 0,
@@ -55,9 +58,8 @@ export function createMemoryStore(schema: Schema, userId: string, getTime = Date
       operations: markRevivals(parseOperations(schema, candidates), view),
     };
     applyTransaction(schema, view, actor, transaction);
-    for (const deferred of deferredById.values()) {
-      if (dependsOnDeferred(transaction.operations, deferred, view)) commitDeferred(deferred.id);
-    }
+    const next = { operations: transaction.operations, isDeferred };
+    for (const { id } of findPrerequisites(next, [...deferredById.values()], view)) commitDeferred(id);
     return transaction;
   }
 
@@ -76,7 +78,7 @@ export function createMemoryStore(schema: Schema, userId: string, getTime = Date
       rebuildView();
     },
     async transactDeferred(operations) {
-      const transaction = prepareTransaction(operations);
+      const transaction = prepareTransaction(operations, { isDeferred: true });
       deferredById.set(transaction.id, transaction);
       rebuildView();
       return {

@@ -269,6 +269,23 @@ describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
     expect(await readNotes()).toEqual(['Edited']);
   });
 
+  test('an edit is not overwritten by the commit of an earlier deferred edit', async () => {
+    const spending = await addSpending();
+    const deferred = await store.transactDeferred([
+      editRecord(transactionEntity, spending, { note: 'Earlier' }),
+    ]);
+    await store.transact([editRecord(transactionEntity, spending, { note: 'Later' })]);
+    await deferred.commit();
+    expect(await readNotes()).toEqual(['Later']);
+  });
+
+  test('two deferred edits of one field can both be cancelled', async () => {
+    const spending = await addSpending({ note: 'Original' });
+    const deferEdit = (note) => store.transactDeferred([editRecord(transactionEntity, spending, { note })]);
+    for (const deferred of [await deferEdit('First'), await deferEdit('Second')]) await deferred.cancel();
+    expect(await readNotes()).toEqual(['Original']);
+  });
+
   test('a record restored during its deferred delete survives the commit', async () => {
     const spending = await addSpending({ note: 'Lunch' });
     const deferred = await store.transactDeferred([deleteRecord(transactionEntity, spending)]);

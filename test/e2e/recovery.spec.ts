@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { transactionEntity } from '@all-one/domain/money';
 import { buildSpending } from '../support/money-records.ts';
 import { expect, setOffline, test, TODAY } from './support/fixtures.ts';
-import { chooseOption, getField, getRow, getVisibleText, tapButton } from './support/interactions.ts';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getRow,
+  getVisibleText,
+  tapButton,
+} from './support/interactions.ts';
 
 test.beforeEach(async ({ page, device }) => {
   await device.transact(buildSpending(device.context, { date: TODAY, note: 'Groceries' }));
@@ -84,6 +91,8 @@ test("after the server is restored, the device's earlier copy can be saved as a 
     update sync_epoch set id = default`);
   await setOffline(page, false);
   await expect(getVisibleText(page, 'Recent changes may be missing')).toBeVisible();
+  await page.goto('/money');
+  await expect(getButton(page, 'Add transaction')).toBeVisible();
   await expect(getRow(page, 'Groceries')).toBeHidden();
 
   await tapButton(page, 'Details');

@@ -1,11 +1,13 @@
 import 'fake-indexeddb/auto';
 import { transactionEntity } from '@all-one/domain/money';
 import { schema } from '@all-one/domain/schema';
+import { sendFriendRequest } from '@all-one/domain/social';
 import { deleteRecord, readRows, selectAll } from '@all-one/sync';
 import { createNetworkTransport, SyncClient } from '@all-one/sync/client';
 import { createWebTabCoordinator, openIndexedDbStorage } from '@all-one/sync/client/web';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { openNewUserDevice, setUpServer } from '../support/backend.ts';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { openDevice, setUpServer } from '../support/backend.ts';
+import { insertUser } from '../support/insert-user.ts';
 import { buildSpending } from '../support/money-records.ts';
 
 const server = setUpServer();
@@ -35,7 +37,7 @@ const addSpending = (tab, note) => tab.transact([buildSpending(phone.context, { 
 
 beforeEach(async () => {
   isOnline = true;
-  phone = await openNewUserDevice(server);
+  phone = await openDevice(await insertUser(server));
   leaderTab = await openTab();
   followerTab = await openTab();
 });
@@ -76,4 +78,12 @@ test("the leader does not commit an open tab's deferred delete", async () => {
   await followerTab.transactDeferred([deleteRecord(transactionEntity, record)]);
   await addSpending(leaderTab, 'Later');
   await expect.poll(() => readNotes(phone.store)).toEqual(['Swiped', 'Later']);
+});
+
+test('a rejection that arrives before any screen listens is reported to the first that does', async () => {
+  await leaderTab.transact(sendFriendRequest(phone.context, { ...phone.user, id: 'unknown' }));
+  await leaderTab.syncNow();
+  const listener = vi.fn();
+  leaderTab.subscribeToRejections(listener);
+  expect(listener).toHaveBeenCalledWith([expect.objectContaining({ reason: 'not-found' })]);
 });

@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { budgetEntity, transactionEntity } from '@all-one/domain/money';
 import { deleteRecord, editRecord, restoreRecord, selectAll } from '@all-one/sync';
 import { beforeEach, expect, test } from 'vitest';
-import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.ts';
+import { openDevice, setUpServer } from '../support/backend.ts';
 import { makeFriends, shareItem } from '../support/device.ts';
+import { insertUser } from '../support/insert-user.ts';
 import { buildSpending, getPersonalBudget } from '../support/money-records.ts';
 
 const MS_PER_YEAR = 365 * 86_400_000;
@@ -12,8 +13,8 @@ let deviceA, deviceB, budget, record;
 
 beforeEach(async () => {
   [deviceA, deviceB] = await Promise.all([
-    openNewUserDevice(server, 'User A'),
-    openNewUserDevice(server, 'User B'),
+    insertUser(server, 'User A').then(openDevice),
+    insertUser(server, 'User B').then(openDevice),
   ]);
   await makeFriends(deviceA, deviceB);
   budget = getPersonalBudget(deviceA.context);

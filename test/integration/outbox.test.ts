@@ -1,12 +1,15 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { addDays } from '@all-one/domain/common';
+import { workoutEntity, workoutExerciseEntity, workoutSetEntity } from '@all-one/domain/fitness';
 import { transactionEntity } from '@all-one/domain/money';
-import { editRecord, readRows, selectRange } from '@all-one/sync';
+import { createRecord, deleteRecord, editRecord, readRows, selectRange } from '@all-one/sync';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.ts';
 import { buildSpending } from '../support/money-records.ts';
 import { PASSWORD, sendRequest } from '../support/server.ts';
+import { commitTransactions, openAuthenticatedSocket } from '../support/sync-requests.ts';
+import { buildValidFields } from '../support/valid-records.ts';
 
 const server = setUpServer();
 let device;
@@ -126,4 +129,34 @@ test('a record on an unloaded page is found after another device moves it to a n
   expect(
     await readRows(device.store, selectRange(transactionEntity, 'date', { from: '2030-01-01' })),
   ).toMatchObject([{ id: oldestRecord.id }]);
+});
+
+test("a parent with an unsent child can be deleted while its grandchildren's page is not loaded", async () => {
+  const { context } = device;
+  const createWorkout = (id) => createRecord(context, workoutEntity, buildValidFields(workoutEntity), { id });
+  const createChild = (entity, parent) =>
+    createRecord(context, entity, buildValidFields(entity), { parent, id: parent.id });
+  // The stored sets' range of parent ids then covers "b".
+  for (const workout of ['a', 'c'].map(createWorkout)) {
+    const exercise = createChild(workoutExerciseEntity, workout);
+    await device.transact([workout, exercise, createChild(workoutSetEntity, exercise)]);
+  }
+  await device.sync();
+  device.isOnline = false;
+  await device.restart();
+
+  const workout = createWorkout('b');
+  await device.transact([workout, createChild(workoutExerciseEntity, workout)]);
+  await device.transact(deleteRecord(workoutEntity, workout));
+  expect(await device.readAll(workoutExerciseEntity)).toMatchObject([{ id: 'a' }, { id: 'c' }]);
+});
+
+test('a socket is told of every change, also when its device downloads over HTTP', async () => {
+  const { socket } = await openAuthenticatedSocket(server, device.user.token);
+  onTestFinished(() => socket.terminate());
+  const messageTypes = [];
+  socket.on('message', (data) => messageTypes.push(JSON.parse(data).type));
+  for (let count = 0; count < 2; count += 1)
+    await commitTransactions(server, device.user, [[buildSpending(device.context)]]);
+  await expect.poll(() => messageTypes).toEqual(['changed', 'changed']);
 });

@@ -19,6 +19,14 @@ function runSocialCommand(world, device) {
   return runAnyCommand(world, device, SOCIAL_COMMANDS);
 }
 
+/** Frequent, so that devices often write to a space that they have just lost. */
+async function changeSharing(world, device) {
+  const { addMember, removeMember } = SOCIAL_COMMANDS;
+  const operations = await runAnyCommand(world, device, [addMember, addMember, removeMember]);
+  if (operations) await world.completeExchange(device);
+  return operations;
+}
+
 function deleteWithUndo(world, device) {
   return world.runCommand(device, GENERIC_COMMANDS.deleteRecord, { isDeferred: true });
 }
@@ -101,6 +109,7 @@ export const ACTIONS = [
   { weight: 22, run: runModuleCommand },
   { weight: 36, run: runGenericCommand },
   { weight: 8, run: runSocialCommand },
+  { weight: 6, run: changeSharing },
   { weight: 3, run: deleteWithUndo },
   { weight: 4, run: endUndoPeriod },
   { weight: 13, run: completeExchange },

@@ -13,7 +13,7 @@ import { SOCIAL_COMMANDS } from './common-commands.ts';
 import { MODULE_COMMANDS } from './module-commands.ts';
 import { World } from './world.ts';
 
-const STEP_COUNT = 150;
+const STEP_COUNT = 200;
 const MAX_SETTLING_EXCHANGES = 6;
 
 function ignoreStorageError(error) {

@@ -1,4 +1,4 @@
-import type { Entity } from './entity.ts';
+import type { Entity, ValidationResult } from './entity.ts';
 import { MAX_NESTING_DEPTH, MAX_OPERATIONS_PER_TRANSACTION, MAX_TRANSACTION_LENGTH } from './limits.ts';
 import { operationType, type Operation } from './protocol.ts';
 import type { Fields } from './record.ts';
@@ -42,12 +42,26 @@ export function parseOperations(schema: Schema, candidates: readonly unknown[]):
   return operations;
 }
 
+/**
+ * An entity's rule that throws would otherwise fail the whole request, on every retry. An index
+ * function that throws would stop every member's device from storing its download.
+ */
+function runEntityRules(entity: Entity, fields: Fields): ValidationResult<object> {
+  try {
+    const result = entity.validateFields(fields);
+    if (!result.issues) for (const getKey of Object.values(entity.indexes)) getKey(result.values as Fields);
+    return result;
+  } catch {
+    throw new RejectionError('invalid', `A rule or index of "${entity.name}" failed on the given fields`);
+  }
+}
+
 /** Returns `current` with `changes` applied. Fields of `current` from a newer release are kept. */
 export function mergeValidFields(entity: Entity, current: Fields, changes: Fields): Fields {
   if (Object.keys(changes).some((name) => !entity.fieldNames.has(name))) {
     throw new RejectionError('invalid', `Operation sets a field that "${entity.name}" does not declare`);
   }
-  const result = entity.validateFields({ ...current, ...changes });
+  const result = runEntityRules(entity, { ...current, ...changes });
   if (result.issues) {
     const fieldNames = result.issues.map(({ field }) => field).join(', ');
     throw new RejectionError('invalid', `Invalid fields of "${entity.name}": ${fieldNames}`);

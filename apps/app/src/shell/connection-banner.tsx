@@ -21,7 +21,7 @@ const CONNECTION_BANNERS: Partial<Record<ConnectionState, BannerContent>> = {
 
 const RECOVERY_BANNERS: Record<RecoveryNotice, BannerContent> = {
   'server-restored': { icon: 'history', text: 'Recent changes may be missing' },
-  'storage-repaired': { icon: 'database-check-outline', text: "This device's storage was repaired" },
+  'storage-repaired': { icon: 'database-alert-outline', text: "This device's storage was damaged" },
   'edits-lost': { icon: 'database-alert-outline', text: 'Unsent edits may have been lost' },
 };
 

@@ -2,7 +2,8 @@ import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
 import type { DeferredTransaction } from '../data-store.ts';
 import { generateId } from '../ids.ts';
-import { dependsOnDeferred, findHighestStamp, markRevivals } from '../prepare.ts';
+import { findHighestStamp, markRevivals } from '../prepare.ts';
+import { findPrerequisites } from '../prerequisites.ts';
 import type { Operation, SyncRequest, SyncResponse } from '../protocol.ts';
 import type { RecordKey } from '../record.ts';
 import type { Schema } from '../schema.ts';
@@ -138,7 +139,8 @@ export class LocalStore {
         ({ download } = this.database);
         await this.database.loadWorkingSet(parsedOperations);
         operations = markRevivals(parsedOperations, this.view);
-        await this.commitDeferred(this.findPrerequisites(operations));
+        const next = { operations, isDeferred: deferringTabId !== undefined };
+        await this.commitDeferred(findPrerequisites(next, this.database.outbox.listDeferred(), this.view));
       } while (download !== this.database.download);
 
       const minStamp = findHighestStamp(operations, this.database.replica);
@@ -147,12 +149,6 @@ export class LocalStore {
       this.unsavedDrafts.add(draft);
       return draft;
     });
-  }
-
-  private findPrerequisites(operations: readonly Operation[]): DraftTransaction[] {
-    return this.database.outbox
-      .listDeferred()
-      .filter((deferred) => dependsOnDeferred(operations, deferred, this.view));
   }
 
   private saveDraft(draft: DraftTransaction): Promise<void> {

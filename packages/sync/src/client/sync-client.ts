@@ -54,6 +54,8 @@ export class SyncClient implements DataStore {
   private readonly store: LocalStore;
   private readonly events = createNanoEvents<SyncClientEvents>();
   private currentStatus: SyncStatus = { connection: 'connecting', pendingCount: 0, isInitialized: false };
+  /** Those that came while no screen was listening, as in a background sync. */
+  private readonly unreportedRejections: Rejection[] = [];
   /** Defined only in the leader. */
   private loop: SyncLoop | undefined;
 
@@ -99,6 +101,7 @@ export class SyncClient implements DataStore {
   }
 
   subscribeToRejections(listener: (rejections: readonly Rejection[]) => void): Unsubscribe {
+    if (this.unreportedRejections.length > 0) listener(this.unreportedRejections.splice(0));
     return this.events.on('rejections', listener);
   }
 
@@ -154,7 +157,8 @@ export class SyncClient implements DataStore {
         this.updateStatus(message.connection);
         break;
       case 'transactions-rejected':
-        this.events.emit('rejections', message.rejections);
+        if (this.events.events.rejections?.length) this.events.emit('rejections', message.rejections);
+        else this.unreportedRejections.push(...message.rejections);
     }
   }
 
