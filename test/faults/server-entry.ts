@@ -1,0 +1,20 @@
+// The program that `ServerProcess` runs.
+import { startLocalServer } from '../../dev/local-server.ts';
+import { insertUser } from '../support/insert-user.ts';
+
+const server = await startLocalServer({ environment: JSON.parse(process.env.SERVER_ENVIRONMENT) });
+
+function measureMemory() {
+  globalThis.gc();
+  const { heapUsed, external } = process.memoryUsage();
+  return heapUsed + external;
+}
+
+process.on('message', async (command) =>
+  process.send(command === 'insert-user' ? await insertUser(server) : measureMemory()),
+);
+process.once('SIGTERM', () => server.stop());
+process.once('disconnect', () => process.exit());
+// Lets the process end by itself once the server has released everything.
+process.channel.unref();
+process.send({ url: server.url, port: server.port });
