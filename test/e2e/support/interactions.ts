@@ -32,8 +32,14 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name }).tap();
 }
 
+async function waitForFrames(page, frameCount) {
+  for (let index = 0; index < frameCount; index += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
 /** Sends real touch events through the browser's input pipeline, which mouse emulation would bypass. */
-export async function dragTouch(page, from, to, { holdMs = 0 } = {}) {
+export async function dragTouch(page, from, to, { holdMs = 0, framesPerStep = 0 } = {}) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -41,12 +47,14 @@ export async function dragTouch(page, from, to, { holdMs = 0 } = {}) {
   await sleep(holdMs);
   for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
     const progress = step / MOVE_STEP_COUNT;
+    await waitForFrames(page, framesPerStep);
     await dispatchTouch('touchMove', [
       { x: from.x + (to.x - from.x) * progress, y: from.y + (to.y - from.y) * progress },
     ]);
   }
   // A finger that stops before it lifts starts no fling, which would swallow the next tap.
   await sleep(Math.max(holdMs, 100));
+  await waitForFrames(page, framesPerStep);
   await dispatchTouch('touchEnd', []);
   await session.detach();
 }
@@ -66,7 +74,14 @@ export async function swipeRow(locator) {
 
 export async function dragHandleTo(handle, target) {
   const from = await getCenter(handle);
-  await dragTouch(handle.page(), from, { x: from.x, y: (await getCenter(target)).y }, { holdMs: 600 });
+  // The sortable list measures its rows and tracks a drag in animation frames, which a busy machine delays.
+  await waitForFrames(handle.page(), 20);
+  await dragTouch(
+    handle.page(),
+    from,
+    { x: from.x, y: (await getCenter(target)).y },
+    { holdMs: 600, framesPerStep: 3 },
+  );
 }
 
 /** Returns how many times a finger touched the page during `action`. */

@@ -1,6 +1,6 @@
 import { AnimatedLegendList } from '@legendapp/list/reanimated';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../buttons';
@@ -55,7 +55,13 @@ function MoveHandle({
   );
   return (
     <>
-      {isDraggable ? <Sortable.Handle>{button}</Sortable.Handle> : button}
+      {isDraggable ? (
+        <Sortable.Handle>
+          <View style={styles.handle}>{button}</View>
+        </Sortable.Handle>
+      ) : (
+        button
+      )}
       {isMenuOpen && (
         <ActionSheet
           title={label}
@@ -184,6 +190,9 @@ export function LongReorderableList<Item extends ListItem>(
 }
 
 const styles = StyleSheet.create({
+  // In a browser, a finger that moves before the drag activates would otherwise scroll the list.
+  handle: { touchAction: 'none' },
+
   longList: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: FAB_CLEARANCE },
 });
