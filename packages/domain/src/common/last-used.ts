@@ -30,7 +30,7 @@ export function setLastUsed(
   return upsertRecord(context, lastUsedEntity, { targetSpaceId: spaceId }, { id: shareableEntity.name });
 }
 
-/** Falls back to one of the user's own items before one that someone shared with them. */
+/** Falls back to the user's default item, then another of their own, then one shared with them. */
 export function pickCurrentItem<Item extends RowMetadata>(
   items: readonly Item[],
   lastUsedSpaceId: string | undefined,
@@ -38,6 +38,7 @@ export function pickCurrentItem<Item extends RowMetadata>(
 ): Item | undefined {
   return (
     items.find((item) => item.spaceId === lastUsedSpaceId) ??
+    items.find((item) => item.ownerId === userId && item.id === 'default') ??
     items.find((item) => item.ownerId === userId) ??
     items[0]
   );

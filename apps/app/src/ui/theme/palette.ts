@@ -1,8 +1,5 @@
 import type { ColorName } from '@all-one/domain/common';
-import { colord, extend } from 'colord';
-import mixPlugin from 'colord/plugins/mix';
-
-extend([mixPlugin]);
+import { colord } from 'colord';
 
 export type ColorScheme = 'light' | 'dark';
 type ColorPair = Readonly<Record<ColorScheme, string>>;
@@ -74,11 +71,19 @@ export interface Palette extends Readonly<Record<keyof typeof NEUTRALS.light, st
   readonly named: Readonly<Record<ColorName, { readonly solid: string; readonly container: string }>>;
 }
 
+/** Blends in sRGB. colord's own `mix` works in CIELAB, where a tint of blue drifts to lavender. */
+function blendColors(base: string, color: string, ratio: number): string {
+  const [from, to] = [colord(base).toRgb(), colord(color).toRgb()];
+  const blendChannel = (channel: 'r' | 'g' | 'b'): number =>
+    from[channel] + (to[channel] - from[channel]) * ratio;
+  return colord({ r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') }).toHex();
+}
+
 export function buildPalette(scheme: ColorScheme, accentName: AccentName): Palette {
   const neutrals = NEUTRALS[scheme];
   const accent = ACCENTS[accentName][scheme];
   const mixIntoBackground = (color: string, ratio: number): string =>
-    colord(neutrals.background).mix(color, ratio).toHex();
+    blendColors(neutrals.background, color, ratio);
   const namedEntries = Object.entries(NAMED_COLORS).map(([name, pair]) => [
     name,
     { solid: pair[scheme], container: mixIntoBackground(pair[scheme], 0.16) },
