@@ -2,7 +2,7 @@ import type { AppServices } from '../../apps/app/src/services';
 import { createSystemClock } from '../../apps/app/src/services/adapters/system-clock';
 import { createJsonTitleCatalog } from '../titles/json-catalog.ts';
 import { createConstant } from './create-constant';
-import { createDemoAccounts } from './demo-accounts';
+import { createDemoAccounts, rejectAsUnreachable } from './demo-accounts';
 
 export function createDemoServices(): AppServices {
   const clock = createSystemClock();
@@ -11,6 +11,13 @@ export function createDemoServices(): AppServices {
   return {
     accounts,
     clock,
+    invites: {
+      listInvites: async () => [],
+      createInvite: rejectAsUnreachable,
+      withdrawInvite: rejectAsUnreachable,
+      previewInvite: rejectAsUnreachable,
+      acceptInvite: rejectAsUnreachable,
+    },
     monitoring: { setRoute() {}, reportError: console.error },
     notifications: {
       permission: createConstant('unsupported'),

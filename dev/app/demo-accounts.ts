@@ -42,7 +42,6 @@ async function createSampleStore(clock: Clock): Promise<DataStore> {
 /** Any sign-in opens a fresh sample account. Whatever else needs a server fails as if it were unreachable. */
 export function createDemoAccounts(clock: Clock): Accounts {
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
-  const rejectAsUnreachable = (): Promise<never> => Promise.reject(new ApiError('UNREACHABLE'));
   const endSession = async (): Promise<void> => state.setState({ status: 'signed-out' }, true);
 
   async function startSession(): Promise<void> {
@@ -79,4 +78,8 @@ export function createDemoAccounts(clock: Clock): Accounts {
     signOutDevice: rejectAsUnreachable,
     signOutOtherDevices: rejectAsUnreachable,
   };
+}
+
+export function rejectAsUnreachable(): Promise<never> {
+  return Promise.reject(new ApiError('UNREACHABLE'));
 }

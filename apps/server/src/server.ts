@@ -9,6 +9,7 @@ import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
+import { registerInviteRoutes } from './invites/invite-routes.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createErrorReporter } from './monitoring/error-reporter.ts';
 import { reportFailedRequests } from './monitoring/report-failures.ts';
@@ -71,6 +72,7 @@ export async function startServer(
   registerDeviceRoutes(app, services);
   registerSyncRoutes(app, services);
   registerSocialRoutes(app, services);
+  registerInviteRoutes(app, services);
   registerPushRoutes(app, services);
   registerTitleRoutes(app, services);
   if (webDirectory) await registerWebApp(app, webDirectory);

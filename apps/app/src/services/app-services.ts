@@ -3,6 +3,7 @@ import type { TitleCatalog } from '@all-one/domain/titles';
 import type { Observable } from '@all-one/sync';
 import { createContext, use, useSyncExternalStore } from 'react';
 import type { Accounts } from './accounts';
+import type { Invites } from './invites';
 import type { Monitoring } from './monitoring';
 import type { Notifications } from './notifications';
 
@@ -16,6 +17,7 @@ export interface Clock {
 export interface AppServices {
   readonly accounts: Accounts;
   readonly clock: Clock;
+  readonly invites: Invites;
   readonly monitoring: Monitoring;
   readonly notifications: Notifications;
   readonly titleCatalog: TitleCatalog;

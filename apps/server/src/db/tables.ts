@@ -59,6 +59,14 @@ export interface Tables {
     status: 'pending' | 'accepted' | 'declined';
     created_at: Date;
   };
+  invites: {
+    id: string;
+    token_hash: string;
+    inviter_id: string;
+    space_id: string | null;
+    created_at: Date;
+    expires_at: Date;
+  };
   push_tokens: { token: string; session_id: string };
   push_tickets: { id: string; token: string; created_at: Date };
   push_cooldowns: { space_id: string; actor_id: string; recipient_id: string; expires_at: Date };

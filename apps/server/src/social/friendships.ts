@@ -103,6 +103,27 @@ async function endSharesBetween(writer: SpaceWriter, userIds: UserPair): Promise
   await writer.writeRecords(shares.map((share) => buildErasedCopy({ ...share, entity: memberEntity.name })));
 }
 
+async function writeFriendship(
+  writer: SpaceWriter,
+  userIds: UserPair,
+  next: FriendshipRow | undefined,
+): Promise<void> {
+  const { database } = writer;
+  const [actorId, otherId] = userIds;
+  await database
+    .deleteFrom('friendships')
+    .where('requester_id', 'in', userIds)
+    .where('addressee_id', 'in', userIds)
+    .execute();
+  if (next) await database.insertInto('friendships').values(next).execute();
+  else await endSharesBetween(writer, userIds);
+  if (next) await recordFriendshipChange(writer, next);
+
+  await writer.writeRecords([await buildCopy(database, next, userIds)]);
+  if (next?.status !== 'declined')
+    await writer.writeRecords([await buildCopy(database, next, [otherId, actorId])]);
+}
+
 export async function applyFriendshipOperation(
   writer: SpaceWriter,
   userId: string,
@@ -121,17 +142,18 @@ export async function applyFriendshipOperation(
   const next = computeNextState(current, operation, userId, writer.now);
   if (next === current) return;
   if (!current) await assertRoomForRequest(database, userId);
+  await writeFriendship(writer, userIds, next);
+}
 
-  await database
-    .deleteFrom('friendships')
-    .where('requester_id', 'in', userIds)
-    .where('addressee_id', 'in', userIds)
-    .execute();
-  if (next) await database.insertInto('friendships').values(next).execute();
-  else await endSharesBetween(writer, userIds);
-  if (next) await recordFriendshipChange(writer, next);
-
-  await writer.writeRecords([await buildCopy(database, next, userIds)]);
-  if (next?.status !== 'declined')
-    await writer.writeRecords([await buildCopy(database, next, [operation.id, userId])]);
+/** Makes two users friends without a request. The caller holds the locks of both private spaces. */
+export async function establishFriendship(
+  writer: SpaceWriter,
+  requesterId: string,
+  addresseeId: string,
+): Promise<void> {
+  const current = await findFriendship(writer.database, [requesterId, addresseeId]);
+  if (current?.status === 'accepted') return;
+  if (!current) await assertRoomForRequest(writer.database, requesterId);
+  const request = current ?? { requester_id: requesterId, addressee_id: addresseeId, created_at: writer.now };
+  await writeFriendship(writer, [addresseeId, requesterId], { ...request, status: 'accepted' });
 }

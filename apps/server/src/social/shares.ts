@@ -29,7 +29,8 @@ async function assertRoomForMember(writer: SpaceWriter, spaceId: string, memberI
   assertWithinLimit('items shared with a user', count + 1, MAX_JOINED_SPACES);
 }
 
-async function grantAccess(
+/** The caller holds the locks of the item and of both users' private spaces. */
+export async function grantAccess(
   writer: SpaceWriter,
   spaceId: string,
   ownerId: string,

@@ -18,6 +18,7 @@ import {
   SwipeRow,
   useMutations,
 } from '../../ui';
+import { InviteLinkRow } from '../../ui/sharing/invite-link-row';
 import { PushOptInNotice } from './push-opt-in-notice';
 import { AddFriendSheet } from './add-friend-sheet';
 
@@ -84,7 +85,12 @@ export function FriendsScreen(): ReactNode {
     <Screen title="Friends" subtitle={`Friends find you as @${profile.handle}`}>
       <ItemList
         items={friendships && listSectionItems(friendships)}
-        header={friendships?.length ? <PushOptInNotice /> : undefined}
+        header={
+          <>
+            {friendships?.length ? <PushOptInNotice /> : null}
+            <InviteLinkRow />
+          </>
+        }
         renderItem={(item) =>
           'section' in item ? <SectionHeader title={item.section} /> : <FriendshipRow friendship={item} />
         }

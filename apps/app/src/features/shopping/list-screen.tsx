@@ -27,10 +27,10 @@ import {
   useSharingLabel,
   type Action,
 } from '../../ui';
+import { sendText } from '../../ui/send-text';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 import { AddItemBar } from './add-item-bar';
 import { ListBody } from './list-body';
-import { sendText } from './send-text';
 
 interface ListViewProps {
   readonly list: ShoppingList;

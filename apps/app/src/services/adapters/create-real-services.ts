@@ -1,5 +1,6 @@
 import type { AppServices } from '../app-services';
 import { createHttpAccounts } from './http-accounts';
+import { createHttpInvites } from './http-invites';
 import { createHttpTitleCatalog } from './http-title-catalog';
 import { startNotifications } from './notifications/start-notifications';
 import { enableOfflineStart } from './offline-cache';
@@ -20,6 +21,7 @@ export function createRealServices(): AppServices {
   return {
     accounts: createHttpAccounts(serverUrl, sessions, serverConfig),
     clock,
+    invites: createHttpInvites(serverUrl, sessions.getToken),
     monitoring: createSentryMonitoring(serverConfig, sessions.session),
     notifications: startNotifications(serverUrl, sessions, clock),
     titleCatalog: createHttpTitleCatalog(serverUrl, sessions.getToken),

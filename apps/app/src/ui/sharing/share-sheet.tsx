@@ -11,6 +11,7 @@ import { Sheet } from '../sheet/sheet';
 import { useMutations } from '../snackbar/snackbar';
 import { Text } from '../text';
 import { Avatar } from './avatar';
+import { InviteLinkRow } from './invite-link-row';
 import { useOtherMembers, type ShareableItem } from './members';
 
 interface ShareSheetProps {
@@ -82,6 +83,7 @@ export function ShareSheet({ item, onDismiss }: ShareSheetProps): ReactNode {
           trailing={<Text tone="mutedText">{member.id === item.ownerId ? 'Owner' : 'Can edit'}</Text>}
         />
       ))}
+      {isOwner && <InviteLinkRow spaceId={item.spaceId} onOpen={onDismiss} />}
       {isOwner && <FriendPicker item={item} onDismiss={onDismiss} />}
     </Sheet>
   );

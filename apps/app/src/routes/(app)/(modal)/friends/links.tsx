@@ -1,0 +1,1 @@
+export { InviteLinksScreen as default } from '../../../../features/invites/invite-links-screen';

@@ -1,0 +1,3 @@
+export function getWebAppUrl(): string {
+  return location.origin;
+}

@@ -1,0 +1,2 @@
+export * from './record-kinds.ts';
+export * from './search-index.ts';
