@@ -1,3 +1,4 @@
+import { transactionEntity } from '@all-one/domain/money';
 import { addShoppingList, setItemsChecked } from '@all-one/domain/shopping';
 import { chromium } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/browser.ts';
@@ -141,7 +142,11 @@ test('clearing a finished shop offers to record what was spent', async ({ page, 
   await getCheckbox(page, 'Milk').tap();
   await tapButton(page, 'Clear');
   await tapButton(page, 'Record spending');
-  await expect(page).toHaveURL('/money/new-transaction?note=Groceries&categoryId=food');
+  await getField(page, 'Amount').fill('23.40');
+  await tapButton(page, 'Save');
+  await expect
+    .poll(() => device.readAll(transactionEntity))
+    .toMatchObject([{ note: 'Groceries', categoryId: 'food', amount: { minorUnits: 2340 } }]);
 });
 
 test('with 2 s of latency no tick reverts, and a friend’s half-typed name survives', async ({

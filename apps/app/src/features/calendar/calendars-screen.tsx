@@ -21,6 +21,7 @@ import {
   useMutations,
   useValidatedForm,
 } from '../../ui';
+import { LayerSection } from './layer-section';
 import { useFileExport } from '../../ui/transfer/use-file-export';
 
 type CalendarFields = FieldsOf<typeof calendarEntity>;
@@ -95,6 +96,7 @@ export function CalendarsScreen(): ReactNode {
         renderItem={(calendar) => (
           <CalendarRow calendar={calendar} isHidden={isCalendarHidden(preferences ?? [], calendar.spaceId)} />
         )}
+        footer={<LayerSection />}
         empty={{
           icon: 'calendar-multiple',
           message: 'Keep a calendar for work, study or family.',

@@ -1,7 +1,9 @@
 import { isOccurrence, type CalendarView } from '@all-one/domain/calendar';
+import { isLayerItem } from '@all-one/domain/layers';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { openOccurrence } from '../../ui/calendar/open-occurrence';
+import { openLayerItem } from './use-layer-items';
 import { useOccurrenceActions } from './use-occurrence-actions';
 import { ViewActionsContext, type ViewActions } from './views/view-actions';
 
@@ -14,6 +16,7 @@ export const createEvent: ViewActions['createEvent'] = (start) =>
 
 const openItem: ViewActions['openItem'] = (item) => {
   if (isOccurrence(item)) openOccurrence(item);
+  else if (isLayerItem(item)) openLayerItem(item);
 };
 
 /** Connects the views' items to the records behind them. */

@@ -8,7 +8,8 @@ import { LimitBar } from '../../ui/money/limit-bar';
 import { openTransaction, SignedAmount } from '../../ui/money/transaction-row';
 import { useBudgetMonth, useLedger } from '../../ui/money/use-ledger';
 import { useOpenBudget } from '../../ui/money/use-open-budget';
-import { HomeCard, MAX_CARD_ROWS } from './home-card';
+import { ModuleCard } from '../../ui/module-card';
+import { MAX_CARD_ROWS } from './card-rows';
 
 const BILL_NOTICE_DAYS = 3;
 
@@ -62,7 +63,7 @@ export function BudgetCards(): ReactNode {
   const openBudget = useOpenBudget();
   const budgets = useQuery(selectAll(budgetEntity)) ?? [];
   return budgets.map((budget) => (
-    <HomeCard
+    <ModuleCard
       key={budget.spaceId}
       module="money"
       title={budgets.length > 1 ? `Spent this month · ${budget.name}` : 'Spent this month'}
@@ -70,6 +71,6 @@ export function BudgetCards(): ReactNode {
       onOpen={() => openBudget(budget)}
     >
       <DueBills budget={budget} />
-    </HomeCard>
+    </ModuleCard>
   ));
 }

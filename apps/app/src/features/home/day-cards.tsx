@@ -7,7 +7,8 @@ import { CalendarItemRow } from '../../ui/calendar/calendar-item-row';
 import { openOccurrence } from '../../ui/calendar/open-occurrence';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
 import { PlanEntryRow } from '../../ui/plan/plan-entry-row';
-import { formatOverflow, HomeCard, MAX_CARD_ROWS, takeOpenRows } from './home-card';
+import { ModuleCard } from '../../ui/module-card';
+import { formatOverflow, MAX_CARD_ROWS, takeOpenRows } from './card-rows';
 import type { Day } from './use-day';
 
 export function EventsCard({ day: { occurrences } }: { day: Day }): ReactNode {
@@ -24,7 +25,7 @@ export function EventsCard({ day: { occurrences } }: { day: Day }): ReactNode {
     .filter((occurrence) => !droppedOccurrences.has(occurrence))
     .slice(0, MAX_CARD_ROWS);
   return (
-    <HomeCard module="calendar" title="Events" caption={formatOverflow(occurrences.length)}>
+    <ModuleCard module="calendar" title="Events" caption={formatOverflow(occurrences.length)}>
       {visibleOccurrences.map((occurrence) => (
         <CalendarItemRow
           key={occurrence.key}
@@ -33,18 +34,18 @@ export function EventsCard({ day: { occurrences } }: { day: Day }): ReactNode {
           onPress={() => openOccurrence(occurrence)}
         />
       ))}
-    </HomeCard>
+    </ModuleCard>
   );
 }
 
 export function TasksCard({ day: { dueEntries, date } }: { day: Day }): ReactNode {
   const openCount = dueEntries.filter((entry) => !isDone(entry)).length;
   return (
-    <HomeCard module="plan" title="Tasks" caption={openCount === 0 ? 'All done' : `${openCount} to do`}>
+    <ModuleCard module="plan" title="Tasks" caption={openCount === 0 ? 'All done' : `${openCount} to do`}>
       {takeOpenRows(dueEntries, (entry) => !isDone(entry)).map((entry) => (
         <PlanEntryRow key={entry.id} entry={entry} impliedDate={date} />
       ))}
-    </HomeCard>
+    </ModuleCard>
   );
 }
 
@@ -56,7 +57,7 @@ export function MealsCard({ day: { meals } }: { day: Day }): ReactNode {
     ? `${formatNumber(kcal)} of ${formatNumber(kcalTarget)} kcal`
     : `${formatNumber(kcal)} kcal`;
   return (
-    <HomeCard module="meals" title="Meals" caption={kcal > 0 ? caption : undefined}>
+    <ModuleCard module="meals" title="Meals" caption={kcal > 0 ? caption : undefined}>
       {meals.eatenEntries.map((entry) => {
         const { label, icon } = SLOT_APPEARANCES[entry.slot];
         return (
@@ -69,6 +70,6 @@ export function MealsCard({ day: { meals } }: { day: Day }): ReactNode {
           />
         );
       })}
-    </HomeCard>
+    </ModuleCard>
   );
 }

@@ -3,14 +3,15 @@ import { selectByKeys } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useQuery } from '../../services';
 import { Button, ProfileRow, useMutations } from '../../ui';
-import { formatOverflow, HomeCard, MAX_CARD_ROWS } from './home-card';
+import { ModuleCard } from '../../ui/module-card';
+import { formatOverflow, MAX_CARD_ROWS } from './card-rows';
 
 export function FriendRequestsCard(): ReactNode {
   const { transact } = useMutations();
   const requests = useQuery(selectByKeys(friendshipEntity, 'status', ['incoming']));
   if (!requests?.length) return null;
   return (
-    <HomeCard module="friends" title="Friend requests" caption={formatOverflow(requests.length)}>
+    <ModuleCard module="friends" title="Friend requests" caption={formatOverflow(requests.length)}>
       {requests.slice(0, MAX_CARD_ROWS).map((request) => (
         <ProfileRow
           key={request.id}
@@ -20,6 +21,6 @@ export function FriendRequestsCard(): ReactNode {
           }
         />
       ))}
-    </HomeCard>
+    </ModuleCard>
   );
 }

@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { openRecord } from '../../ui';
 import { ShoppingItemRow } from '../../ui/shopping/shopping-item-row';
-import { HomeCard, takeOpenRows } from './home-card';
+import { ModuleCard } from '../../ui/module-card';
+import { takeOpenRows } from './card-rows';
 import type { Day } from './use-day';
 
 export function ShoppingCard({ day: { shopping } }: { day: Day }): ReactNode {
@@ -19,7 +20,7 @@ export function ShoppingCard({ day: { shopping } }: { day: Day }): ReactNode {
 
   const openCount = items.filter(({ checked }) => !checked).length;
   return (
-    <HomeCard
+    <ModuleCard
       module="shopping"
       title={list.name}
       caption={openCount === 0 ? 'All bought' : `${openCount} to buy`}
@@ -28,6 +29,6 @@ export function ShoppingCard({ day: { shopping } }: { day: Day }): ReactNode {
       {visibleItems.map((item) => (
         <ShoppingItemRow key={item.id} item={item} />
       ))}
-    </HomeCard>
+    </ModuleCard>
   );
 }

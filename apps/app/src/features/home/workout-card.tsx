@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, ListRow, openRecord, useFormatter } from '../../ui';
 import { useFitnessFormatter } from '../../ui/fitness/use-fitness-formatter';
 import { useWorkoutStarter } from '../../ui/fitness/use-workout-starter';
-import { HomeCard } from './home-card';
+import { ModuleCard } from '../../ui/module-card';
 import type { Day } from './use-day';
 
 export function WorkoutCard({ day: { date, plannedWorkouts, lastWorkout } }: { day: Day }): ReactNode {
@@ -10,7 +10,7 @@ export function WorkoutCard({ day: { date, plannedWorkouts, lastWorkout } }: { d
   const { formatSummary } = useFitnessFormatter();
   const { requestStart, sheet } = useWorkoutStarter();
   return (
-    <HomeCard module="fitness" title="Workouts">
+    <ModuleCard module="fitness" title="Workouts">
       {plannedWorkouts.map((occurrence) => (
         <ListRow
           key={occurrence.id}
@@ -34,6 +34,6 @@ export function WorkoutCard({ day: { date, plannedWorkouts, lastWorkout } }: { d
         />
       )}
       {sheet}
-    </HomeCard>
+    </ModuleCard>
   );
 }

@@ -8,43 +8,17 @@ import {
   type MealEntry,
   type MealPlan,
 } from '@all-one/domain/meals';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommandContext, useCurrentItem, useQuery, useToday } from '../../services';
-import {
-  ChipGroup,
-  FloatingButton,
-  Notice,
-  PeriodSwitcher,
-  Screen,
-  spacing,
-  useFormatter,
-  useMutations,
-  useSharingLabel,
-} from '../../ui';
+import { ChipGroup, FloatingButton, Notice, Screen, spacing, useMutations, useSharingLabel } from '../../ui';
 import { useMealDays } from '../../ui/meals/use-meal-days';
 import { useShareableItemOptions } from '../../ui/sharing/shareable-item-chooser';
+import { WeekSwitcher } from '../../ui/week-switcher';
 import { useDateParam, useStoreCopies } from './meal-hooks';
 import { openNewMeal } from './meal-navigation';
 import { WeekActions } from './week-actions';
 import { WeekGrid } from './week-grid';
-
-function WeekSwitcher({ week, today }: { week: DateRange; today: string }): ReactNode {
-  const { formatDate } = useFormatter();
-  const year = week.to.slice(0, 4);
-  const title = `${formatDate(week.from, 'dayMonth')} – ${formatDate(week.to, 'dayMonth')}`;
-  return (
-    <PeriodSwitcher
-      unit="week"
-      title={today.startsWith(year) ? title : `${title} ${year}`}
-      onStep={(direction) => router.setParams({ date: addDays(week.from, 7 * direction) })}
-      onReset={
-        week.from === getMealWeek(today).from ? undefined : () => router.setParams({ date: undefined })
-      }
-    />
-  );
-}
 
 function EmptyWeekNotice({
   week,
@@ -98,7 +72,7 @@ function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan 
       subtitle={[plans.length > 1 && plan?.name, sharingLabel].filter(Boolean).join(' · ')}
       headerActions={<WeekActions plan={plan} week={week} entries={entries ?? []} />}
     >
-      <WeekSwitcher week={week} today={today} />
+      <WeekSwitcher week={week} />
       {plans.length > 1 && (
         <View style={styles.inset}>
           <ChipGroup

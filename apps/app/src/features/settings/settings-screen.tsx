@@ -121,6 +121,13 @@ export function SettingsScreen({ notificationSettings, accountActions }: Setting
             trailing={<Icon name="chevron-right" />}
             onPress={() => router.navigate('/export')}
           />
+          <ListRow
+            title="Recently deleted"
+            subtitle="Bring back anything from the last 30 days"
+            leading={<IconTile name="delete-restore" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => router.navigate('/settings/deleted')}
+          />
           <SectionHeader title="Account" />
           <ProfileRow profile={profile} subtitle={`@${profile.handle}\n${email}`} />
           {accountActions}

@@ -2,24 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import {
-  AccentProvider,
-  HStack,
-  Icon,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-  Text,
-  useAccentTheme,
-  VStack,
-  type AccentName,
-} from '../../ui';
-import { MODULE_APPEARANCES } from '../../ui/modules';
+import { Icon } from './icon';
+import { HStack, VStack } from './layout';
+import { MODULE_APPEARANCES } from './modules';
+import { Text } from './text';
+import type { AccentName } from './theme/palette';
+import { AccentProvider, useAccentTheme } from './theme/theme';
+import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
 
-/** A card shows this many rows, so that a busy day still reads at a glance. */
-export const MAX_CARD_ROWS = 4;
-
-interface HomeCardProps {
+interface ModuleCardProps {
   readonly module: Exclude<AccentName, 'home'>;
   readonly title: string;
   /** A short figure at the end of the heading. */
@@ -32,17 +23,14 @@ interface HomeCardProps {
   readonly children?: ReactNode;
 }
 
-/** The rows up to the last open one that fits. A ticked row stays where it is, and lets the next one in. */
-export function takeOpenRows<Item>(items: readonly Item[], isOpen: (item: Item) => boolean): readonly Item[] {
-  const firstHiddenItem = items.filter(isOpen)[MAX_CARD_ROWS];
-  return firstHiddenItem ? items.slice(0, items.indexOf(firstHiddenItem)) : items;
-}
-
-export function formatOverflow(rowCount: number): string | undefined {
-  return rowCount > MAX_CARD_ROWS ? `${rowCount - MAX_CARD_ROWS} more` : undefined;
-}
-
-export function HomeCard({ module, title, caption, onOpen, summary, children }: HomeCardProps): ReactNode {
+export function ModuleCard({
+  module,
+  title,
+  caption,
+  onOpen,
+  summary,
+  children,
+}: ModuleCardProps): ReactNode {
   const { palette } = useAccentTheme(module);
   return (
     <AccentProvider accent={module}>

@@ -1,0 +1,45 @@
+import { dateType } from '@all-one/domain/common';
+import { getMealWeek } from '@all-one/domain/meals';
+import type { ModuleName } from '@all-one/domain/modules';
+import { shiftWeek } from '@all-one/domain/week';
+import type { ComponentType, ReactNode } from 'react';
+import { useToday } from '../../services';
+import { EmptyState, Screen, ScrollBody, useValidParam, VStack } from '../../ui';
+import { useVisibleModules } from '../../ui/modules';
+import { WeekSwitcher } from '../../ui/week-switcher';
+import { TasksCard, WatchedCard, WorkoutsCard } from './activity-cards';
+import { NutritionCard } from './nutrition-card';
+import { SpendCards } from './spend-cards';
+import type { WeekCardProps } from './week-figure';
+
+/** In display order. */
+const CARDS: readonly [ModuleName, ComponentType<WeekCardProps>][] = [
+  ['money', SpendCards],
+  ['fitness', WorkoutsCard],
+  ['plan', TasksCard],
+  ['meals', NutritionCard],
+  ['watch', WatchedCard],
+];
+
+export function YourWeekScreen(): ReactNode {
+  const today = useToday();
+  const week = getMealWeek(useValidParam('date', dateType) ?? today);
+  const previousWeek = shiftWeek(week, -1);
+  const modules = useVisibleModules();
+  const cards = modules && CARDS.filter(([module]) => modules.includes(module));
+  return (
+    <Screen title="Your week">
+      <WeekSwitcher week={week} />
+      <ScrollBody padded>
+        <VStack gap="md">
+          {cards?.map(([module, Card]) => (
+            <Card key={module} week={week} previousWeek={previousWeek} />
+          ))}
+        </VStack>
+        {cards?.length === 0 && (
+          <EmptyState icon="chart-box-outline" message="Turn on more in Settings to see your week." />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { YourWeekScreen as default } from '../../features/week/week-screen';
