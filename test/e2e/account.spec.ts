@@ -130,9 +130,11 @@ test('a second tab follows a sign-out and the next sign-in', async ({ page, user
   const secondTab = await page.context().newPage();
   await secondTab.goto('/money');
   await expect(getButton(secondTab, 'Add transaction')).toBeVisible();
+  await page.bringToFront();
   await signOut(page);
   await expect(getField(secondTab, 'Email')).toBeVisible();
   await expect.poll(async () => (await listDeviceData(secondTab)).join()).not.toContain(user.id);
+  await secondTab.bringToFront();
   await signIn(secondTab, user.email);
   await expect(getHomeTab(page)).toBeVisible();
 });

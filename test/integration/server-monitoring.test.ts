@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { removeTokenSignature } from '@all-one/domain/account';
 import { beforeAll, expect, test } from 'vitest';
 import { setUpServer } from '../support/backend.ts';
@@ -52,4 +55,11 @@ test('an error that is logged without a text does not show its message', () => {
   server.services.logger.error(new RangeError(`${MARKER}\n    at ${MARKER} (file.ts:1:1)`));
   expect(logLines.at(-1)).toContain('RangeError');
   expect(logLines.at(-1)).not.toContain(MARKER);
+});
+
+test('an unhandled rejection is reported, and ends the process without printing its message', async () => {
+  const script = fileURLToPath(new URL('../support/crashing-process.ts', import.meta.url));
+  const run = promisify(execFile)(process.execPath, [script, server.sentryReceiver.dsn, MARKER]);
+  await expect(run).rejects.toMatchObject({ code: 1, stderr: expect.not.stringContaining(MARKER) });
+  expect(server.sentryReceiver.listEvents().at(-1).exception.values).toMatchObject([{ type: 'SyntaxError' }]);
 });

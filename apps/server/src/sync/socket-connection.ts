@@ -1,4 +1,10 @@
-import { clientMessageType, MAX_REQUEST_BYTES, type ClientMessage, type ServerMessage } from '@all-one/sync';
+import {
+  clientMessageType,
+  MAX_REQUEST_BYTES,
+  SOCKET_PATH,
+  type ClientMessage,
+  type ServerMessage,
+} from '@all-one/sync';
 import type { WebSocket } from '@fastify/websocket';
 import { requireSession } from '../accounts/session.ts';
 import { describeError, HttpError, parseInput } from '../http/http-error.ts';
@@ -109,7 +115,10 @@ export class SocketConnection {
 
   private closeWithError(error: unknown): void {
     const { status, body } = describeError(error);
-    if (status === 500) this.services.logger.error({ err: error }, 'Socket message failed');
+    if (status === 500) {
+      this.services.logger.error({ err: error }, 'Socket message failed');
+      this.services.errorReporter.reportError(error, { route: SOCKET_PATH, userId: this.session?.userId });
+    }
     this.socket.close(CLOSE_CODE_BASE + status, body.code);
   }
 }

@@ -3,7 +3,13 @@ import { normalizeHandle } from '@all-one/domain/social';
 import type { ReactNode } from 'react';
 import { ParsedField, PasswordField, TextField, type Form } from '../../ui';
 
-export function EmailField<Values extends { email: string }>({ form }: { form: Form<Values> }): ReactNode {
+export function EmailField<Values extends { email: string }>({
+  form,
+  autoFocus,
+}: {
+  form: Form<Values>;
+  autoFocus?: boolean;
+}): ReactNode {
   return (
     <TextField
       form={form}
@@ -13,7 +19,7 @@ export function EmailField<Values extends { email: string }>({ form }: { form: F
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
-      autoFocus
+      autoFocus={autoFocus}
     />
   );
 }

@@ -68,6 +68,7 @@ export function IdentitySheet({
       <SendCodeButton
         label={isCodeSent ? 'Send a new code' : `Email me a code${hasPassword ? ' instead' : ''}`}
         email={email}
+        isProminent={!hasPassword && !isCodeSent}
         onSend={sendCode}
       />
       {usesCode && <CodeField form={form} />}

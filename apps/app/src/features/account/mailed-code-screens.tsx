@@ -91,7 +91,7 @@ function MailedCodeFlow({
         </>
       }
     >
-      <EmailField form={form} />
+      <EmailField form={form} autoFocus />
     </AuthScreen>
   );
 }

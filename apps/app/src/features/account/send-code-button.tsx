@@ -6,10 +6,12 @@ import { useRequest } from './use-request';
 interface SendCodeButtonProps {
   readonly label: string;
   readonly email: string;
+  /** For when there is no other way forward. */
+  readonly isProminent?: boolean;
   readonly onSend: () => Promise<void>;
 }
 
-export function SendCodeButton({ label, email, onSend }: SendCodeButtonProps): ReactNode {
+export function SendCodeButton({ label, email, isProminent, onSend }: SendCodeButtonProps): ReactNode {
   const { isPending, failureMessage, sendRequest } = useRequest("Can't send a code right now");
   const [isSent, setIsSent] = useState(false);
   return (
@@ -17,7 +19,7 @@ export function SendCodeButton({ label, email, onSend }: SendCodeButtonProps): R
       {isSent && !isPending && <Notice message={`We sent a code to ${email}.`} />}
       <FailureNotice message={failureMessage} />
       <Button
-        mode="outlined"
+        mode={isProminent ? 'outlined' : 'text'}
         label={label}
         loading={isPending}
         onPress={() => sendRequest(onSend).then(setIsSent)}

@@ -43,7 +43,12 @@ export function startSentry(dsn: string, getContext: () => ReportContext): (erro
     beforeSend(event) {
       const { isEnabled, userId, route } = getContext();
       return isEnabled
-        ? buildAllowedEvent({ ...event, user: { id: userId }, tags: { route, os: Platform.OS } })
+        ? buildAllowedEvent({
+            ...event,
+            platform: 'javascript',
+            user: { id: userId },
+            tags: { route, os: Platform.OS },
+          })
         : null;
     },
     // What these send does not pass through `beforeSend`.
