@@ -3,6 +3,7 @@ import { openSettings, signIn } from './support/account-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   chooseOption,
+  getButton,
   getField,
   getRow,
   getVisibleText,
@@ -98,9 +99,10 @@ test('crashes and slow screens are reported with the user id and no typed text',
     .toMatchObject({ message: 'Slow screen', user: { id: user.id } });
 
   await openTab(page, 'Money');
-  await expect(getRow(page, 'Add transaction')).toBeVisible();
+  const moneyScreen = page.getByRole('main').filter({ hasText: 'Add transaction' });
+  await getButton(moneyScreen, 'Previous month').tap({ trial: true });
   await breakNumberFormatting(page, `Cannot format ${user.email}\n    at ${MARKER} (${MARKER}.js:1:1)`);
-  await tapButton(page, 'Previous month');
+  await tapButton(moneyScreen, 'Previous month');
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
   await expect.poll(() => findCrash('RangeError')).toMatchObject({ user: { id: user.id } });
 

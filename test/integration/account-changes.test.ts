@@ -7,6 +7,7 @@ import { createAccountApi, generateEmail, searchDatabase } from '../support/acco
 import { openNewUserDevice, setUpServer } from '../support/backend.ts';
 import { makeFriends, shareItem } from '../support/device.ts';
 import { buildSpending, getPersonalBudget } from '../support/money-records.ts';
+import { registerPushToken } from '../support/push.ts';
 import {
   generateClientAddress,
   generateHandle,
@@ -138,13 +139,14 @@ describe('account deletion', () => {
     await device.transact(buildSpending(friendDevice.context, { note: 'Shared spending' }));
     await device.transact(sendFriendRequest(device.context, await signUpUser(server, 'User C')));
     await device.sync();
+    await registerPushToken(server, user, `ExponentPushToken[${user.handle}]`);
     await api.receiveConfirmationCode(user);
     await api.receiveCode(user.email, 3);
     await api.deleteAccount(user.token, { password: PASSWORD });
     return { user, friendDevice };
   }
 
-  test('leaves no address, name, handle or content in any table', async () => {
+  test('leaves no address, name, handle, push token or content in any table', async () => {
     const { email, displayName, handle } = (await deleteActiveUser()).user;
     await expect.poll(() => searchDatabase(server, email, displayName, handle, 'Own spending')).toEqual([]);
   });
