@@ -2,6 +2,7 @@ import { validateWith, type FieldIssue, type ValidationResult } from '@all-one/s
 import { type } from 'arktype';
 import { addDays, dateType, noteType, spaceIdType, timeType, type LocalTime } from '../common/index.ts';
 import { getRuleEndDate, repeatRuleType } from '../recurrence/index.ts';
+import { leadFieldsType } from '../reminders/entities.ts';
 import { eventTitleType, placeType } from './entities.ts';
 import type { EventChanges } from './series.ts';
 import { buildTimedTiming, END_BEFORE_START_MESSAGE, timeZoneType } from './timing.ts';
@@ -22,6 +23,8 @@ export const eventDraftType = type({
   repeat: repeatRuleType.or('null'),
   place: placeType,
   notes: noteType,
+  /** Null until the user chooses one. It is stored apart from the event, in their private space. */
+  'reminderLead?': leadFieldsType.or('null'),
 });
 
 /** The fields of the event form. It keeps its times while `isAllDay` hides them. */

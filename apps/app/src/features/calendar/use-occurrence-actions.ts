@@ -5,23 +5,27 @@ import {
   moveTimingToLocalStart,
   readSeries,
   type EventChanges,
+  type EventDraft,
   type Occurrence,
   type OccurrenceRef,
   type OccurrenceTarget,
   type SeriesScope,
   type WallTime,
 } from '@all-one/domain/calendar';
+import { appendEventLead } from '@all-one/domain/reminders';
 import type { ReactNode } from 'react';
 import { useCommandContext, useSession, useTimeZone } from '../../services';
 import { useFormatter, useMutations } from '../../ui';
 import { useScopePrompt } from './use-scope-prompt';
+
+type EditOptions = Pick<EventDraft, 'calendarSpaceId' | 'reminderLead'>;
 
 /** Each action asks which occurrences of a series it applies to, and resolves with whether it was carried out. */
 interface OccurrenceActions {
   readonly editOccurrence: (
     occurrence: OccurrenceRef,
     changes: EventChanges,
-    spaceId?: string,
+    options?: EditOptions,
   ) => Promise<boolean>;
   readonly deleteOccurrence: (occurrence: OccurrenceRef) => Promise<boolean>;
   readonly moveOccurrence: (occurrence: Occurrence, start: WallTime) => Promise<boolean>;
@@ -50,19 +54,22 @@ export function useOccurrenceActions(): OccurrenceActions {
     occurrence: OccurrenceRef,
     scope: SeriesScope | null,
     changes: EventChanges,
-    spaceId?: string,
+    options?: EditOptions,
   ): Promise<boolean> {
     const target = await readTarget(occurrence, scope);
-    return target !== null && transact(editOccurrences(context, target, changes, spaceId));
+    if (!target) return false;
+    const operations = editOccurrences(context, target, changes, options?.calendarSpaceId);
+    const leadOptions = { eventId: occurrence.event.id, chosenLead: options?.reminderLead };
+    return transact(await appendEventLead(store, context, operations, leadOptions));
   }
 
   async function editOccurrence(
     occurrence: OccurrenceRef,
     changes: EventChanges,
-    spaceId?: string,
+    options?: EditOptions,
   ): Promise<boolean> {
     const scope = await askScope('Change which events?', listScopes(occurrence, changes));
-    return applyEdit(occurrence, scope, changes, spaceId);
+    return applyEdit(occurrence, scope, changes, options);
   }
 
   async function deleteOccurrence(occurrence: OccurrenceRef): Promise<boolean> {

@@ -35,6 +35,7 @@ import {
 import { formatDeadline } from '../../ui/plan/format-deadline';
 import { PRIORITY_APPEARANCES } from '../../ui/plan/plan-appearance';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';
+import { ReminderChip } from '../../ui/reminders/reminder-chip';
 import { PostponeSheet } from './postpone-sheet';
 
 function DeadlineChip({ entry }: { entry: PlanEntry }): ReactNode {
@@ -132,6 +133,7 @@ export function ItemOverview({ entry }: { entry: PlanEntry }): ReactNode {
       )}
       <HStack wrap gap="sm" style={styles.inset}>
         <DeadlineChip entry={entry} />
+        <ReminderChip entry={entry} />
         <PriorityChip item={item} />
         {item.repeat && (
           <Chip

@@ -11,16 +11,26 @@ import {
   type StoredSeries,
 } from '@all-one/domain/calendar';
 import { pinClampedDay } from '@all-one/domain/recurrence';
+import { setReminderLead } from '@all-one/domain/reminders';
 import { selectChildren } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
-import { useQuery, useTimeZone } from '../../../services';
-import { FormScreen, RecordLoader, TextField, useValidatedForm, useValidParam } from '../../../ui';
+import { useCommandContext, useQuery, useTimeZone } from '../../../services';
+import {
+  FormScreen,
+  RecordLoader,
+  TextField,
+  useMutations,
+  useValidatedForm,
+  useValidParam,
+} from '../../../ui';
 import { useOccurrenceActions } from '../use-occurrence-actions';
 import { EventFields } from './event-fields';
 import { useCalendarChoices, type CalendarChoices } from './use-calendar-choices';
 
 function EditEventForm({ series, choices }: { series: StoredSeries; choices: CalendarChoices }): ReactNode {
   const { event } = series;
+  const context = useCommandContext();
+  const { transact } = useMutations();
   const timeZone = useTimeZone();
   const { editOccurrence, deleteOccurrence, scopeSheet } = useOccurrenceActions();
   const occurrenceDate = useValidParam('date', viewableDateType) ?? event.timing.startDate;
@@ -30,11 +40,14 @@ function EditEventForm({ series, choices }: { series: StoredSeries; choices: Cal
   }));
   const form = useValidatedForm({
     validate: validateEventDraft,
-    initialValues: convertFieldsToDraft(initialFields, event.spaceId, timeZone),
+    initialValues: { ...convertFieldsToDraft(initialFields, event.spaceId, timeZone), reminderLead: null },
     async onSubmit(draft) {
       const changes = pickChangedFields(initialFields, convertDraftToFields(draft));
-      if (Object.keys(changes).length === 0 && draft.calendarSpaceId === event.spaceId) return true;
-      return editOccurrence({ event, occurrenceDate }, changes, draft.calendarSpaceId);
+      const { calendarSpaceId, reminderLead } = draft;
+      if (Object.keys(changes).length > 0 || calendarSpaceId !== event.spaceId) {
+        return editOccurrence({ event, occurrenceDate }, changes, { calendarSpaceId, reminderLead });
+      }
+      return reminderLead ? transact(setReminderLead(context, event.id, reminderLead.minutes)) : true;
     },
   });
 
@@ -44,6 +57,7 @@ function EditEventForm({ series, choices }: { series: StoredSeries; choices: Cal
       <EventFields
         form={form}
         choices={choices}
+        eventId={event.id}
         hasDetails={Boolean(initialFields.place || initialFields.notes)}
       />
       {scopeSheet}

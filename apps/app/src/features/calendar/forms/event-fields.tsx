@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommandContext } from '../../../services';
 import { Button, MoreOptions, TextField, useFieldValue, useMutations, type Form } from '../../../ui';
+import { ReminderField } from '../../../ui/reminders/reminder-field';
 import { RepeatField } from '../../../ui/repeat/repeat-field';
 import { useSavedEvents } from '../use-saved-events';
 import { CalendarField } from './calendar-field';
@@ -33,10 +34,12 @@ interface EventFieldsProps {
   readonly choices: CalendarChoices;
   /** Opens "More options". */
   readonly hasDetails: boolean;
+  /** Absent for a new event. */
+  readonly eventId?: string;
 }
 
 /** The fields under an event form's title. */
-export function EventFields({ form, choices, hasDetails }: EventFieldsProps): ReactNode {
+export function EventFields({ form, choices, hasDetails, eventId }: EventFieldsProps): ReactNode {
   const startDate = useFieldValue(form, 'startDate') ?? getDraft(form).startDate;
   const isAllDay = useFieldValue(form, 'isAllDay');
   return (
@@ -45,6 +48,13 @@ export function EventFields({ form, choices, hasDetails }: EventFieldsProps): Re
       <TimingFields form={form} />
       <RepeatField form={form} name="repeat" label="Repeat" startDate={startDate} />
       <MoreOptions key={String(hasDetails)} isInitiallyOpen={hasDetails}>
+        <ReminderField
+          form={form}
+          name="reminderLead"
+          label="Reminder"
+          itemId={eventId}
+          isAllDay={isAllDay === true}
+        />
         <TextField form={form} name="place" label="Place" />
         <TextField form={form} name="notes" label="Notes" multiline />
         {!isAllDay && <TimeZoneField form={form} name="timeZone" label="Time zone" />}

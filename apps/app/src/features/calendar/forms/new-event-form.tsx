@@ -12,10 +12,11 @@ import {
   type SavedEvent,
 } from '@all-one/domain/calendar';
 import { timeType } from '@all-one/domain/common';
+import { appendEventLead } from '@all-one/domain/reminders';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useCommandContext, useServices } from '../../../services';
+import { useCommandContext, useServices, useSession } from '../../../services';
 import {
   FormScreen,
   navigateBack,
@@ -40,6 +41,7 @@ function NewEventForm({
   savedEvents: readonly SavedEvent[];
 }): ReactNode {
   const context = useCommandContext();
+  const { store } = useSession();
   const { clock } = useServices();
   const { transact } = useMutations();
   const { savedId, returnTo } = useLocalSearchParams();
@@ -64,16 +66,19 @@ function NewEventForm({
     });
   }
 
+  async function saveEvent(draft: EventDraft): Promise<boolean> {
+    const operations = addEvent(context, draft.calendarSpaceId, convertDraftToFields(draft));
+    return transact(await appendEventLead(store, context, operations, { chosenLead: draft.reminderLead }));
+  }
+
   const [proposal, setProposal] = useState(() => {
     const saved = savedEvents.find(({ id }) => id === savedId);
     return { saved, draft: proposeDraft(saved) };
   });
   const form = useValidatedForm({
     validate: validateEventDraft,
-    initialValues: proposal.draft,
-    onSubmit: async (draft) =>
-      findRepeatEndIssue(draft) ??
-      transact(addEvent(context, draft.calendarSpaceId, convertDraftToFields(draft))),
+    initialValues: { ...proposal.draft, reminderLead: null },
+    onSubmit: async (draft) => findRepeatEndIssue(draft) ?? saveEvent(draft),
   });
 
   function applySavedEvent(saved: SavedEvent): void {
