@@ -37,3 +37,4 @@ export * from './text';
 export * from './theme/palette';
 export * from './theme/theme';
 export * from './theme/tokens';
+export * from './use-exclusive-action';

@@ -21,10 +21,10 @@ import {
   Screen,
   ScrollBody,
   spacing,
+  useExclusiveAction,
   useFormatter,
   useMutations,
 } from '../../ui';
-import { useExclusiveAction } from '../../ui/fitness/use-exclusive-action';
 import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
 import { useDatedLineParser } from '../../ui/plan/use-dated-line-parser';
 import { LINE_KIND_DETAILS } from './line-kinds';

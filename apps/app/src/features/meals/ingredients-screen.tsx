@@ -59,7 +59,7 @@ function IngredientPicker({
   initialDates: string[];
 }): ReactNode {
   const context = useCommandContext();
-  const { transact, showMessage } = useMutations();
+  const { transactInChunks, showMessage } = useMutations();
   const formatDay = useFormatDay();
   const lists = useCurrentItem(shoppingListEntity);
   const [dates, setDates] = useState(initialDates);
@@ -90,7 +90,7 @@ function IngredientPicker({
     if (!lists || !target) return;
     setIsSubmitting(true);
     const result = addIngredients(context, target, selection);
-    if (!(await transact(result.operations))) return setIsSubmitting(false);
+    if (!(await transactInChunks(result.operations))) return setIsSubmitting(false);
     navigateBack();
     showMessage(`${selectionLabel} added to ${list?.name ?? DEFAULT_LIST_NAME}`, {
       label: 'Open list',

@@ -36,7 +36,7 @@ interface AddItemBarProps {
 
 export function AddItemBar({ target, inputRef, onAdded }: AddItemBarProps): ReactNode {
   const context = useCommandContext();
-  const { transact, showMessage } = useMutations();
+  const { transactInChunks, showMessage } = useMutations();
   const [text, setText] = useState('');
   const [status, setStatus] = useState('');
   const [isEditing, setIsEditing] = useState(false);
@@ -60,7 +60,7 @@ export function AddItemBar({ target, inputRef, onAdded }: AddItemBarProps): Reac
     }
     // Cleared before the write, so that typing the next item can start at once.
     setText('');
-    if (!(await transact(addShoppingItems(context, target, drafts)))) return setText(input);
+    if (!(await transactInChunks(addShoppingItems(context, target, drafts)))) return setText(input);
     setStatus(describeAddition(drafts, target.items));
     onAdded();
   }

@@ -13,7 +13,7 @@ import { useCommandContext, useServices, useSession, useToday } from '../../serv
 import { openRecord } from '../navigation';
 import { ConfirmSheet } from '../sheet/action-sheet';
 import { useMutations } from '../snackbar/snackbar';
-import { useExclusiveAction } from './use-exclusive-action';
+import { useExclusiveAction } from '../use-exclusive-action';
 import { usePlannedWorkouts } from './workout-hooks';
 
 export interface WorkoutStarter {

@@ -7,7 +7,6 @@ import {
   type PlanEntry,
   type UndoableChange,
 } from '@all-one/domain/plan';
-import { MAX_OPERATIONS_PER_TRANSACTION, splitIntoChunks, type Operation } from '@all-one/sync';
 import { useCommandContext, useServices } from '../../services';
 import { useFormatter } from '../formatter-context';
 import { useMutations } from '../snackbar/snackbar';
@@ -24,14 +23,7 @@ export function useEntryActions(): EntryActions {
   const context = useCommandContext();
   const getNow = useServices().clock.localTime.getSnapshot;
   const { formatRelativeDate } = useFormatter();
-  const { transact, deleteWithUndo, showMessage } = useMutations();
-
-  async function transactInChunks(operations: readonly Operation[]): Promise<boolean> {
-    const outcomes = await Promise.all(
-      splitIntoChunks(operations, MAX_OPERATIONS_PER_TRANSACTION).map(transact),
-    );
-    return outcomes.every(Boolean);
-  }
+  const { transact, transactInChunks, deleteWithUndo, showMessage } = useMutations();
 
   async function applyWithUndo(
     { operations, undoOperations }: UndoableChange,

@@ -1,5 +1,5 @@
 import { transactionEntity } from '@all-one/domain/money';
-import { deleteRecord } from '@all-one/sync';
+import { deleteRecord, MAX_OPERATIONS_PER_TRANSACTION } from '@all-one/sync';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createMemoryAccount } from '../../../../../test/support/memory-account.ts';
 import { buildPounds, buildSpending } from '../../../../../test/support/money-records.ts';
@@ -55,4 +55,31 @@ test('a failed write is reported', async () => {
 test('many rejections with one cause make one message', () => {
   controller.showRejections([{ reason: 'forbidden' }, { reason: 'forbidden' }]);
   expect(controller.state.getState().message.text).toBe("A change wasn't saved: you no longer have access.");
+});
+
+const buildOversizedBatch = () =>
+  Array.from({ length: MAX_OPERATIONS_PER_TRANSACTION + 1 }, () => buildSpending(account.context));
+
+test('more operations than a transaction holds are stored in chunks', async () => {
+  const batch = buildOversizedBatch();
+  await controller.transactInChunks(batch);
+  expect(account.readAll(transactionEntity)).toHaveLength(records.length + batch.length);
+});
+
+test('a failed chunk stops the later ones', async () => {
+  const invalidSpending = buildSpending(account.context, { amount: buildPounds(0) });
+  expect(await controller.transactInChunks([invalidSpending, ...buildOversizedBatch()])).toBe(false);
+  expect(account.readAll(transactionEntity)).toHaveLength(records.length);
+});
+
+test('one undo restores a delete of more rows than a transaction holds', async () => {
+  const batch = buildOversizedBatch();
+  await controller.transactInChunks(batch);
+  controller.deleteWithUndo(
+    batch.map((record) => deleteRecord(transactionEntity, record)),
+    'Cleared',
+  );
+  await vi.advanceTimersByTimeAsync(0);
+  expect(account.readAll(transactionEntity)).toHaveLength(records.length);
+  expect(await undoAndCountRows()).toBe(records.length + batch.length);
 });

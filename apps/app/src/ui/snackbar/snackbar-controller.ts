@@ -1,5 +1,7 @@
 import {
+  MAX_OPERATIONS_PER_TRANSACTION,
   RejectionError,
+  splitIntoChunks,
   type DataStore,
   type DeferredTransaction,
   type Operation,
@@ -29,6 +31,10 @@ interface SnackbarState {
 
 function describeRejection(reason: string): string {
   return REJECTION_MESSAGES[reason] ?? "A change wasn't saved because it isn't valid.";
+}
+
+function splitIntoTransactions(operations: readonly Operation[]): Operation[][] {
+  return splitIntoChunks(operations, MAX_OPERATIONS_PER_TRANSACTION);
 }
 
 /** The app's toasts, and the deletes that wait behind one shared "Undo". */
@@ -69,14 +75,24 @@ export class SnackbarController {
     }
   };
 
+  /** `transact` for any number of operations. Only each chunk is atomic, and a failed one stops the rest. */
+  readonly transactInChunks = async (operations: readonly Operation[]): Promise<boolean> => {
+    for (const chunk of splitIntoTransactions(operations)) {
+      if (!(await this.transact(chunk))) return false;
+    }
+    return true;
+  };
+
   /** Hides `rowCount` rows now and commits after the undo period, which each further delete restarts. */
   readonly deleteWithUndo = (operations: readonly Operation[], text: string, rowCount = 1): void => {
-    this.waitingDeletes.push(this.store.transactDeferred(operations).catch(this.showFailure));
+    const isFirstDelete = this.waitingDeletes.length === 0;
+    for (const chunk of splitIntoTransactions(operations))
+      this.waitingDeletes.push(this.store.transactDeferred(chunk).catch(this.showFailure));
     this.deletedRowCount += rowCount;
     clearTimeout(this.undoTimer);
     this.undoTimer = setTimeout(this.commitDeletes, UNDO_PERIOD_MS);
     this.state.setState({
-      undoText: this.waitingDeletes.length === 1 ? text : `${this.deletedRowCount} deleted`,
+      undoText: isFirstDelete ? text : `${this.deletedRowCount} deleted`,
     });
   };
 

@@ -31,7 +31,10 @@ function useSnackbarController(): SnackbarController {
 }
 
 /** How screens write: each function reports its own outcome to the user. */
-export function useMutations(): Pick<SnackbarController, 'transact' | 'deleteWithUndo' | 'showMessage'> {
+export function useMutations(): Pick<
+  SnackbarController,
+  'transact' | 'transactInChunks' | 'deleteWithUndo' | 'showMessage'
+> {
   return useSnackbarController();
 }
 

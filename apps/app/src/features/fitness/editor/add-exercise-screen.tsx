@@ -11,8 +11,7 @@ import {
 import { readRows, selectChildren, type RecordRef } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useCommandContext, useSession } from '../../../services';
-import { navigateBack, RecordLoader, useMutations } from '../../../ui';
-import { useExclusiveAction } from '../../../ui/fitness/use-exclusive-action';
+import { navigateBack, RecordLoader, useExclusiveAction, useMutations } from '../../../ui';
 import { ExercisePicker } from './exercise-picker';
 
 interface AddExerciseProps {
