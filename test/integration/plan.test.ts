@@ -1,4 +1,4 @@
-import { isDone, planStepEntity, storeCompletion } from '@all-one/domain/plan';
+import { deleteEntry, isDone, planStepEntity, storeCompletion } from '@all-one/domain/plan';
 import { PRESET_RULES } from '@all-one/domain/recurrence';
 import { getLocalTime } from '@all-one/domain/common';
 import { beforeEach, expect, test, vi } from 'vitest';
@@ -9,6 +9,8 @@ import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.t
 import { createPlanDriver } from '../support/plan-records.ts';
 
 const MONDAY = '2027-02-01';
+/** Quick successive stamps of one device can run ahead of its clock. */
+const STAMP_MARGIN_MS = 20;
 const server = setUpServer();
 let deviceA, deviceB, planA, planB;
 
@@ -87,6 +89,34 @@ test('both devices storing that merged completion bring one next occurrence', as
     await device.transact(storeCompletion(device.context, entry, MONDAY));
   await syncDevices();
   await expectOpenOnBothDevices([{ deadline: { date: '2027-02-02' }, steps: [{}, {}] }]);
+});
+
+test.each(['untick', 'tick'])(
+  'a tick after a concurrent untick brings the next occurrence when the %s syncs first',
+  async (firstToSync) => {
+    await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
+    await planA.toggleDone('Routine');
+    await planA.toggleDone('Routine', { index: 0 });
+    const untickedAt = Date.now();
+    await vi.waitUntil(() => Date.now() > untickedAt + STAMP_MARGIN_MS);
+    await planB.toggleDone('Routine');
+    await (firstToSync === 'untick' ? deviceA : deviceB).sync();
+    await syncDevices();
+    await planA.storeMergedCompletions();
+    await planB.storeMergedCompletions();
+    await syncDevices();
+    await expectOpenOnBothDevices([{ deadline: { date: '2027-02-02' }, steps: [{}, {}] }]);
+  },
+);
+
+test('a late tick does not revive a next occurrence that the other device deleted', async () => {
+  await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
+  await planA.toggleDone('Routine');
+  await deviceA.transact(deleteEntry(deviceA.context, await planA.findEntry('Routine'), MONDAY));
+  await planB.toggleDone('Routine');
+  await syncDevices();
+  await planB.storeMergedCompletions();
+  await expectOpenOnBothDevices([]);
 });
 
 test('a parent is open when one device adds a step while the other finishes it', async () => {

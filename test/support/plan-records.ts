@@ -2,12 +2,14 @@ import {
   addPlanItem,
   addStep,
   buildItemEntries,
+  isDone,
   isInCompletionRange,
   listStepEntries,
   OPEN_RANGE,
   selectItemsInRange,
   selectRelatedRecords,
   selectStepsInRange,
+  storeCompletion,
   toggleEntry,
 } from '@all-one/domain/plan';
 import { readRows } from '@all-one/sync';
@@ -16,7 +18,7 @@ const FULL_RANGE = { from: 0, to: null };
 
 /** Plan's commands and queries by title, on a memory account or a test device. */
 export function createPlanDriver({ store, context }, today) {
-  async function readEntries(range = FULL_RANGE) {
+  async function readCandidates(range) {
     const items = await readRows(store, selectItemsInRange(range));
     const { otherItems, allSteps } = selectRelatedRecords(
       items,
@@ -25,7 +27,11 @@ export function createPlanDriver({ store, context }, today) {
     return buildItemEntries(
       [...items, ...(await readRows(store, otherItems))],
       await readRows(store, allSteps),
-    ).filter((entry) => isInCompletionRange(entry, range));
+    );
+  }
+
+  async function readEntries(range = FULL_RANGE) {
+    return (await readCandidates(range)).filter((entry) => isInCompletionRange(entry, range));
   }
 
   /** Of a repeating item's occurrences, `index` picks one: the latest by default. */
@@ -46,6 +52,11 @@ export function createPlanDriver({ store, context }, today) {
     async addItem(values, stepTitles = []) {
       await store.transact([addPlanItem(context, values, today)]);
       for (const title of stepTitles) await addItemStep(values.title, title);
+    },
+    /** What `MergedItemCompleter` does in the app. */
+    async storeMergedCompletions() {
+      for (const entry of (await readCandidates(OPEN_RANGE)).filter(isDone))
+        await store.transact(storeCompletion(context, entry, today));
     },
     async toggleDone(title, { date = today, index } = {}) {
       const change = toggleEntry(context, await findEntry(title, index), date);

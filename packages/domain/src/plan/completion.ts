@@ -13,12 +13,18 @@ export interface CompletionChange extends UndoableChange {
   readonly nextDate: string | null;
 }
 
+function isReopening(entry: PlanEntry): boolean {
+  return !isDone(entry) && entry.item.repeat !== null;
+}
+
 /** Writes `entry`'s derived state to its item if that differs, which creates or deletes the next occurrence. */
 export function storeCompletion(context: CommandContext, entry: PlanEntry, today: string): Operation[] {
   const { item, completedAt } = entry;
-  if (isDone(item) === isDone(entry)) return [];
+  const isStored = isDone(entry) ? isDone(item) && !item.isReopened : !isDone(item);
+  if (isStored) return [];
+  const isReopened = isReopening(entry);
   return [
-    editRecord(planItemEntity, item, { completedAt }),
+    editRecord(planItemEntity, item, { completedAt, ...(isReopened !== item.isReopened && { isReopened }) }),
     ...(isDone(entry) ? createNextOccurrence(context, entry, today) : deleteNextOccurrence(item)),
   ];
 }
@@ -37,7 +43,8 @@ export function toggleEntry(context: CommandContext, entry: PlanEntry, today: st
   );
 
   const after = { ...buildItemEntry({ ...item, completedAt }, newSteps), item };
-  const afterUndo = { ...buildItemEntry(item, steps), item: { ...item, completedAt: after.completedAt } };
+  const itemAfter = { ...item, completedAt: after.completedAt, isReopened: isReopening(after) };
+  const afterUndo = { ...buildItemEntry(item, steps), item: itemAfter };
   return {
     operations: [
       ...toggledSteps.map((toggled) => storeStepCompletion(toggled, completedAt)),

@@ -44,8 +44,15 @@ const statusType = type({
  */
 export const planItemEntity = defineEntity({
   name: 'planItem',
-  fields: planItemDetailsType.merge(statusType).merge({ repeat: repeatType.or('null').default(null) }),
-  indexes: { completion: getCompletionKey },
+  fields: planItemDetailsType.merge(statusType).merge({
+    repeat: repeatType.or('null').default(null),
+    /**
+     * Set by the untick that deletes the next occurrence, and cleared by the tick that revives it. It
+     * outlasts a concurrent tick, which cannot revive a record whose deletion it has not seen.
+     */
+    isReopened: 'boolean = false',
+  }),
+  indexes: { completion: (item) => (item.isReopened ? OPEN_COMPLETION_KEY : getCompletionKey(item)) },
 });
 
 export const planStepEntity = defineEntity({

@@ -5,8 +5,9 @@ import { useMutations } from '../../ui';
 import { useCandidateEntries } from '../../ui/plan/use-plan-entries';
 
 /**
- * When an item's last steps are ticked on different devices, neither sees it become done. Every screen
- * derives the right state anyway; this stores it, which brings a repeating item's next occurrence.
+ * A merge can finish an item without any device having stored that: its last steps were ticked on
+ * different devices, or a tick outlasted a concurrent untick. Every screen derives the right state
+ * anyway; this stores it, which brings a repeating item's next occurrence.
  */
 export function MergedItemCompleter(): null {
   const context = useCommandContext();
