@@ -2,10 +2,12 @@ import {
   createRecord,
   deleteRecord,
   editRecord,
+  selectByKeys,
   upsertRecord,
   type CommandContext,
   type FieldsOf,
   type Operation,
+  type Query,
   type RecordRef,
 } from '@all-one/sync';
 import { createNameType } from '../common/index.ts';
@@ -17,13 +19,22 @@ import {
   billTermsEntity,
   transactionEntity,
   type Bill,
+  type BillException,
   type BillTerms,
+  type MoneyTransaction,
 } from './entities.ts';
 
 export const billFormType = billScheduleType.merge({ name: createNameType('Enter a name') });
 export type BillFormValues = typeof billFormType.infer;
 
-function setTerms(
+/** One bill with its child records. */
+export interface StoredBill {
+  readonly bill: Bill;
+  readonly latestTerms: BillTerms;
+  readonly exceptions: readonly BillException[];
+}
+
+export function setBillTerms(
   context: CommandContext,
   bill: RecordRef,
   terms: FieldsOf<typeof billTermsEntity>,
@@ -43,43 +54,35 @@ export function addBill(
   const bill = createRecord(context, billEntity, { name }, { parent: budget });
   // Never after today, so that any later change supersedes these terms.
   const effectiveDate = schedule.startDate < today ? schedule.startDate : today;
-  return [bill, ...setTerms(context, bill, { ...schedule, effectiveDate })];
+  return [bill, ...setBillTerms(context, bill, { ...schedule, effectiveDate })];
 }
 
-/** Applies `changes` from `today` on. Earlier occurrences keep the terms that they had. */
-export function changeBill(
-  context: CommandContext,
-  bill: Bill,
-  latestTerms: BillTerms,
-  { name, ...scheduleChanges }: Partial<BillFormValues>,
+/** Selects the transactions that replace the bill's changed occurrences. */
+export function selectReplacements({ bill, exceptions }: StoredBill): Query<typeof transactionEntity> {
+  const occurrenceIds = exceptions.map(({ id }) => id);
+  return selectByKeys(transactionEntity, 'id', occurrenceIds, bill.spaceId);
+}
+
+/** Keeps the payments that were due or made up to and including `today`. */
+export function endBill(
+  { bill, exceptions }: StoredBill,
+  replacements: readonly MoneyTransaction[],
   today: string,
 ): Operation[] {
-  const renaming = editRecord(billEntity, bill, { name });
-  if (Object.keys(scheduleChanges).length === 0) return [renaming];
-  const { kind, amount, categoryId, startDate, rule } = latestTerms;
-  // A collaborator in a zone ahead of this one may already have written tomorrow's terms.
-  const effectiveDate = latestTerms.effectiveDate > today ? latestTerms.effectiveDate : today;
+  const cancellations = exceptions.flatMap((exception) => {
+    const replacement = replacements.find(({ id }) => id === exception.id);
+    return replacement && replacement.date > today && exception.date > today
+      ? [deleteRecord(transactionEntity, replacement), deleteRecord(billExceptionEntity, exception)]
+      : [];
+  });
+  return [editRecord(billEntity, bill, { endDate: today }), ...cancellations];
+}
+
+export function deleteBill(bill: RecordRef, replacements: readonly MoneyTransaction[]): Operation[] {
   return [
-    renaming,
-    ...setTerms(context, bill, {
-      kind,
-      amount,
-      categoryId,
-      startDate,
-      rule,
-      ...scheduleChanges,
-      effectiveDate,
-    }),
+    deleteRecord(billEntity, bill),
+    ...replacements.map((replacement) => deleteRecord(transactionEntity, replacement)),
   ];
-}
-
-/** Keeps the occurrences up to and including `today`. */
-export function endBill(bill: RecordRef, today: string): Operation[] {
-  return [editRecord(billEntity, bill, { endDate: today })];
-}
-
-export function deleteBill(bill: RecordRef): Operation[] {
-  return [deleteRecord(billEntity, bill)];
 }
 
 export function skipOccurrence(

@@ -1,4 +1,5 @@
 export * from './amount.ts';
+export * from './bill-changes.ts';
 export * from './bill-commands.ts';
 export * from './bill-occurrences.ts';
 export * from './budget-month.ts';
@@ -7,6 +8,7 @@ export * from './commands.ts';
 export * from './currency.ts';
 export * from './entities.ts';
 export * from './limit-usage.ts';
+export * from './month-start.ts';
 export * from './month-summary.ts';
 export * from './queries.ts';
 export * from './relabel.ts';

@@ -54,11 +54,19 @@ export function isCategorized(kind: TransactionKind): boolean {
   return SPEND_SIGNS[kind] !== 0;
 }
 
-/** Returns each currency's spend, leaving out those that come to zero. */
-export function sumSpendByCurrency(transactions: readonly MoneyTransaction[]): Amount[] {
+/** Leaves out the currencies that come to zero. */
+function sumByCurrency(transactions: readonly MoneyTransaction[], sumGroup: typeof sumSpend): Amount[] {
   return [...groupBy(transactions, ({ amount }) => amount.currency)]
-    .map(([currency, group]) => ({ currency, minorUnits: sumSpend(group) }))
+    .map(([currency, group]) => ({ currency, minorUnits: sumGroup(group) }))
     .filter(({ minorUnits }) => minorUnits !== 0);
+}
+
+export function sumSpendByCurrency(transactions: readonly MoneyTransaction[]): Amount[] {
+  return sumByCurrency(transactions, sumSpend);
+}
+
+export function sumIncomeByCurrency(transactions: readonly MoneyTransaction[]): Amount[] {
+  return sumByCurrency(transactions, sumIncome);
 }
 
 export function findEffectiveLimit(

@@ -35,6 +35,15 @@ test.each([
   expect(searchTransactions(query).map(({ note }) => note)).toEqual(expected);
 });
 
+test('a refund is found by the word that its row shows', () => {
+  const refund = { ...history[1], kind: 'refund' };
+  const searchTransactions = createTransactionSearch([...history, refund], categories, {
+    decimal: '.',
+    group: ',',
+  });
+  expect(searchTransactions('refund')).toEqual([refund]);
+});
+
 test('a note brings the category that it had last', () => {
   expect(findCategoryOfNote(listEarlierNotes(history, categories), 'CAFÉ LUNCH')).toBe('fun');
 });

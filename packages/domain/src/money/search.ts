@@ -18,7 +18,7 @@ export function createTransactionSearch(
     const label = isCategorized(entry.kind)
       ? (categoryNames.get(`${entry.spaceId}/${entry.categoryId}`) ?? 'Uncategorised')
       : entry.kind;
-    const text = `${entry.note} ${label}`;
+    const text = `${entry.note} ${label}${entry.kind === 'refund' ? ' refund' : ''}`;
     return { entry, text: getOrInsert(normalizedTexts, text, () => normalizeText(text)) };
   });
   const currencies = [...new Set(entries.map(({ amount }) => amount.currency))];

@@ -2,20 +2,21 @@ import { sortByOrder } from '@all-one/domain/common';
 import {
   addBill,
   billEntity,
+  billExceptionEntity,
   billFormType,
   billTermsEntity,
   categoryEntity,
   changeBill,
-  findNextBillDate,
+  convertToBillValues,
   listTermsOfBill,
   type Bill,
   type BillFormValues,
-  type BillTerms,
   type Budget,
+  type StoredBill,
 } from '@all-one/domain/money';
 import { PRESET_RULES } from '@all-one/domain/recurrence';
 import { selectAll, selectChildren, validateWith } from '@all-one/sync';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommandContext, useQuery, useToday } from '../../services';
 import {
   AmountField,
@@ -32,6 +33,7 @@ import {
   type Form,
 } from '../../ui';
 import { RepeatField } from '../../ui/repeat/repeat-field';
+import { BillRemovalSheet } from './bill-removal';
 import { CurrentBudget } from './current-budget';
 import { CategoryField, KIND_OPTIONS } from './payment-fields';
 
@@ -53,7 +55,7 @@ function BillFields({ form, spaceId, currency, dateLabel }: BillFieldsProps): Re
       <TextField form={form} name="name" label="Name" autoFocus />
       <AmountField form={form} name="amount" label="Amount" currency={currency} />
       <DateField form={form} name="startDate" label={dateLabel} />
-      <RepeatField form={form} name="rule" label="Repeat" startDate={startDate} />
+      <RepeatField form={form} name="rule" label="Repeat" startDate={startDate} isRequired />
       <ChoiceField form={form} name="kind" label="Type" options={BILL_KIND_OPTIONS} variant="segments" />
       <CategoryField form={form} categories={sortByOrder(categories)} />
       <VisibilityNotice spaceId={spaceId} />
@@ -84,38 +86,53 @@ function NewBillForm({ budget }: { budget: Budget }): ReactNode {
   );
 }
 
-function EditBillForm({ bill, terms }: { bill: Bill; terms: BillTerms }): ReactNode {
+function EditBillForm({ stored }: { stored: StoredBill }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
   const today = useToday();
-  const { kind, amount, categoryId, rule } = terms;
-  const startDate = findNextBillDate(bill, terms, today) ?? terms.startDate;
+  const [deleteRequest, setDeleteRequest] = useState<{ resolve: (isRemoved: boolean) => void } | null>(null);
+  const { bill, latestTerms } = stored;
+  const isEnded = bill.endDate !== null;
   const form = useValidatedForm({
     validate: (input) => validateWith(billFormType, input),
-    initialValues: { name: bill.name, kind, amount, categoryId, rule, startDate },
-    // A new rule counts from the date on screen, not from the bill's original first date.
-    onSubmit: (values, changes) =>
-      transact(
-        changeBill(
-          context,
-          bill,
-          terms,
-          changes.rule ? { ...changes, startDate: values.startDate } : changes,
-          today,
-        ),
-      ),
+    initialValues: convertToBillValues(stored, today),
+    onSubmit: (_values, changes) => transact(changeBill(context, stored, changes, today)),
   });
   return (
-    <FormScreen title={bill.name} form={form}>
-      <Notice message="Changes apply from today. Earlier payments stay as they were." />
-      <BillFields form={form} spaceId={bill.spaceId} currency={amount.currency} dateLabel="Next date" />
+    <FormScreen
+      title={bill.name}
+      form={form}
+      submitLabel={isEnded ? 'Resume' : 'Save'}
+      onRequestDelete={() => new Promise((resolve) => setDeleteRequest({ resolve }))}
+    >
+      <Notice
+        message={
+          isEnded
+            ? 'This has ended. Resuming adds no payments for the time in between.'
+            : 'Changes apply from today. Earlier payments stay as they were.'
+        }
+      />
+      <BillFields
+        form={form}
+        spaceId={bill.spaceId}
+        currency={latestTerms.amount.currency}
+        dateLabel="Next date"
+      />
+      {deleteRequest && (
+        <BillRemovalSheet
+          stored={stored}
+          onRemove={() => deleteRequest.resolve(true)}
+          onDismiss={() => setDeleteRequest(null)}
+        />
+      )}
     </FormScreen>
   );
 }
 
 function EditBillLoader({ bill }: { bill: Bill }): ReactNode {
   const latestTerms = listTermsOfBill(bill, useQuery(selectChildren(billTermsEntity, bill)) ?? []).at(-1);
-  return latestTerms && <EditBillForm bill={bill} terms={latestTerms} />;
+  const exceptions = useQuery(selectChildren(billExceptionEntity, bill));
+  return latestTerms && exceptions && <EditBillForm stored={{ bill, latestTerms, exceptions }} />;
 }
 
 export function NewBillScreen(): ReactNode {

@@ -1,12 +1,9 @@
 import {
   categoryEntity,
-  deleteBill,
-  endBill,
   findNextBillDate,
   listTermsOfBill,
-  type Bill,
-  type BillTerms,
   type Budget,
+  type StoredBill,
 } from '@all-one/domain/money';
 import { describeRule } from '@all-one/domain/recurrence';
 import { compareStrings, selectAll } from '@all-one/sync';
@@ -14,7 +11,6 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useQuery, useToday } from '../../services';
 import {
-  ActionSheet,
   IconButton,
   IconTile,
   ItemList,
@@ -23,40 +19,35 @@ import {
   Screen,
   SwipeRow,
   useFormatter,
-  useMutations,
 } from '../../ui';
 import { getCategoryLabel, type CategoryLabel } from '../../ui/money/category-label';
 import { SignedAmount } from '../../ui/money/transaction-row';
 import { useBillRecords } from '../../ui/money/use-ledger';
+import { BillRemovalSheet, useRemoveBill } from './bill-removal';
 import { CurrentBudget } from './current-budget';
 
-interface BillItem {
+interface BillItem extends StoredBill {
   readonly id: string;
-  readonly bill: Bill;
-  readonly terms: BillTerms;
   /** Null once it has ended. */
   readonly nextDate: string | null;
 }
 
-function BillRow({
-  item: { bill, terms, nextDate },
-  category,
-}: {
-  item: BillItem;
-  category: CategoryLabel;
-}): ReactNode {
-  const { formatRelativeDate } = useFormatter();
-  const { deleteWithUndo } = useMutations();
+function BillRow({ item, category }: { item: BillItem; category: CategoryLabel }): ReactNode {
+  const { formatDate, formatRelativeDate } = useFormatter();
+  const removeBill = useRemoveBill(item);
   const today = useToday();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const stopBill = (): void => deleteWithUndo(endBill(bill, today), `${bill.name} ended`);
+  const { bill, latestTerms: terms, nextDate } = item;
   return (
-    <SwipeRow label={nextDate ? 'End' : 'Delete'} onDelete={nextDate ? stopBill : () => setIsMenuOpen(true)}>
+    <SwipeRow
+      label={nextDate ? 'End' : 'Delete'}
+      onDelete={() => (nextDate ? removeBill('end') : setIsMenuOpen(true))}
+    >
       <ListRow
         title={bill.name}
         subtitle={
           nextDate
-            ? `${describeRule(terms.rule, terms.startDate)} · ${formatRelativeDate(nextDate, today)}`
+            ? `${describeRule(terms.rule, terms.startDate, (date) => formatDate(date, 'medium'))} · ${formatRelativeDate(nextDate, today)}`
             : 'Ended'
         }
         leading={<IconTile name={category.icon} color={nextDate ? category.color : 'gray'} />}
@@ -68,27 +59,9 @@ function BillRow({
             onPress={() => setIsMenuOpen(true)}
           />
         }
-        onPress={() => (bill.endDate === null ? openRecord('/money/bill', bill) : setIsMenuOpen(true))}
+        onPress={() => openRecord('/money/bill', bill)}
       />
-      {isMenuOpen && (
-        <ActionSheet
-          title={bill.name}
-          actions={[
-            nextDate !== null && {
-              label: 'End, keeping past payments',
-              icon: 'calendar-end-outline',
-              onPress: stopBill,
-            },
-            {
-              label: 'Delete with its past payments',
-              icon: 'trash-can-outline',
-              isDestructive: true,
-              onPress: () => deleteWithUndo(deleteBill(bill), `${bill.name} deleted`),
-            },
-          ]}
-          onDismiss={() => setIsMenuOpen(false)}
-        />
-      )}
+      {isMenuOpen && <BillRemovalSheet stored={item} onDismiss={() => setIsMenuOpen(false)} />}
     </SwipeRow>
   );
 }
@@ -99,8 +72,16 @@ function BillList({ budget }: { budget: Budget }): ReactNode {
   const categories = useQuery(selectAll(categoryEntity, budget.spaceId)) ?? [];
   const items = records?.bills
     .flatMap((bill) => {
-      const terms = listTermsOfBill(bill, records.terms).at(-1);
-      return terms ? { id: bill.id, bill, terms, nextDate: findNextBillDate(bill, terms, today) } : [];
+      const latestTerms = listTermsOfBill(bill, records.terms).at(-1);
+      if (!latestTerms) return [];
+      const exceptions = records.exceptions.filter(({ parentId }) => parentId === bill.id);
+      return {
+        id: bill.id,
+        bill,
+        latestTerms,
+        exceptions,
+        nextDate: findNextBillDate(bill, latestTerms, today),
+      };
     })
     .sort(
       (left, right) =>
@@ -110,7 +91,7 @@ function BillList({ budget }: { budget: Budget }): ReactNode {
   return (
     <ItemList
       items={items}
-      renderItem={(item) => <BillRow item={item} category={getCategoryLabel(item.terms, categories)} />}
+      renderItem={(item) => <BillRow item={item} category={getCategoryLabel(item.latestTerms, categories)} />}
       empty={{ icon: 'autorenew', message: 'Add rent, subscriptions and pay just once.' }}
       addAction={{ label: 'Add bill or income', onPress: () => router.navigate('/money/new-bill') }}
     />

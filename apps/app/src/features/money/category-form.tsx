@@ -8,10 +8,10 @@ import {
   findDuplicateNameIssue,
   findEffectiveLimit,
   updateCategory,
-  type Amount,
   type Budget,
   type Category,
   type CategoryFormValues,
+  type CategoryLimit,
 } from '@all-one/domain/money';
 import { selectAll, selectChildren, validateWith } from '@all-one/sync';
 import type { ReactNode } from 'react';
@@ -30,25 +30,26 @@ import {
 } from '../../ui';
 import { useDeleteCategory, useLimitMonth } from './category-hooks';
 import { CurrentBudget } from './current-budget';
+import { formatMonthStart } from './format-budget-month';
 import { IconField } from './icon-field';
 
 function LimitField({
   form,
-  currency,
+  budget,
   autoFocus,
 }: {
   form: Form<CategoryFormValues>;
-  currency: string;
+  budget: Budget;
   autoFocus?: boolean;
 }): ReactNode {
-  const { formatDate } = useFormatter();
-  const hint = `From ${formatDate(`${useLimitMonth()}-01`, 'monthYear')} on. Leave empty for no limit.`;
+  const monthStart = formatMonthStart(useFormatter(), budget, useLimitMonth(budget));
+  const hint = `From ${monthStart} on. Leave empty for no limit.`;
   return (
     <AmountField
       form={form}
       name="limit"
       label="Monthly limit"
-      currency={currency}
+      currency={budget.currency}
       hint={hint}
       autoFocus={autoFocus}
     />
@@ -67,7 +68,7 @@ function AppearanceFields({ form }: { form: Form<CategoryFormValues> }): ReactNo
 function NewCategoryForm({ budget, siblings }: { budget: Budget; siblings: readonly Category[] }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
-  const month = useLimitMonth();
+  const month = useLimitMonth(budget);
   const unusedColor = COLOR_NAMES.find((color) => siblings.every((sibling) => sibling.color !== color));
   const form = useValidatedForm({
     validate: (input) => validateWith(categoryFormType, input),
@@ -79,24 +80,25 @@ function NewCategoryForm({ budget, siblings }: { budget: Budget; siblings: reado
   return (
     <FormScreen title="Add category" form={form}>
       <TextField form={form} name="name" label="Name" autoFocus />
-      <LimitField form={form} currency={budget.currency} />
+      <LimitField form={form} budget={budget} />
       <AppearanceFields form={form} />
     </FormScreen>
   );
 }
 
 function EditCategoryForm({
+  budget,
   category,
-  limit,
-  currency,
+  limits,
 }: {
+  budget: Budget;
   category: Category;
-  limit: Amount | null;
-  currency: string;
+  limits: readonly CategoryLimit[];
 }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
-  const month = useLimitMonth();
+  const month = useLimitMonth(budget);
+  const limit = findEffectiveLimit(limits, category.id, month);
   const siblings = (useQuery(selectAll(categoryEntity, category.spaceId)) ?? []).filter(
     ({ id }) => id !== category.id,
   );
@@ -107,7 +109,7 @@ function EditCategoryForm({
       name: category.name,
       color: category.color,
       icon: category.icon,
-      limit: limit?.currency === currency ? limit : null,
+      limit: limit?.currency === budget.currency ? limit : null,
     },
     onSubmit: async (_values, changes) =>
       findDuplicateNameIssue(siblings, changes.name) ??
@@ -115,7 +117,7 @@ function EditCategoryForm({
   });
   return (
     <FormScreen title={category.name} form={form} onDelete={useDeleteCategory(category)}>
-      <LimitField form={form} currency={currency} autoFocus />
+      <LimitField form={form} budget={budget} autoFocus />
       <TextField form={form} name="name" label="Name" />
       <AppearanceFields form={form} />
     </FormScreen>
@@ -128,19 +130,9 @@ function NewCategoryLoader({ budget }: { budget: Budget }): ReactNode {
 }
 
 function EditCategoryLoader({ category }: { category: Category }): ReactNode {
-  const month = useLimitMonth();
   const budget = useQuery(selectAll(budgetEntity, category.spaceId))?.[0];
   const limits = useQuery(selectChildren(categoryLimitEntity, category));
-  return (
-    budget &&
-    limits && (
-      <EditCategoryForm
-        category={category}
-        limit={findEffectiveLimit(limits, category.id, month)}
-        currency={budget.currency}
-      />
-    )
-  );
+  return budget && limits && <EditCategoryForm budget={budget} category={category} limits={limits} />;
 }
 
 export function NewCategoryScreen(): ReactNode {

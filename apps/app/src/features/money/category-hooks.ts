@@ -1,12 +1,12 @@
-import { getMonth, monthType } from '@all-one/domain/common';
-import { categoryEntity, type Category } from '@all-one/domain/money';
+import { monthType } from '@all-one/domain/common';
+import { categoryEntity, getBudgetMonth, type Budget, type Category } from '@all-one/domain/money';
 import { deleteRecord } from '@all-one/sync';
 import { useToday } from '../../services';
 import { useMutations, useValidParam } from '../../ui';
 
 /** The month from which a limit set on this screen applies. */
-export function useLimitMonth(): string {
-  const currentMonth = getMonth(useToday());
+export function useLimitMonth(budget: Budget): string {
+  const currentMonth = getBudgetMonth(budget, useToday());
   return useValidParam('month', monthType) ?? currentMonth;
 }
 

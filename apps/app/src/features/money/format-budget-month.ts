@@ -7,3 +7,11 @@ export function formatBudgetMonth({ formatDate }: Formatter, budget: Budget, mon
   if (budget.monthStartDay === 1) return formatDate(from, 'monthYear');
   return `${formatDate(from, 'dayMonth')} – ${formatDate(to, 'dayMonth')} ${to.slice(0, 4)}`;
 }
+
+/** "January 2027", or "25 Dec 2026" for a month that starts on payday. */
+export function formatMonthStart({ formatDate }: Formatter, budget: Budget, month: string): string {
+  const { from } = getBudgetMonthRange(budget, month);
+  return budget.monthStartDay === 1
+    ? formatDate(from, 'monthYear')
+    : `${formatDate(from, 'dayMonth')} ${from.slice(0, 4)}`;
+}

@@ -26,6 +26,7 @@ import {
 } from '../../ui';
 import { useDeleteCategory, useLimitMonth } from './category-hooks';
 import { CurrentBudget } from './current-budget';
+import { formatMonthStart } from './format-budget-month';
 
 function CategoryRow({
   category,
@@ -93,12 +94,16 @@ function CategoryList({ budget, month }: { budget: Budget; month: string }): Rea
   );
 }
 
-export function LimitsScreen(): ReactNode {
-  const { formatDate } = useFormatter();
-  const month = useLimitMonth();
+function BudgetLimits({ budget }: { budget: Budget }): ReactNode {
+  const month = useLimitMonth(budget);
+  const monthStart = formatMonthStart(useFormatter(), budget, month);
   return (
-    <Screen title="Budgets" subtitle={`Monthly limits from ${formatDate(`${month}-01`, 'monthYear')}`}>
-      <CurrentBudget>{(budget) => <CategoryList budget={budget} month={month} />}</CurrentBudget>
+    <Screen title="Budgets" subtitle={`Monthly limits from ${monthStart}`}>
+      <CategoryList budget={budget} month={month} />
     </Screen>
   );
+}
+
+export function LimitsScreen(): ReactNode {
+  return <CurrentBudget>{(budget) => <BudgetLimits budget={budget} />}</CurrentBudget>;
 }

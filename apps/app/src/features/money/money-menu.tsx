@@ -1,15 +1,30 @@
-import { budgetEntity, type Budget } from '@all-one/domain/money';
-import { editRecord } from '@all-one/sync';
+import { budgetEntity, categoryLimitEntity, setMonthStartDay, type Budget } from '@all-one/domain/money';
+import { readRows, selectAll } from '@all-one/sync';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { FormSheet, MenuButton, NumberField, ShareSheet, useMutations, useValidatedForm } from '../../ui';
+import { useCommandContext, useSession, useToday } from '../../services';
+import {
+  FormSheet,
+  MenuButton,
+  NumberField,
+  openRecord,
+  ShareSheet,
+  useMutations,
+  useValidatedForm,
+} from '../../ui';
 
 function MonthStartSheet({ budget, onDismiss }: { budget: Budget; onDismiss: () => void }): ReactNode {
+  const context = useCommandContext();
+  const { store } = useSession();
+  const today = useToday();
   const { transact } = useMutations();
   const form = useValidatedForm({
     validate: budgetEntity.validateFields,
     initialValues: budget,
-    onSubmit: (_values, changes) => transact([editRecord(budgetEntity, budget, changes)]),
+    async onSubmit({ monthStartDay }) {
+      const limits = await readRows(store, selectAll(categoryLimitEntity, budget.spaceId));
+      return transact(setMonthStartDay(context, { budget, limits }, monthStartDay, today));
+    },
   });
   return (
     <FormSheet title="Start the month on payday" form={form} onDismiss={onDismiss}>
@@ -44,6 +59,11 @@ export function MoneyMenu({ budget }: { budget: Budget }): ReactNode {
             label: 'Start the month on payday',
             icon: 'calendar-start-outline',
             onPress: () => setOpenSheet('month-start'),
+          },
+          {
+            label: 'Change currency',
+            icon: 'cash-multiple',
+            onPress: () => openRecord('/settings/currency', budget),
           },
           { label: 'Share', icon: 'account-multiple-plus-outline', onPress: () => setOpenSheet('share') },
           {

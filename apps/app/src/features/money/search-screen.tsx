@@ -3,7 +3,7 @@ import {
   buildLedger,
   categoryEntity,
   createTransactionSearch,
-  sumIncome,
+  sumIncomeByCurrency,
   transactionEntity,
   type Budget,
   type MoneyTransaction,
@@ -16,26 +16,15 @@ import { useBillRecords } from '../../ui/money/use-ledger';
 import { CurrentBudget } from './current-budget';
 import { LedgerList, SpendTotal } from './ledger-list';
 
-function ResultSummary({
-  entries,
-  currency,
-}: {
-  entries: readonly MoneyTransaction[];
-  currency: string;
-}): ReactNode {
+function ResultSummary({ entries }: { entries: readonly MoneyTransaction[] }): ReactNode {
   const { formatAmount } = useFormatter();
-  const income = sumIncome(entries.filter(({ amount }) => amount.currency === currency));
+  const incomeText = sumIncomeByCurrency(entries).map(formatAmount).join(' · ');
   return (
     <SummaryPanel>
       <VStack>
         <Text tone="mutedText">{formatCount(entries.length, 'transaction')}</Text>
         <SpendTotal entries={entries} variant="headlineSmall" />
-        {income > 0 && (
-          <Text
-            variant="titleMedium"
-            tone="accent"
-          >{`${formatAmount({ minorUnits: income, currency })} income`}</Text>
-        )}
+        {incomeText !== '' && <Text variant="titleMedium" tone="accent">{`${incomeText} income`}</Text>}
       </VStack>
     </SummaryPanel>
   );
@@ -61,7 +50,7 @@ function SearchResults({ budget, query }: { budget: Budget; query: string }): Re
       spaceId={budget.spaceId}
       entries={entries}
       categories={categories ?? []}
-      header={entries?.length ? <ResultSummary entries={entries} currency={budget.currency} /> : undefined}
+      header={entries?.length ? <ResultSummary entries={entries} /> : undefined}
       empty={{
         icon: 'magnify',
         message: query.trim() ? 'No results' : 'Find any transaction, from any month.',

@@ -1,5 +1,5 @@
 import { formatCount } from '@all-one/domain/common';
-import type { Category, MoneyTransaction } from '@all-one/domain/money';
+import { sumIncomeByCurrency, type Category, type MoneyTransaction } from '@all-one/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../services';
 import { Icon, IconTile, ListRow, useFormatter } from '../../ui';
@@ -15,15 +15,16 @@ export function UpcomingBills({
   entries: readonly MoneyTransaction[];
   categories: readonly Category[];
 }): ReactNode {
-  const { formatRelativeDate } = useFormatter();
+  const { formatAmount, formatRelativeDate } = useFormatter();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   if (entries.length === 0) return null;
+  const incomeTexts = sumIncomeByCurrency(entries).map((amount) => `${formatAmount(amount)} income`);
   return (
     <>
       <ListRow
         title="Still to come"
-        subtitle={formatCount(entries.length, 'payment')}
+        subtitle={[formatCount(entries.length, 'payment'), ...incomeTexts].join(' · ')}
         leading={<IconTile name="calendar-clock-outline" />}
         trailing={
           <>

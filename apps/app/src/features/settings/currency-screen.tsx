@@ -8,17 +8,19 @@ import {
   transactionEntity,
   type Budget,
 } from '@all-one/domain/money';
-import {
-  editRecord,
-  MAX_OPERATIONS_PER_TRANSACTION,
-  readRows,
-  selectAll,
-  splitIntoChunks,
-  type Operation,
-} from '@all-one/sync';
+import { editRecord, readRows, selectAll, type Operation } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '../../services';
-import { ConfirmSheet, ItemList, ListRow, navigateBack, Screen, SearchBar, useMutations } from '../../ui';
+import { useRecord, useSession } from '../../services';
+import {
+  ConfirmSheet,
+  ItemList,
+  ListRow,
+  navigateBack,
+  Screen,
+  SearchBar,
+  useMutations,
+  useRecordParams,
+} from '../../ui';
 import { usePersonalBudget } from './use-personal-budget';
 
 interface CurrencyChange extends ReturnType<typeof relabelCurrency> {
@@ -38,7 +40,7 @@ function describeChange({ from, to, operations, skippedCount }: CurrencyChange):
 
 function CurrencyList({ budget, searchText }: { budget: Budget; searchText: string }): ReactNode {
   const { store } = useSession();
-  const { transact } = useMutations();
+  const { transactInChunks } = useMutations();
   const [pendingChange, setPendingChange] = useState<CurrencyChange | null>(null);
   const currencies = CURRENCIES.filter(({ code, name }) =>
     normalizeText(`${code} ${name}`).includes(normalizeText(searchText)),
@@ -47,8 +49,7 @@ function CurrencyList({ budget, searchText }: { budget: Budget; searchText: stri
     .sort((left, right) => Number(right.id === budget.currency) - Number(left.id === budget.currency));
 
   function changeCurrency(currency: string, relabelOperations: readonly Operation[] = []): void {
-    const operations = [editRecord(budgetEntity, budget, { currency }), ...relabelOperations];
-    for (const chunk of splitIntoChunks(operations, MAX_OPERATIONS_PER_TRANSACTION)) void transact(chunk);
+    void transactInChunks([editRecord(budgetEntity, budget, { currency }), ...relabelOperations]);
     navigateBack();
   }
 
@@ -94,13 +95,18 @@ function CurrencyList({ budget, searchText }: { budget: Budget; searchText: stri
   );
 }
 
+/** For the budget that the address names, or else the personal one. */
 export function CurrencyScreen(): ReactNode {
-  const budget = usePersonalBudget();
+  const budgetRef = useRecordParams();
+  const namedBudget = useRecord(budgetEntity, budgetRef);
+  const personalBudget = usePersonalBudget();
+  const budget = budgetRef ? namedBudget : personalBudget;
   const [searchText, setSearchText] = useState('');
   return (
     <Screen
       variant="modal"
       title="Currency"
+      subtitle={namedBudget?.name}
       footer={<SearchBar label="Search currencies" value={searchText} onChangeText={setSearchText} />}
     >
       {budget && <CurrencyList budget={budget} searchText={searchText} />}

@@ -20,6 +20,8 @@ interface RepeatFieldProps<Values> extends FieldProps<Values> {
   readonly startDate: string;
   /** The real start date is chosen later, so a preset's description names no day. */
   readonly isStartDateOpen?: boolean;
+  /** Leaves out "None". */
+  readonly isRequired?: boolean;
 }
 
 /** Its value is a repeat rule, or null for no repeat. */
@@ -29,6 +31,7 @@ export function RepeatField<Values>({
   label,
   startDate,
   isStartDateOpen,
+  isRequired,
 }: RepeatFieldProps<Values>): ReactNode {
   const { formatDate } = useFormatter();
   const { value, error, onChange } = useField<string>(form, name);
@@ -53,7 +56,7 @@ export function RepeatField<Values>({
       />
       {openSheet === 'presets' && (
         <Sheet title={label} onDismiss={() => setOpenSheet(null)}>
-          {PRESETS.map((preset) => (
+          {PRESETS.filter(({ rule }) => rule !== null || !isRequired).map((preset) => (
             <ListRow
               key={preset.label}
               title={preset.label}
