@@ -1,12 +1,14 @@
 import { getOrInsert } from '@all-one/sync';
-import { Temporal } from 'temporal-polyfill';
+import { readZoneOffsetMs } from '../common/zone-offset.ts';
 import { MS_PER_DAY, MS_PER_MINUTE } from './wall-time.ts';
 
-// Temporal asks Intl for every offset, which is too slow to do for each occurrence without a JIT.
+// Asking Intl for an offset is too slow to do for each occurrence without a JIT.
 // These conversions ask once for each zone and day.
 
 /** Clocks change on a quarter of an hour in UTC. */
 const TRANSITION_STEP_MS = 15 * MS_PER_MINUTE;
+/** Under current rules, no zone changes its clocks and changes them back sooner than this. */
+const MIN_TRANSITION_INTERVAL_MS = 28 * MS_PER_DAY;
 
 const offsetsByZone = new Map<string, Map<number, number>>();
 const supportByZone = new Map<string, boolean>();
@@ -15,8 +17,7 @@ function readOffsetMs(timeZone: string, epochMs: number): number {
   return getOrInsert(
     getOrInsert(offsetsByZone, timeZone, () => new Map()),
     epochMs,
-    () =>
-      Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timeZone).offsetNanoseconds / 1e6,
+    () => readZoneOffsetMs(timeZone, epochMs),
   );
 }
 
@@ -37,6 +38,23 @@ export function isSupportedTimeZone(timeZone: string): boolean {
       return false;
     }
   });
+}
+
+export interface ClockChange {
+  readonly epochMs: number;
+  readonly offsetBeforeMs: number;
+  readonly offsetAfterMs: number;
+}
+
+/** Bisects the interval from `startMs` to `endMs`, both of which must be on a quarter of an hour. */
+export function listClockChanges(timeZone: string, startMs: number, endMs: number): ClockChange[] {
+  const offsetBeforeMs = readOffsetMs(timeZone, startMs);
+  const offsetAfterMs = readOffsetMs(timeZone, endMs);
+  const lengthMs = endMs - startMs;
+  if (offsetBeforeMs === offsetAfterMs && lengthMs <= MIN_TRANSITION_INTERVAL_MS) return [];
+  if (lengthMs <= TRANSITION_STEP_MS) return [{ epochMs: endMs, offsetBeforeMs, offsetAfterMs }];
+  const middleMs = startMs + Math.floor(lengthMs / TRANSITION_STEP_MS / 2) * TRANSITION_STEP_MS;
+  return [...listClockChanges(timeZone, startMs, middleMs), ...listClockChanges(timeZone, middleMs, endMs)];
 }
 
 export function convertEpochToWallMs(epochMs: number, timeZone: string): number {

@@ -1,4 +1,4 @@
-import { Temporal } from 'temporal-polyfill';
+import { readZoneOffsetMs } from './zone-offset.ts';
 
 // Dates (YYYY-MM-DD), months (YYYY-MM) and times (HH:MM) are strings, which sort and sync as they are.
 
@@ -34,10 +34,7 @@ export function isValidDate(text: string): boolean {
 }
 
 export function getLocalTime(epochMs: number, timeZone: string): LocalTime {
-  const dateTime = Temporal.Instant.fromEpochMilliseconds(epochMs)
-    .toZonedDateTimeISO(timeZone)
-    .toPlainDateTime()
-    .toString();
+  const dateTime = new Date(epochMs + readZoneOffsetMs(timeZone, epochMs)).toISOString();
   return { epochMs, timeZone, date: dateTime.slice(0, 10), time: dateTime.slice(11, 16) };
 }
 
@@ -69,7 +66,8 @@ export function getMonth(date: string): string {
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  return Temporal.PlainYearMonth.from(month).add({ months: monthCount }).toString();
+  const firstDay = new Date(convertDateToUtcMs(`${month}-01`));
+  return getMonth(convertUtcMsToDate(firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount)));
 }
 
 export function getMonthRange(month: string): DateRange {

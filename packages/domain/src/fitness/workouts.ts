@@ -1,6 +1,7 @@
 import { createRecord, deleteRecord, editRecord, type CommandContext, type Operation } from '@all-one/sync';
 import { type } from 'arktype';
-import { Temporal } from 'temporal-polyfill';
+import { convertWallToEpochMs } from '../calendar/time-zones.ts';
+import { convertToWallMs } from '../calendar/wall-time.ts';
 import {
   createDecimalType,
   createIntegerType,
@@ -83,9 +84,7 @@ function buildTiming(
   { date, time, durationSec }: WorkoutDetails,
   timeZone: string,
 ): Pick<Workout, 'date' | 'startedAt' | 'endedAt'> {
-  const startedAt = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(
-    timeZone,
-  ).epochMilliseconds;
+  const startedAt = convertWallToEpochMs(convertToWallMs(date, time), timeZone);
   return { date, startedAt, endedAt: durationSec === null ? null : startedAt + durationSec * 1000 };
 }
 
