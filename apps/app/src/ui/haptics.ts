@@ -1,6 +1,12 @@
-import { selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+/** Feedback is optional, and a device without a vibration motor rejects. */
+function ignoreFailure(): void {}
 
 export function playSelectionHaptic(): void {
-  // Feedback is optional, and a device without a vibration motor rejects.
-  selectionAsync().catch(() => {});
+  selectionAsync().catch(ignoreFailure);
+}
+
+export function playSuccessHaptic(): void {
+  notificationAsync(NotificationFeedbackType.Success).catch(ignoreFailure);
 }

@@ -49,7 +49,7 @@ export function SearchBar(props: InputBarProps): ReactNode {
   );
 }
 
-/** Adds one entry after another from a screen's footer, keeping the keyboard up. */
+/** Adds one entry after another from a screen's footer, keeping the keyboard up until an empty one. */
 export function AddBar({ onAdd, ...props }: InputBarProps & { onAdd: () => void }): ReactNode {
   // React Native for Web reads only the older `blurOnSubmit`.
   return (
@@ -57,7 +57,7 @@ export function AddBar({ onAdd, ...props }: InputBarProps & { onAdd: () => void 
       icon="plus"
       action={{ icon: 'arrow-up-circle', label: 'Add', onPress: onAdd }}
       enterKeyHint="done"
-      submitBehavior="submit"
+      submitBehavior={props.value === '' ? 'blurAndSubmit' : 'submit'}
       blurOnSubmit={false}
       onSubmitEditing={onAdd}
       {...props}

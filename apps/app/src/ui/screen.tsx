@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { IconButton } from './buttons';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { HStack, VStack } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './text';
@@ -65,7 +66,7 @@ export function ScrollBody({ padded, children }: { padded?: boolean; children: R
   return (
     <KeyboardAwareScrollView
       bottomOffset={FAB_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={padded ? styles.paddedBody : styles.body}
     >
       {children}

@@ -27,6 +27,18 @@ interface FormScreenProps extends FormContainerProps {
   readonly headerActions?: ReactNode;
 }
 
+function DiscardSheet({ onDiscard, onDismiss }: { onDiscard: () => void; onDismiss: () => void }): ReactNode {
+  return (
+    <ConfirmSheet
+      title="Discard changes?"
+      message="What you entered here hasn't been saved."
+      cancelLabel="Keep editing"
+      actions={[{ label: 'Discard', isDestructive: true, onPress: onDiscard }]}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
 /** A full-screen form, for a route in `(modal)`. It asks before unsaved changes are discarded. */
 export function FormScreen({
   title,
@@ -78,13 +90,8 @@ export function FormScreen({
         <ScrollBody padded>{children}</ScrollBody>
       </SubmitContext>
       {blockedNavigation && (
-        <ConfirmSheet
-          title="Discard changes?"
-          message="What you entered here hasn't been saved."
-          cancelLabel="Keep editing"
-          actions={[
-            { label: 'Discard', isDestructive: true, onPress: () => closeForm(blockedNavigation.repeat) },
-          ]}
+        <DiscardSheet
+          onDiscard={() => closeForm(blockedNavigation.repeat)}
           onDismiss={() => setBlockedNavigation(null)}
         />
       )}
@@ -102,6 +109,7 @@ export function FormSheet({
   children,
 }: FormContainerProps & { isDestructive?: boolean; onDismiss: () => void }): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function submitForm(): Promise<void> {
     if (await form.submit()) onDismiss();
@@ -112,6 +120,7 @@ export function FormSheet({
       padded
       title={title}
       hasUnsavedInput={isDirty}
+      onSystemBack={isDirty ? () => setIsConfirmingDiscard(true) : onDismiss}
       onDismiss={onDismiss}
       footer={
         <Button
@@ -124,6 +133,9 @@ export function FormSheet({
       }
     >
       <SubmitContext value={submitForm}>{children}</SubmitContext>
+      {isConfirmingDiscard && (
+        <DiscardSheet onDiscard={onDismiss} onDismiss={() => setIsConfirmingDiscard(false)} />
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FloatingButton, type Action } from '../buttons';
 import { EmptyState, type EmptyStateProps } from '../empty-state';
+import { KEYBOARD_SCROLL_PROPS } from '../keyboard';
 import { ScrollBody } from '../screen';
 import { FAB_CLEARANCE } from '../theme/tokens';
 
@@ -58,7 +59,7 @@ export function ItemList<Item extends ListItem>({
         estimatedItemSize={58}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         style={styles.list}
         contentContainerStyle={styles.content}
       />

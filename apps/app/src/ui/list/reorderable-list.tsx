@@ -5,6 +5,7 @@ import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanima
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../buttons';
 import { playSelectionHaptic } from '../haptics';
+import { KEYBOARD_SCROLL_PROPS } from '../keyboard';
 import { ActionSheet } from '../sheet/action-sheet';
 import { FAB_CLEARANCE } from '../theme/tokens';
 import { getItemKey, type ListItem } from './item-list';
@@ -140,7 +141,7 @@ export function ReorderableList<Item extends ListItem>({
   return (
     <Animated.ScrollView
       ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={styles.content}
       onContentSizeChange={() => {
         if (followsEnd) scrollRef.current?.scrollToEnd();
@@ -182,7 +183,7 @@ export function LongReorderableList<Item extends ListItem>(
       renderItem={renderLaterRow}
       extraData={renderLaterRow}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       style={styles.longList}
       contentContainerStyle={styles.content}
     />

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { registerOpenSheet } from './open-sheets';
 
 export interface FocusScopeProps {
   readonly label: string;
@@ -6,7 +7,8 @@ export interface FocusScopeProps {
   readonly children: ReactNode;
 }
 
-/** On a phone, Paper's modal already confines the screen reader and handles Android's Back. */
+/** Paper's modal handles Android's Back and confines VoiceOver. For TalkBack, the shell hides the screen. */
 export function FocusScope({ children }: FocusScopeProps): ReactNode {
+  useEffect(() => registerOpenSheet(), []);
   return children;
 }

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../buttons';
+import { useBottomInset } from '../keyboard';
 import { HStack, VStack } from '../layout';
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
@@ -16,6 +16,8 @@ export interface SheetProps {
   readonly padded?: boolean;
   /** Stops a stray tap outside the sheet from dismissing it. */
   readonly hasUnsavedInput?: boolean;
+  /** Handles Android's Back and VoiceOver's escape gesture. Defaults to `onDismiss`. */
+  readonly onSystemBack?: () => void;
   readonly footer?: ReactNode;
   readonly children?: ReactNode;
 }
@@ -26,11 +28,16 @@ export function Sheet({
   onDismiss,
   padded,
   hasUnsavedInput,
+  onSystemBack,
   footer,
   children,
 }: SheetProps): ReactNode {
   const palette = usePalette();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  // On a phone, pressing the button that opens a sheet leaves the focus in the field behind it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <Portal>
       <FocusScope label={title} onDismiss={onDismiss}>
@@ -38,12 +45,12 @@ export function Sheet({
           visible
           dismissable={!hasUnsavedInput}
           dismissableBackButton
-          onDismiss={onDismiss}
+          onDismiss={onSystemBack ?? onDismiss}
           overlayAccessibilityLabel="Dismiss"
           style={styles.overlay}
           contentContainerStyle={[
             styles.sheet,
-            { backgroundColor: palette.sheet, paddingBottom: insets.bottom + spacing.md },
+            { backgroundColor: palette.sheet, paddingBottom: bottomInset + spacing.md },
           ]}
         >
           <HStack style={styles.header}>

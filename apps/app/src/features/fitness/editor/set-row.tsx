@@ -10,13 +10,14 @@ import {
   type SetEntry,
 } from '@all-one/domain/fitness';
 import { editRecord, readRows, selectChildren } from '@all-one/sync';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useCommandContext, useSession } from '../../../services';
 import {
   Checkbox,
   FieldMessage,
   MIN_TOUCH_SIZE,
+  playSuccessHaptic,
   spacing,
   SwipeRow,
   Text,
@@ -46,6 +47,15 @@ interface SetRowProps {
   readonly onOpenOptions: (setId: string) => void;
 }
 
+/** Plays when a tick sets a record, and not when a screen opens with one. */
+function useRecordHaptic(isCompleted: boolean, isRecord: boolean): void {
+  const wasIncompleteRef = useRef(false);
+  useEffect(() => {
+    if (!isCompleted) wasIncompleteRef.current = true;
+    else if (isRecord && wasIncompleteRef.current) playSuccessHaptic();
+  }, [isCompleted, isRecord]);
+}
+
 export const SetRow = memo(function SetRow({
   mode,
   entry,
@@ -67,6 +77,7 @@ export const SetRow = memo(function SetRow({
   // Set on blur or on a tick, because text such as "25:" is invalid only on its way to being valid.
   const [errorName, setErrorName] = useState<FigureName>();
   const label = getSetLabel(exerciseName, set.kind, setNumber);
+  useRecordHaptic(set.isCompleted, isRecord);
 
   async function logSet(): Promise<void> {
     const invalidName = input.invalidName ?? (isMissingReps(entry.kind, set) ? 'reps' : undefined);

@@ -1,0 +1,16 @@
+import { Platform, type ScrollViewProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** For a screen's scrolling body. iOS has no key that closes the keyboard, so there a drag does. */
+export const KEYBOARD_SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
+} as const satisfies ScrollViewProps;
+
+/** The height of the home bar, or 0 while the keyboard covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isKeyboardVisible ? 0 : bottom;
+}
