@@ -4,7 +4,29 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 const PHONE_SOURCE_FILES = ['apps/app/src/**', 'packages/*/src/**'];
+const WEB_ADAPTER_FILES = ['**/*.web.{ts,tsx}', 'packages/sync/src/client/{web-*,indexeddb-*}.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this.';
+const HERMES_MISSING_GLOBALS = ['crypto', 'Temporal'].map((name) => ({ name, message: HERMES_MESSAGE }));
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'history',
+  'localStorage',
+  'sessionStorage',
+  'indexedDB',
+  'caches',
+  'BroadcastChannel',
+  'Notification',
+  'matchMedia',
+  'getComputedStyle',
+  'addEventListener',
+  'DOMParser',
+  'alert',
+  'confirm',
+  'prompt',
+].map((name) => ({ name, message: 'Only a browser has this. Use it in a `.web.ts` twin of the module.' }));
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.ci/tools/', 'test-results/']),
@@ -40,11 +62,15 @@ export default defineConfig(
   { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: PHONE_SOURCE_FILES,
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, ...WEB_ADAPTER_FILES],
     rules: {
-      'no-restricted-globals': [
+      'no-restricted-globals': ['error', ...HERMES_MISSING_GLOBALS, ...BROWSER_GLOBALS],
+      'no-restricted-imports': [
         'error',
-        ...['crypto', 'Temporal'].map((name) => ({ name, message: HERMES_MESSAGE })),
+        {
+          name: 'temporal-polyfill',
+          message: 'It reads time zones with `formatToParts`. Use `readZoneOffsetMs`.',
+        },
       ],
       'no-restricted-properties': [
         'error',

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
@@ -19,6 +20,9 @@ const PAPER_SETTINGS = {
 function SessionNavigator(): ReactNode {
   const { accounts } = useServices();
   const status = useObservableProperty(accounts.session, 'status');
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
   if (status === 'loading') return null;
   if (status === 'storage-failed') {
     return (

@@ -1,0 +1,20 @@
+// Fails if a production bundle contains a stand-in. Run it after `npm run build` and `npm run build:native`.
+import assert from 'node:assert/strict';
+import { globSync, readFileSync } from 'node:fs';
+
+/** A string from each stand-in that can run in the app. Minification keeps strings. */
+const MARKERS_BY_FILE = {
+  'dev/app/demo-accounts.ts': 'demo@example.com',
+  'dev/memory-store.ts': 'In-memory store has no previous copy',
+  'dev/titles/starter-titles.json': 'Harbour Lights',
+};
+
+for (const platform of ['web', 'ios', 'android']) {
+  const bundlePaths = globSync(`apps/app/dist/*/_expo/static/js/${platform}/*.js`);
+  assert(bundlePaths.length > 0, `apps/app/dist has no ${platform} bundle`);
+  const code = bundlePaths.map((path) => readFileSync(path, 'utf8')).join('');
+  for (const [file, marker] of Object.entries(MARKERS_BY_FILE)) {
+    assert(readFileSync(file, 'utf8').includes(marker), `${file} no longer contains "${marker}"`);
+    assert(!code.includes(marker), `The ${platform} bundle contains ${file}`);
+  }
+}
