@@ -8,13 +8,13 @@ if (!outputDirectory) throw new Error('Usage: generate-service-worker.mts OUTPUT
 const { warnings } = await generateSW({
   swDest: join(outputDirectory, 'service-worker.js'),
   globDirectory: outputDirectory,
-  globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+  globPatterns: ['**/*.{html,js,css,ttf,png,svg,webmanifest}'],
   // The default ignores `node_modules`, which is part of the icon font's exported path.
   // Sentry's SDK is fetched only where the server names a DSN.
   globIgnores: ['**/sentry-client-*.js'],
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/api\//],
+  navigateFallbackDenylist: [/^\/(api\/|\.well-known\/|health$)/],
   runtimeCaching: [
     {
       urlPattern: /\/api\/posters\//,

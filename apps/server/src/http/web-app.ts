@@ -8,6 +8,8 @@ const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}\b/;
 export async function registerWebApp(app: FastifyInstance, directory: string): Promise<void> {
   await app.register(fastifyStatic, {
     root: directory,
+    // The build writes a Brotli and a gzip copy of each compressible file.
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
       reply.header(
