@@ -11,12 +11,13 @@ const appPort = process.env.APP_PORT || '8081';
 
 await exitUnlessDatabaseAvailable();
 const server = await startLocalServer({
+  // No other variable is passed on, so that production settings cannot replace a stand-in.
   environment: {
     // A phone on the same network must reach it.
-    HOST: '0.0.0.0',
+    HOST: process.env.HOST || '0.0.0.0',
     PUBLIC_URL: `http://localhost:${serverPort}`,
     EXTRA_ORIGINS: `http://localhost:${appPort},http://127.0.0.1:${appPort}`,
-    ...process.env,
+    LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
     PORT: serverPort,
     DATABASE_URL: getDatabaseUrl(),
   },

@@ -1,23 +1,19 @@
-import { subscribe } from 'node:diagnostics_channel';
 import { SOCKET_PATH } from '@all-one/sync';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../support/backend.ts';
 import { insertUser, REGIONAL_DEFAULTS } from '../support/insert-user.ts';
+import { recordRoutes } from '../support/record-routes.ts';
 import { PASSWORD, sendRequest } from '../support/server.ts';
 
 /** The socket takes its token in its first message. */
-const PUBLIC_PATH_PREFIXES = ['/api/auth/', '/api/config', '/api/posters/', SOCKET_PATH];
+const PUBLIC_PATH_PREFIXES = ['/health', '/api/auth/', '/api/config', '/api/posters/', SOCKET_PATH];
 
-const routes = [];
-subscribe('fastify.initialization', ({ fastify }) =>
-  fastify.addHook('onRoute', (route) => routes.push(route)),
-);
+const routes = recordRoutes();
 const server = setUpServer();
 
 test('every route that is not listed as public refuses a request with no session', async () => {
   const privateRoutes = routes.filter(
-    ({ method, url }) =>
-      !['HEAD', 'OPTIONS'].includes(method) && !PUBLIC_PATH_PREFIXES.some((prefix) => url.startsWith(prefix)),
+    ({ url }) => !PUBLIC_PATH_PREFIXES.some((prefix) => url.startsWith(prefix)),
   );
   const openRoutes = [];
   for (const { method, url } of privateRoutes) {

@@ -3,7 +3,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { openSqliteStorage } from '@all-one/sync/client';
 
 /** Node's SQLite behind expo-sqlite's method names. */
-async function openConnection(path) {
+export async function openConnection(path) {
   const database = new DatabaseSync(path);
   return {
     execAsync: async (sql) => database.exec(sql),

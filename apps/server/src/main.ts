@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createSmtpMailSender } from './mail/mail-sender.ts';
 import { reportProcessCrashes } from './monitoring/report-failures.ts';
+import { stopOnSignal } from './operations/stop-on-signal.ts';
 import { createPushClient } from './push/push-client.ts';
 import { startServer } from './server.ts';
 import { readSettings, SettingsError } from './settings.ts';
@@ -19,7 +20,7 @@ try {
     WEB_DIRECTORY,
   );
   reportProcessCrashes(server.services);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  stopOnSignal(server);
   if (!(await hasTitles(server.services.database)))
     server.services.logger.warn('The title catalogue is empty. Run `npm run titles` to load it.');
 } catch (error) {

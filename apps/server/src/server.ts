@@ -13,6 +13,9 @@ import { registerInviteRoutes } from './invites/invite-routes.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createErrorReporter } from './monitoring/error-reporter.ts';
 import { reportFailedRequests } from './monitoring/report-failures.ts';
+import { registerAppLinkRoutes } from './operations/app-link-routes.ts';
+import { registerHealthRoute } from './operations/health-route.ts';
+import { startMetricsServer } from './operations/metrics.ts';
 import { PushQueue } from './push/push-queue.ts';
 import { registerPushRoutes } from './push/push-routes.ts';
 import { startPushWorker } from './push/push-worker.ts';
@@ -25,6 +28,7 @@ import { registerTitleRoutes } from './titles/title-routes.ts';
 
 export interface RunningServer {
   readonly port: number;
+  readonly metricsUrl: string | undefined;
   readonly services: Services;
   /** Finishes the requests and jobs in progress, then releases every connection. */
   stop(): Promise<void>;
@@ -64,7 +68,12 @@ export async function startServer(
   const pushWorker = await startPushWorker(services);
   resources.defer(() => pushWorker?.stop());
 
+  const metricsServer = await startMetricsServer(app, services);
+  resources.defer(() => metricsServer?.close());
+
   reportFailedRequests(app, services);
+  registerHealthRoute(app, services);
+  registerAppLinkRoutes(app, settings);
   registerConfigRoute(app, settings);
   registerAuthRoutes(app, services);
   registerSocialSignInRoutes(app, services);
@@ -82,6 +91,7 @@ export async function startServer(
   const runningResources = resources.move();
   return {
     port: (app.server.address() as AddressInfo).port,
+    metricsUrl: metricsServer && `${metricsServer.listeningOrigin}/metrics`,
     services,
     stop: () => runningResources.disposeAsync(),
   };

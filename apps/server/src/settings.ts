@@ -4,6 +4,8 @@ import type { TitleSourceUrls } from './titles/sources.ts';
 
 const baseUrlType = type('string.url').pipe((url) => url.replace(/\/+$/, ''));
 
+const portType = type('string.integer.parse').to('0 <= number <= 65535');
+
 const titleLoaderEnvironmentType = type({
   DATABASE_URL: 'string > 0',
   OMDB_URL: baseUrlType.default('https://www.omdb.org'),
@@ -16,7 +18,7 @@ const environmentType = titleLoaderEnvironmentType.merge({
   AUTH_SECRET: 'string >= 32',
   SMTP_URL: 'string.url',
   MAIL_FROM: 'string > 0',
-  PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
+  PORT: portType.default('3000'),
   HOST: "string = '0.0.0.0'",
   TRUSTED_PROXIES: "string = ''",
   EXTRA_ORIGINS: "string = ''",
@@ -26,6 +28,11 @@ const environmentType = titleLoaderEnvironmentType.merge({
   'SOCIAL_PROVIDERS?': socialSettingsJsonType,
   'SERVER_SENTRY_DSN?': 'string.url',
   'APP_SENTRY_DSN?': 'string.url',
+  'METRICS_PORT?': portType,
+  METRICS_HOST: "string = '127.0.0.1'",
+  'APPLE_TEAM_ID?': /^[A-Z0-9]{10}$/,
+  ANDROID_CERTIFICATE_FINGERPRINTS: "string = ''",
+  APP_IDENTIFIER: "string = 'app.allone'",
   LOG_LEVEL: "'silent' | 'error' | 'warn' | 'info' | 'debug' = 'info'",
 });
 
@@ -52,6 +59,13 @@ export interface Settings extends TitleLoaderSettings {
   readonly social: SocialSettings;
   readonly serverSentryDsn: string | null;
   readonly appSentryDsn: string | null;
+  /** Null turns metrics off. */
+  readonly metricsPort: number | null;
+  readonly metricsHost: string;
+  /** The phone app's bundle identifier and package name. */
+  readonly appIdentifier: string;
+  readonly appleTeamId: string | null;
+  readonly androidCertificateFingerprints: string[];
   readonly logLevel: string;
 }
 
@@ -107,6 +121,11 @@ export function readSettings(environment: Environment): Settings {
     social: values.SOCIAL_PROVIDERS ?? {},
     serverSentryDsn: values.SERVER_SENTRY_DSN ?? null,
     appSentryDsn: values.APP_SENTRY_DSN ?? null,
+    metricsPort: values.METRICS_PORT ?? null,
+    metricsHost: values.METRICS_HOST,
+    appIdentifier: values.APP_IDENTIFIER,
+    appleTeamId: values.APPLE_TEAM_ID ?? null,
+    androidCertificateFingerprints: splitList(values.ANDROID_CERTIFICATE_FINGERPRINTS),
     logLevel: values.LOG_LEVEL,
   };
 }

@@ -1,0 +1,25 @@
+import type { RunningServer } from '../server.ts';
+
+/** Under the 30 s after which Kubernetes kills a process. */
+const STOP_TIMEOUT_MS = 25_000;
+
+/** Stops `server` on SIGINT or SIGTERM. The exit code is 1 if that times out. */
+export function stopOnSignal(server: RunningServer): void {
+  const { logger } = server.services;
+  let isStopping = false;
+
+  async function handleSignal(signal: string): Promise<void> {
+    // Ctrl-C arrives twice: from the terminal, and forwarded by npm.
+    if (isStopping) return;
+    isStopping = true;
+    logger.info({ signal }, 'Server stopping');
+    setTimeout(() => {
+      logger.error(`Server did not stop within ${STOP_TIMEOUT_MS} ms`);
+      process.exit(1);
+    }, STOP_TIMEOUT_MS).unref();
+    await server.stop();
+    logger.info('Server stopped');
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, handleSignal);
+}
