@@ -20,7 +20,7 @@ import { requireSession, type Session } from './session.ts';
 import { consumeAttempt } from './throttle.ts';
 import { updateProfile } from './update-profile.ts';
 
-const passwordChangeType = type({ proof: identityProofType, newPassword: newPasswordType });
+export const passwordChangeType = type({ proof: identityProofType, newPassword: newPasswordType });
 
 async function getAccount(database: Database, { userId, email }: Session): Promise<Account> {
   const identities = await database

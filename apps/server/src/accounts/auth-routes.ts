@@ -10,10 +10,10 @@ import { revokeSessionByToken } from './revoke-sessions.ts';
 import { requireSession } from './session.ts';
 import { consumeAttempt, resetClientAttempts } from './throttle.ts';
 
-const addressType = type({ email: emailType.pipe((email) => email.toLowerCase()) });
-const codeSignInType = addressType.merge({ otp: codeType });
-const passwordSignInType = addressType.merge({ password: currentPasswordType });
-const passwordResetType = addressType.merge({ password: newPasswordType });
+export const addressType = type({ email: emailType.pipe((email) => email.toLowerCase()) });
+export const codeSignInType = addressType.merge({ otp: codeType });
+export const passwordSignInType = addressType.merge({ password: currentPasswordType });
+export const passwordResetType = addressType.merge({ password: newPasswordType });
 
 /** Exposes only the better-auth routes that the app uses, each with only the body fields it needs. */
 export function registerAuthRoutes(app: FastifyInstance, services: Services): void {

@@ -8,7 +8,7 @@ import { describeDevice } from './describe-device.ts';
 import { revokeOtherSessions, revokeSessionById } from './revoke-sessions.ts';
 import { requireSession, type Session } from './session.ts';
 
-const deviceParamsType = type({ id: /^\w+$/ });
+export const deviceParamsType = type({ id: /^\w+$/ });
 
 /** The current device comes first, then the most recently active. */
 async function listDevices(database: Database, { userId, sessionId }: Session): Promise<SignedInDevice[]> {

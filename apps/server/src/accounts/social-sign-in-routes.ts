@@ -6,11 +6,11 @@ import type { Services } from '../services.ts';
 import { callAuthRoute, sendIssuedToken } from './auth-gateway.ts';
 import { computeChallenge, generateSecret } from './social-plugin.ts';
 
-const providerType = type({ provider: /^[a-z0-9-]{1,64}$/ });
-const redirectSignInType = providerType.merge({ returnUrl: 'string.url <= 500' });
-const idTokenSignInType = providerType.merge({ idToken: 'string', nonce: 'string > 0' });
-const handoffType = type({ code: 'string', verifier: 'string' });
-const callbackType = type({
+export const providerType = type({ provider: /^[a-z0-9-]{1,64}$/ });
+export const redirectSignInType = providerType.merge({ returnUrl: 'string.url <= 500' });
+export const idTokenSignInType = providerType.merge({ idToken: 'string', nonce: 'string > 0' });
+export const handoffType = type({ code: 'string', verifier: 'string' });
+export const callbackType = type({
   '+': 'delete',
   'code?': 'string',
   'state?': /^[\w-]*$/,

@@ -7,10 +7,10 @@ import { parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
 import { acceptInvite, createInvite, listOpenInvites, previewInvite } from './invites.ts';
 
-const creationType = type({ spaceId: spaceIdType.or('null') });
-const inviteIdType = type({ id: 'string.uuid' });
+export const creationType = type({ spaceId: spaceIdType.or('null') });
+export const inviteIdType = type({ id: 'string.uuid' });
 // Tokens travel in a body, because proxies log URLs.
-const tokenBodyType = type({ token: inviteTokenType });
+export const tokenBodyType = type({ token: inviteTokenType });
 
 export function registerInviteRoutes(app: FastifyInstance, services: Services): void {
   const { database, getTime } = services;

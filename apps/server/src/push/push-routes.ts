@@ -5,7 +5,7 @@ import { parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
 import { storeToken } from './push-tokens.ts';
 
-const registrationType = type({ token: /^Expo(?:nent)?PushToken\[[!-~]{1,200}\]$/ });
+export const registrationType = type({ token: /^Expo(?:nent)?PushToken\[[!-~]{1,200}\]$/ });
 
 export function registerPushRoutes(app: FastifyInstance, { auth, database }: Services): void {
   app.post('/api/push-tokens', async (request) => {

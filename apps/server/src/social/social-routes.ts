@@ -7,7 +7,7 @@ import { consumeAttempt } from '../accounts/throttle.ts';
 import { parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
 
-const searchType = type({ handle: type('string').pipe(normalizeHandle, handleType) });
+export const searchType = type({ handle: type('string').pipe(normalizeHandle, handleType) });
 
 export function registerSocialRoutes(app: FastifyInstance, services: Services): void {
   app.get('/api/profiles', async (request) => {

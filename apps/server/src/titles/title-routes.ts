@@ -18,11 +18,11 @@ const POSTER_MAX_AGE_SECONDS = 7 * 24 * 60 * 60;
 /** For a drawn poster that replaces artwork whose download failed. */
 const FALLBACK_MAX_AGE_SECONDS = 60 * 60;
 
-const searchType = type({
+export const searchType = type({
   query: type.string.atLeastLength(MIN_TITLE_QUERY_LENGTH).atMostLength(MAX_TITLE_QUERY_LENGTH),
   'type?': titleKindType,
 });
-const titleParametersType = type({ externalId: externalIdType });
+export const titleParametersType = type({ externalId: externalIdType });
 
 export function registerTitleRoutes(app: FastifyInstance, services: Services): void {
   const { auth, database } = services;
