@@ -43,7 +43,10 @@ export function layOutBars(
 
   // Multi-day items go first, because each needs one lane that is free on all its dates.
   itemsInRange.filter(({ startDate, endDate }) => startDate !== endDate).forEach(placeItem);
-  itemsInRange.filter(({ startDate, endDate }) => startDate === endDate).forEach(placeItem);
+  const singleDayItems = itemsInRange.filter(({ startDate, endDate }) => startDate === endDate);
+  // Other modules' read-only items get the lanes that events leave.
+  singleDayItems.filter(({ isReadOnly }) => !isReadOnly).forEach(placeItem);
+  singleDayItems.filter(({ isReadOnly }) => isReadOnly).forEach(placeItem);
   return {
     bars,
     columns: columns.map(({ date, itemCount, usedLanes }) => ({
