@@ -47,6 +47,18 @@ test('the first events of two offline devices share one calendar', async () => {
   expect(await readStarts(deviceA)).toEqual(['02-03 09:00', '02-04 09:00']);
 });
 
+test('two offline devices that change the same occurrence and later ones do not double them', async () => {
+  await storeEvent(deviceA, WEEKLY_CLASS);
+  await deviceA.sync();
+  const secondDevice = await openDevice(deviceA.user);
+  deviceA.isOnline = secondDevice.isOnline = false;
+  await editShownOn(deviceA, '2027-02-17', 'following', { title: 'Lab' });
+  await editShownOn(secondDevice, '2027-02-17', 'following', { place: 'Room 2' });
+  await syncBoth(deviceA, secondDevice);
+  const merged = { title: 'Lab', place: 'Room 2' };
+  expect(await readOccurrences(deviceA)).toMatchObject([{ place: '' }, { place: '' }, merged, merged]);
+});
+
 describe('a shared calendar', () => {
   let deviceB, calendar;
 

@@ -1,4 +1,4 @@
-import { deleteRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
+import { deleteRecord, editRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
 import { dequal } from 'dequal/lite';
 import { setLastUsed } from '../common/index.ts';
 import { canRuleFollow } from '../recurrence/index.ts';
@@ -14,7 +14,14 @@ import {
   takeSeriesFrom,
   type EventChanges,
 } from './series.ts';
-import { createSeries, setException, updateSeries, type StoredSeries } from './series-records.ts';
+import {
+  createSeries,
+  deriveSplitId,
+  pickChangedFields,
+  setException,
+  updateSeries,
+  type StoredSeries,
+} from './series-records.ts';
 import { moveTimingToDate } from './timing.ts';
 
 /** Which occurrences of a series an edit or a delete applies to. */
@@ -77,10 +84,17 @@ const editSingle: EditCommand = (context, { series, date }, changes, spaceId) =>
   ];
 };
 
-const editFollowing: EditCommand = (context, { series, date }, changes, spaceId) => [
-  ...createSeries(context, spaceId, changeSeries(takeSeriesFrom(series, date), date, changes)),
-  ...updateSeries(context, series, takeSeriesBefore(series, date)),
-];
+const editFollowing: EditCommand = (context, { series, date }, changes, spaceId) => {
+  const following = takeSeriesFrom(series, date);
+  const next = changeSeries(following, date, changes);
+  const id = deriveSplitId(context, series.event, date);
+  return [
+    ...createSeries(context, spaceId, next, id),
+    // The create changes nothing if another device made the same split first.
+    editRecord(eventEntity, { spaceId, id }, pickChangedFields(following.event, next.event)),
+    ...updateSeries(context, series, takeSeriesBefore(series, date)),
+  ];
+};
 
 const editAll: EditCommand = (context, target, changes, spaceId) => {
   const { series, date } = target;

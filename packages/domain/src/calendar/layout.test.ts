@@ -23,6 +23,12 @@ describe('layOutBars', () => {
     ]);
   });
 
+  test("gives an event a lane before another module's item", () => {
+    const deadline = { ...buildAllDaySpan(DATE), isReadOnly: true };
+    const event = buildTimedItem('event', 600, 660);
+    expect(layOutBars([deadline, event], WEEK, 1).bars).toMatchObject([{ item: event }]);
+  });
+
   test('counts the items that find no lane', () => {
     const items = Array.from({ length: 5 }, () => buildAllDaySpan(DATE));
     expect(layOutBars(items, WEEK, 3).columns[2]).toEqual({ date: DATE, itemCount: 5, hiddenCount: 2 });

@@ -66,6 +66,15 @@ function generateEventId(context: CommandContext, event: NewSeries['event']): st
   return `${isLongRunning(event) ? 'long-' : ''}${context.generateId()}`;
 }
 
+/** Each split lengthens the id, which must leave room for an exception's date. */
+const MAX_SPLIT_ID_LENGTH = 180;
+
+/** The id of the series that continues `event` from `date`, which is the same on every device. */
+export function deriveSplitId(context: CommandContext, event: CalendarEvent, date: string): string {
+  const id = `${event.id}~${date}`;
+  return id.length <= MAX_SPLIT_ID_LENGTH ? id : generateEventId(context, event);
+}
+
 export function createSeries(
   context: CommandContext,
   spaceId: string,

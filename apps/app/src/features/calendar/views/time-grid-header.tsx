@@ -3,12 +3,13 @@ import { listDates, type DateRange } from '@all-one/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { HStack, radius, useFormatter, usePalette, VStack } from '../../../ui';
+import { HStack, MIN_TOUCH_SIZE, radius, useFormatter, usePalette, VStack } from '../../../ui';
 import { BarSurface, DayNumber, describeItem, getBarStyle, GridText } from './grid-parts';
 import { GUTTER_WIDTH } from './time-grid-metrics';
 import { useViewActions } from './view-actions';
 
-const LANE_HEIGHT = 26;
+/** Seven days share the row, and each opens its day view, whose lanes have the full touch size. */
+const WEEK_LANE_HEIGHT = 26;
 const MAX_LANE_COUNT = 3;
 
 /** The days of `date`'s week. Each opens its day view. */
@@ -44,6 +45,7 @@ export function AllDayRow({ items, range }: { items: readonly CalendarItem[]; ra
   const formatter = useFormatter();
   const { openItem, showDate } = useViewActions();
   const { bars, columns } = layOutBars(items, range, MAX_LANE_COUNT);
+  const laneHeight = columns.length === 1 ? MIN_TOUCH_SIZE : WEEK_LANE_HEIGHT;
   if (bars.length === 0) return null;
   return (
     <View style={styles.allDayRow}>
@@ -51,14 +53,14 @@ export function AllDayRow({ items, range }: { items: readonly CalendarItem[]; ra
         All day
       </GridText>
       <VStack fill>
-        <View style={{ height: (Math.max(...bars.map(({ laneIndex }) => laneIndex)) + 1) * LANE_HEIGHT }}>
+        <View style={{ height: (Math.max(...bars.map(({ laneIndex }) => laneIndex)) + 1) * laneHeight }}>
           {bars.map((bar) => (
             <TouchableRipple
               key={bar.item.key}
               role="button"
               aria-label={describeItem(bar.item, bar.item.startDate, formatter)}
               onPress={() => openItem(bar.item)}
-              style={getBarStyle(bar, columns.length, LANE_HEIGHT)}
+              style={getBarStyle(bar, columns.length, laneHeight)}
             >
               <BarSurface item={bar.item} />
             </TouchableRipple>
@@ -72,7 +74,7 @@ export function AllDayRow({ items, range }: { items: readonly CalendarItem[]; ra
                   role="button"
                   aria-label={`Show ${hiddenCount} more`}
                   onPress={() => showDate(date, 'agenda')}
-                  style={styles.more}
+                  style={[styles.more, { height: laneHeight }]}
                 >
                   <GridText tone="accent">{`+${hiddenCount}`}</GridText>
                 </TouchableRipple>
@@ -90,5 +92,5 @@ const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 3, borderRadius: radius.md },
   allDayRow: { flexDirection: 'row', paddingBottom: 2 },
   allDayLabel: { width: GUTTER_WIDTH, paddingTop: 6, textAlign: 'center' },
-  more: { height: LANE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  more: { alignItems: 'center', justifyContent: 'center' },
 });
