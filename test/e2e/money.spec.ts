@@ -1,5 +1,5 @@
 import { sortByOrder } from '@all-one/domain/common';
-import { categoryEntity, transactionEntity } from '@all-one/domain/money';
+import { addBudget, budgetEntity, categoryEntity, transactionEntity } from '@all-one/domain/money';
 import { editRecord } from '@all-one/sync';
 import { makeFriends, shareItem } from '../support/device.ts';
 import { buildPounds, buildSpending, getPersonalBudget } from '../support/money-records.ts';
@@ -25,6 +25,14 @@ async function addTransaction(page, amount, category = 'Food') {
   await tapButton(page, 'Add transaction');
   await getField(page, 'Amount').fill(amount);
   await chooseOption(page, category);
+  await tapButton(page, 'Save');
+}
+
+async function addRent(page) {
+  await tapButton(page, 'Add bill or income');
+  await getField(page, 'Name').fill('Rent');
+  await getField(page, 'Amount').fill('800');
+  await chooseOption(page, 'Housing');
   await tapButton(page, 'Save');
 }
 
@@ -179,15 +187,37 @@ test('tapping a slice of the donut filters the list', async ({ page, device }) =
 
 test('a new monthly bill counts today and is still to come next month', async ({ page }) => {
   await page.goto('/money/bills');
-  await tapButton(page, 'Add bill or income');
-  await getField(page, 'Name').fill('Rent');
-  await getField(page, 'Amount').fill('800');
-  await chooseOption(page, 'Housing');
-  await tapButton(page, 'Save');
+  await addRent(page);
   await openTab(page, 'Money');
   await expect(page.getByRole('group', { name: 'Housing' })).toContainText('£800.00');
   await tapButton(page, 'Next month');
   await expect(getRow(page, 'Still to come')).toContainText('£800.00');
+});
+
+test('a bill is ended and resumed from its form', async ({ page }) => {
+  await page.goto('/money/bills');
+  await addRent(page);
+  await getRow(page, 'Rent').tap();
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'End, keeping past payments');
+  await getRow(page, 'Ended').tap();
+  await tapButton(page, 'Resume');
+  await expect(getRow(page, 'Rent')).toContainText('Monthly on day 13');
+});
+
+test('a second budget takes a currency of its own', async ({ page, device }) => {
+  await device.transact(addBudget(device.context, { name: 'Household', currency: 'GBP' }));
+  await device.sync();
+  await page.goto('/money');
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Change currency');
+  await getField(page, 'Search currencies').fill('JPY');
+  await page.getByRole('radio').filter({ hasText: 'JPY' }).tap();
+  await expect
+    .poll(async () =>
+      Object.fromEntries((await device.readAll(budgetEntity)).map(({ name, currency }) => [name, currency])),
+    )
+    .toEqual({ Personal: 'GBP', Household: 'JPY' });
 });
 
 test('a shared budget shows who spent what', async ({ page, server, device, openDevice }) => {

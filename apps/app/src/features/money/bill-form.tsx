@@ -43,18 +43,18 @@ interface BillFieldsProps {
   readonly form: Form<BillFormValues>;
   readonly spaceId: string;
   readonly currency: string;
-  readonly dateLabel: string;
+  readonly isNew?: boolean;
 }
 
-function BillFields({ form, spaceId, currency, dateLabel }: BillFieldsProps): ReactNode {
+function BillFields({ form, spaceId, currency, isNew }: BillFieldsProps): ReactNode {
   const today = useToday();
   const categories = useQuery(selectAll(categoryEntity, spaceId)) ?? [];
   const startDate = useFieldValue(form, 'startDate') ?? today;
   return (
     <>
-      <TextField form={form} name="name" label="Name" autoFocus />
+      <TextField form={form} name="name" label="Name" autoFocus={isNew} />
       <AmountField form={form} name="amount" label="Amount" currency={currency} />
-      <DateField form={form} name="startDate" label={dateLabel} />
+      <DateField form={form} name="startDate" label={isNew ? 'First date' : 'Next date'} />
       <RepeatField form={form} name="rule" label="Repeat" startDate={startDate} isRequired />
       <ChoiceField form={form} name="kind" label="Type" options={BILL_KIND_OPTIONS} variant="segments" />
       <CategoryField form={form} categories={sortByOrder(categories)} />
@@ -81,7 +81,7 @@ function NewBillForm({ budget }: { budget: Budget }): ReactNode {
   });
   return (
     <FormScreen title="Add bill or income" form={form}>
-      <BillFields form={form} spaceId={budget.spaceId} currency={budget.currency} dateLabel="First date" />
+      <BillFields form={form} spaceId={budget.spaceId} currency={budget.currency} isNew />
     </FormScreen>
   );
 }
@@ -112,12 +112,7 @@ function EditBillForm({ stored }: { stored: StoredBill }): ReactNode {
             : 'Changes apply from today. Earlier payments stay as they were.'
         }
       />
-      <BillFields
-        form={form}
-        spaceId={bill.spaceId}
-        currency={latestTerms.amount.currency}
-        dateLabel="Next date"
-      />
+      <BillFields form={form} spaceId={bill.spaceId} currency={latestTerms.amount.currency} />
       {deleteRequest && (
         <BillRemovalSheet
           stored={stored}
