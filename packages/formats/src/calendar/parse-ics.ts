@@ -13,6 +13,9 @@ export interface IcsFile extends IcsZones {
   readonly eventsByUid: ReadonlyMap<string, readonly ICAL.Component[]>;
 }
 
+/** Editors add trailing spaces, which ical.js would take for part of a date or a rule. */
+const PADDED_LINE = /^((?:DT|DURATION|RRULE|[RE]X?DATE|RECURRENCE|BEGIN|END|TZ).*\S)[ \t]+$(?!\n[ \t])/gm;
+
 /** ical.js throws errors of many classes on damaged input, some only when a value is read. */
 export function reportAsDamaged<Result>(read: () => Result): Result {
   try {
@@ -38,9 +41,8 @@ function parseComponents(
     (section) => {
       const endIndex = section.search(endPattern);
       if (endIndex === -1) throw new ImportError('It is cut off before its end.');
-      return reportAsDamaged(() =>
-        ICAL.Component.fromString(`BEGIN:${name}${section.slice(0, endIndex)}END:${name}`),
-      );
+      const lines = section.slice(0, endIndex).replace(PADDED_LINE, '$1');
+      return reportAsDamaged(() => ICAL.Component.fromString(`BEGIN:${name}${lines}END:${name}`));
     },
   );
 }

@@ -86,7 +86,11 @@ function planSeries(
 
   const deletion = deleteRecord(eventEntity, stored.event);
   // Creating it again works for any member, whereas only the owner may restore.
-  const undoOperations = [deletion, ...createEvent(stored.event.spaceId, stored, stored.event.id)];
+  const undoOperations = [
+    ...stored.exceptions.map((exception) => deleteRecord(eventExceptionEntity, exception)),
+    deletion,
+    ...createEvent(stored.event.spaceId, stored, stored.event.id),
+  ];
   if (!series)
     return plan.addChange({
       kind: 'remove',

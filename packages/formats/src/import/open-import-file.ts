@@ -15,7 +15,12 @@ import type { ImportSource } from './plan-builder.ts';
 
 async function recognizeCsv(text: string, fileName: string): Promise<ImportSource | null> {
   if (/^\s*<[!?a-z]/.test(text)) return null;
-  const rows = await parseCsv(text);
+  const parsedRows = await parseCsv(text);
+  // A spreadsheet that expected another delimiter saves each line as one quoted cell.
+  const isSingleColumn = parsedRows.every(({ cells }) => cells.slice(1).every((cell) => cell === ''));
+  const rows = isSingleColumn
+    ? await parseCsv(parsedRows.map(({ cells }) => cells[0]).join('\n'))
+    : parsedRows;
   return (
     recognizeTransactionsCsv(rows) ??
     recognizeWorkouts(rows) ??

@@ -18,7 +18,7 @@ interface NumberColumn extends ColumnProfile {
 
 export function findRoleByHeading(heading: string): NumberRole {
   if (HEADINGS.balance.test(heading)) return 'balance';
-  if (HEADINGS.fee.test(heading)) return 'fee';
+  if (HEADINGS.fee.test(heading) && !/after|in[ck]l/.test(heading)) return 'fee';
   if (HEADINGS.secondary.test(heading)) return 'ignored';
   const isOut = HEADINGS.moneyOut.test(heading);
   // "in" is a direction in "Amount in", but not in "Amount in EUR".
@@ -54,13 +54,17 @@ function findBalance(
   );
 }
 
+function hasDecimals({ values }: ColumnProfile): boolean {
+  return values.some((value) => /[.,]/.test(value));
+}
+
 function scoreAsAmount(column: NumberColumn, balances: readonly NumberColumn[]): number {
-  const { heading, numbers, values } = column;
+  const { heading, numbers } = column;
   return (
     4 * getFraction(numbers, Boolean) +
     3 * Number(findBalance(numbers, balances) !== undefined) +
     Number(numbers.some((number) => number < 0)) +
-    Number(values.some((value) => /[.,]/.test(value))) / 2 +
+    Number(hasDecimals(column)) / 2 +
     Number(HEADINGS.billedAmount.test(heading))
   );
 }
@@ -80,13 +84,18 @@ function findColumnPair(columns: readonly NumberColumn[]): readonly [NumberColum
       columns.filter((column) => column.role === role),
       ({ values }) => values.length,
     );
-  const unknown = columns.filter(({ role }) => role === 'unknown');
+  // Cheque numbers also occur only beside debits, so columns with decimals are tried first.
+  const unknown = columns
+    .filter(({ role }) => role === 'unknown')
+    .sort((left, right) => Number(hasDecimals(right)) - Number(hasDecimals(left)));
   const findPartner = (column: NumberColumn | undefined): NumberColumn | undefined =>
     column && unknown.find((other) => other.values.length > 0 && areComplementary(column, other));
 
   const [namedOut, namedIn] = [findFullest('moneyOut'), findFullest('moneyIn')];
-  if (namedOut && namedIn && namedOut.values.length + namedIn.values.length > 0) return [namedOut, namedIn];
-  if (findFullest('amount')?.values.length) return undefined;
+  const amountCount = findFullest('amount')?.values.length ?? 0;
+  if (namedOut && namedIn && namedOut.values.length + namedIn.values.length >= Math.max(1, amountCount))
+    return [namedOut, namedIn];
+  if (amountCount > 0) return undefined;
   const moneyOut =
     namedOut ??
     findPartner(namedIn) ??

@@ -40,7 +40,10 @@ function scoreAsDate({ heading, values, cells }: ColumnProfile): number {
 
 function scoreAsDirection({ heading, values, cells }: ColumnProfile): number {
   const knownFraction = getFraction(values, findDirection);
-  if (HEADINGS.direction.test(heading)) return knownFraction;
+  const isLetterPair = new Set(values).size === 2 && cells.every((cell) => cell.length === 1);
+  // Unknown words are explained by the running balance, or else by the user.
+  if (isLetterPair || HEADINGS.direction.test(heading))
+    return knownFraction || (values.length > 0 && new Set(values).size <= 4 ? 0.01 : 0);
   // A lone "C" in every row more probably means "cleared", and a lone dash "nothing".
   const isOneSymbol = new Set(values).size === 1 && values[0]!.length === 1;
   const isFiller = isOneSymbol && (values.length === cells.length || values[0] === '-');
@@ -51,7 +54,7 @@ function findCurrencyColumn(columns: readonly ColumnProfile[], amountIndex = 0):
   const candidates = columns.filter(
     ({ heading, cells }) =>
       !HEADINGS.secondary.test(heading) &&
-      getFraction(cells, (cell) => isCurrencyCode(cell.toUpperCase())) > 0.8,
+      getFraction(cells, (cell) => isCurrencyCode(cell.toUpperCase())) > 0.6,
   );
   // The nearest, and of two neighbours the one after the amount.
   return findMaxBy(candidates, ({ index }) => -Math.abs(index - amountIndex - 0.25));
@@ -65,7 +68,8 @@ function listNoteColumns(textColumns: readonly ColumnProfile[]): ColumnProfile[]
       .replace(/\S*\d\S*/g, '')
       .trim().length;
   const candidates = textColumns.filter(
-    ({ heading }) => !HEADINGS.ownAccount.test(heading) && !/\b(?:iban|id)\b/.test(heading),
+    ({ heading }) =>
+      !HEADINGS.ownAccount.test(heading) && !/\b(?:iban|id|city|state|zip|country|address)\b/.test(heading),
   );
   const findNamed = (pattern: RegExp): ColumnProfile | undefined =>
     findMaxBy(
@@ -85,7 +89,10 @@ export function inferBankColumns(columns: readonly ColumnProfile[]): BankColumns
   const amountColumns = inferAmountColumns(columns);
   const textColumns = columns.filter(({ valueType }) => valueType === 'text');
   const direction = findMaxBy(
-    columns.filter((column) => scoreAsDirection(column) > 0),
+    columns.filter(
+      (column) =>
+        column.valueType !== 'number' && column.valueType !== 'date' && scoreAsDirection(column) > 0,
+    ),
     scoreAsDirection,
   );
   const currency = findCurrencyColumn(textColumns, amountColumns.amount ?? amountColumns.moneyOut);

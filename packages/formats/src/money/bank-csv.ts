@@ -10,6 +10,7 @@ import { inferBankColumns, offerColumns, type BankColumns } from './bank-columns
 import { readPaymentRows, type PaymentRow } from './bank-rows.ts';
 import { findBankTable, type BankTable } from './bank-table.ts';
 import { resolveSingleColumn, resolveUnnamedPair, type DirectionEvidence } from './directions.ts';
+import { HEADINGS } from './heading-terms.ts';
 import { planTransactions } from './plan-transactions.ts';
 import { applyRememberedLayout } from './remembered-layout.ts';
 import { countReconciledRows, listBalanceDirections } from './running-balance.ts';
@@ -33,34 +34,42 @@ function applyColumnDirections(
 }
 
 async function collectEvidence(
+  table: BankTable,
   payments: readonly PaymentRow[],
   columns: BankColumns,
   mark: DecimalMark,
 ): Promise<DirectionEvidence[]> {
-  const readColumn = (index: number | undefined): Promise<number[]> =>
-    mapInSlices(payments, (row) => {
-      const number = parseMoney(getCell(row, index));
+  const readColumn = (rows: readonly (CsvRow | undefined)[], index: number | undefined): Promise<number[]> =>
+    mapInSlices(rows, (row) => {
+      const number = row && parseMoney(getCell(row, index));
       if (!number) return NaN;
       return getSignedValue(number, mark) * (number.affixes.map(findDirection).find(Boolean) ?? 1);
     });
-  const [balances, fees] = [await readColumn(columns.balance), await readColumn(columns.fee)];
+  // The rows on either side of the payments may hold the opening balance.
+  const rowBefore = table.rows.find(({ number }) => number + 1 === payments[0]?.number);
+  const rowAfter = table.rows.find(({ number }) => number - 1 === payments.at(-1)?.number);
+  const balances = await readColumn([rowBefore, ...payments, rowAfter], columns.balance);
+  const fees = await readColumn(payments, columns.fee);
   const written = await mapInSlices(payments, ({ amount }) => getSignedValue(amount, mark));
   const gross = columns.amount === undefined ? applyColumnDirections(payments, written, columns) : written;
   // A fee is charged on top of the amount only if the running balance says so.
   const net = gross.map((value, index) => value - Math.abs(fees[index] || 0));
-  const values =
-    fees.some(Boolean) && countReconciledRows(net, balances) > countReconciledRows(gross, balances)
-      ? net
-      : gross;
+  const countReconciled = (amounts: readonly number[]): number =>
+    countReconciledRows([0, ...amounts], balances);
+  const values = fees.some(Boolean) && countReconciled(net) > countReconciled(gross) ? net : gross;
 
   const [firstDate = '', lastDate = ''] = [payments[0]?.date, payments.at(-1)?.date];
-  const balanceDirections = listBalanceDirections(values, balances, firstDate > lastDate ? [1, -1] : [-1, 1]);
+  const balanceDirections = listBalanceDirections(
+    [0, ...values],
+    balances,
+    firstDate > lastDate ? [1, -1] : [-1, 1],
+  );
   return mapInSlices(payments, (row, index) => ({
     value: values[index]!,
     note: row.note,
     amountCell: getCell(row, row.amountIndex),
     directionWord: row.amount.affixes.find(findDirection) ?? getCell(row, columns.direction),
-    balanceDirection: balanceDirections[index],
+    balanceDirection: balanceDirections[index + 1],
   }));
 }
 
@@ -70,7 +79,8 @@ function resolveValues(
   columns: BankColumns,
   rows: readonly DirectionEvidence[],
 ): number[] {
-  if (columns.amount !== undefined) return resolveSingleColumn(plan, rows);
+  const isAccountLayout = table.columns.some(({ heading }) => HEADINGS.accountDetail.test(heading));
+  if (columns.amount !== undefined) return resolveSingleColumn(plan, rows, isAccountLayout);
   const isNamed = (['moneyOut', 'moneyIn'] as const).some(
     (role) =>
       plan.answers[`column.${role}`] ??
@@ -110,7 +120,7 @@ async function planBankCsv(plan: PlanBuilder, table: BankTable, inferredColumns:
     currency,
     isStated,
   });
-  const values = resolveValues(plan, table, columns, await collectEvidence(payments, columns, mark));
+  const values = resolveValues(plan, table, columns, await collectEvidence(table, payments, columns, mark));
 
   const entries = await plan.readRows(payments, (row, index) => {
     const value = values[index]!;

@@ -1,7 +1,7 @@
 import { countWhere, findMaxBy, getFraction } from '../statistics.ts';
 import { getCell, type CsvRow } from '../text/csv.ts';
 import { parseDate } from '../text/dates.ts';
-import { MAX_PREAMBLE_ROWS } from '../text/named-columns.ts';
+import { listRowsBelowHeader, MAX_PREAMBLE_ROWS } from '../text/named-columns.ts';
 import { cleanText, normalizeWords } from '../text/words.ts';
 import { HEADINGS } from './heading-terms.ts';
 import { isBlankAmount, parseMoney } from './value-terms.ts';
@@ -64,13 +64,17 @@ function countKnownHeadings({ cells }: CsvRow): number {
     : 0;
 }
 
+/** The rows that have a date in the column where most rows have one. */
+function listDatedRows(rows: readonly CsvRow[]): CsvRow[] {
+  const candidates = listColumnIndexes(rows).map((index) =>
+    rows.filter((row) => isDate(getCell(row, index))),
+  );
+  return findMaxBy(candidates, ({ length }) => length) ?? [];
+}
+
 /** For unknown headings or none: the first full row with an amount and a date in the usual date column. */
 function findFirstPaymentIndex(rows: readonly CsvRow[]): number {
-  const candidates = rows.filter(({ cells }) => cells.some(isAmount));
-  const dateIndex = findMaxBy(listColumnIndexes(rows), (index) =>
-    countWhere(candidates, (row) => isDate(getCell(row, index))),
-  );
-  const payments = candidates.filter((row) => isDate(getCell(row, dateIndex)));
+  const payments = listDatedRows(rows.filter(({ cells }) => cells.some(isAmount)));
   const typicalRow = payments[Math.floor(payments.length / 2)];
   return rows.findIndex(
     (row) => payments.includes(row) && countFilledCells(row) * 2 > countFilledCells(typicalRow!),
@@ -80,7 +84,7 @@ function findFirstPaymentIndex(rows: readonly CsvRow[]): number {
 function splitAtHeader(rows: readonly CsvRow[]): { header?: CsvRow; body: readonly CsvRow[] } {
   const namedHeader = findMaxBy(rows.slice(0, MAX_PREAMBLE_ROWS).filter(hasOnlyLabels), countKnownHeadings);
   if (namedHeader && countKnownHeadings(namedHeader) > 1) {
-    return { header: namedHeader, body: rows.slice(rows.indexOf(namedHeader) + 1) };
+    return { header: namedHeader, body: listRowsBelowHeader(rows, rows.indexOf(namedHeader)) };
   }
   const firstIndex = findFirstPaymentIndex(rows.slice(0, SAMPLE_ROW_COUNT));
   if (firstIndex === -1) return { body: [] };
@@ -98,7 +102,9 @@ function findValueType(heading: string, values: readonly string[]): ColumnProfil
   const contents = values.filter((value) => !isBlankAmount(value));
   if (contents.length === 0) return 'empty';
   const isDateExpected =
-    HEADINGS.date.test(heading) && !HEADINGS.amount.test(heading) && !HEADINGS.balance.test(heading);
+    HEADINGS.date.test(heading) &&
+    !HEADINGS.amount.test(heading.replace(HEADINGS.settlementDate, ' ')) &&
+    !HEADINGS.balance.test(heading);
   if (getFraction(contents, (value) => parseDate(value, isDateExpected)) > (isDateExpected ? 0.2 : 0.6))
     return 'date';
   return getFraction(contents, parseMoney) >= 0.5 ? 'number' : 'text';
@@ -108,9 +114,10 @@ function findValueType(heading: string, values: readonly string[]): ColumnProfil
 export function findBankTable(allRows: readonly CsvRow[]): BankTable {
   const { header, body } = splitAtHeader(allRows);
   const rows = body.filter(({ cells }) => !header?.cells.every((title, index) => title === cells[index]));
-  const sample = rows
-    .slice(0, SAMPLE_ROW_COUNT)
-    .filter(({ cells }) => cells.some((cell) => parseDate(cell.trim())));
+  const firstRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const datedRows = listDatedRows(firstRows);
+  // Dates that look like numbers are recognised only later, by their heading.
+  const sample = datedRows.length > 0 ? datedRows : firstRows;
   const columns = listColumnIndexes(header ? [header, ...sample] : sample).map((index) => {
     const title = cleanText(header?.cells[index] ?? '');
     const heading = normalizeHeading(title);

@@ -6,7 +6,7 @@ import { countWhere, getFraction } from '../statistics.ts';
 import { normalizeWords } from '../text/words.ts';
 import {
   CARD_REPAYMENT_TERMS,
-  findDirection,
+  findDirectionInPhrase,
   INCOME_TERMS,
   SPENDING_TERMS,
   type Direction,
@@ -23,6 +23,8 @@ export interface DirectionEvidence {
   readonly balanceDirection: Direction | undefined;
 }
 
+type SpendingSign = 'negative' | 'positive';
+
 const NOTE_SAMPLE_COUNT = 300;
 const MAX_WORD_QUESTION_COUNT = 8;
 
@@ -34,21 +36,33 @@ function hasBothDirections(directions: readonly (number | undefined)[]): boolean
   return directions.includes(1) && directions.includes(-1);
 }
 
-/** The sign that spending has in a file whose amounts carry the direction, or null if the file does not settle it. */
-function inferSpendingSign(rows: readonly DirectionEvidence[]): 'negative' | 'positive' | null {
-  const sample = rows.slice(0, NOTE_SAMPLE_COUNT);
-  const wordDirections = sample.map(({ directionWord }) => findDirection(directionWord));
-  if (hasBothDirections(wordDirections)) {
-    const getAgreement = (factor: number): number =>
-      getFraction(sample, ({ value }, index) => Math.sign(value) * factor === wordDirections[index]);
-    if (getAgreement(1) > 0.5) return 'negative';
-    if (getAgreement(-1) > 0.5) return 'positive';
-  }
+function inferSignFromWords(rows: readonly DirectionEvidence[]): SpendingSign | null {
+  const directions = rows.map(({ directionWord }) => findDirectionInPhrase(directionWord));
+  // One letter throughout may not be a direction at all.
+  if (!hasBothDirections(directions) && rows.every(({ directionWord }) => directionWord.length < 2))
+    return null;
+  const countAgreeing = (factor: number): number =>
+    countWhere(rows, ({ value }, index) => Math.sign(value) * factor === directions[index]);
+  if (countAgreeing(1) > 2 * countAgreeing(-1)) return 'negative';
+  return countAgreeing(-1) * 2 > rows.length ? 'positive' : null;
+}
 
+/** The sign that spending has in a file whose amounts carry the direction, or null if the file does not settle it. */
+function inferSpendingSign(
+  rows: readonly DirectionEvidence[],
+  isAccountLayout: boolean,
+): SpendingSign | null {
+  const sample = rows.slice(0, NOTE_SAMPLE_COUNT);
+  const signByWords = inferSignFromWords(sample);
+  if (signByWords) return signByWords;
+
+  const hasPlusSigns = rows.every(({ value, amountCell }) => value < 0 || amountCell.includes('+'));
   const negativeFraction = getFraction(rows, ({ value }) => value < 0);
-  if (negativeFraction > 0.5) return 'negative';
+  if (negativeFraction > 0.5 || hasPlusSigns) return 'negative';
   if (negativeFraction === 0)
     return getFraction(rows, (row) => row.balanceDirection === -1) >= 0.5 ? 'positive' : null;
+
+  if (isAccountLayout) return 'negative';
 
   // Mostly positive amounts are a card's purchases, or the income of a savings or business account.
   const hasNote = (sign: Direction, terms: RegExp): boolean =>
@@ -58,11 +72,15 @@ function inferSpendingSign(rows: readonly DirectionEvidence[]): 'negative' | 'po
   if (isCard) return isAccount ? null : 'positive';
   if (hasNote(1, SPENDING_TERMS) || hasNote(-1, INCOME_TERMS)) return null;
   const followsBalance = getFraction(rows, (row) => row.balanceDirection === Math.sign(row.value)) >= 0.5;
-  const hasPlusSigns = rows.some(({ amountCell }) => amountCell.includes('+'));
-  return isAccount || followsBalance || hasPlusSigns || negativeFraction === 0.5 ? 'negative' : null;
+
+  return isAccount || followsBalance || negativeFraction === 0.5 ? 'negative' : null;
 }
 
-function resolveBySign(plan: PlanBuilder, rows: readonly DirectionEvidence[]): number[] {
+function resolveBySign(
+  plan: PlanBuilder,
+  rows: readonly DirectionEvidence[],
+  isAccountLayout: boolean,
+): number[] {
   const example = rows.find(({ value }) => value > 0) ?? rows[0]!;
   const spendingSign = plan.offerOption({
     name: 'spendingSign',
@@ -72,7 +90,7 @@ function resolveBySign(plan: PlanBuilder, rows: readonly DirectionEvidence[]): n
       { value: 'positive', label: 'Money out' },
       { value: 'negative', label: 'Money in' },
     ],
-    value: inferSpendingSign(rows),
+    value: inferSpendingSign(rows, isAccountLayout),
   });
   return rows.map(({ value }) => (spendingSign === 'negative' ? value : -value));
 }
@@ -94,7 +112,7 @@ function askForDirection(plan: PlanBuilder, subject: string): Direction {
 /** For unsigned amounts. A word's meaning comes from the vocabulary, from the running balance, or from the user. */
 function resolveByWords(plan: PlanBuilder, rows: readonly DirectionEvidence[]): number[] {
   const rowsByWord = groupBy(rows, ({ directionWord }) => directionWord);
-  const knownDirections = new Set([...rowsByWord.keys()].filter(Boolean).map(findDirection));
+  const knownDirections = new Set([...rowsByWord.keys()].filter(Boolean).map(findDirectionInPhrase));
   const [onlyDirection] = knownDirections.size === 1 ? knownDirections : [];
   const directionsByRow = new Map<DirectionEvidence, number | undefined>();
   let questionCount = 0;
@@ -103,7 +121,7 @@ function resolveByWords(plan: PlanBuilder, rows: readonly DirectionEvidence[]): 
     const balanceDirections = group.map(({ balanceDirection }) => balanceDirection);
     const isMixed = hasBothDirections(balanceDirections);
     // A statement that marks only its credits leaves its debits blank.
-    let direction = word === '' && onlyDirection ? -onlyDirection : findDirection(word);
+    let direction = word === '' && onlyDirection ? -onlyDirection : findDirectionInPhrase(word);
     if (!isMixed) direction ??= balanceDirections.find(Boolean);
     if (!isMixed && word && !direction && questionCount++ < MAX_WORD_QUESTION_COUNT) {
       direction = askForDirection(plan, quoteValue(word));
@@ -120,12 +138,16 @@ function resolveByWords(plan: PlanBuilder, rows: readonly DirectionEvidence[]): 
 }
 
 /** Returns each row's value as negative for money out, or NaN where its direction is unknown. */
-export function resolveSingleColumn(plan: PlanBuilder, rows: readonly DirectionEvidence[]): number[] {
+export function resolveSingleColumn(
+  plan: PlanBuilder,
+  rows: readonly DirectionEvidence[],
+  isAccountLayout: boolean,
+): number[] {
   if (rows.length === 0) return [];
   const sample = rows.slice(0, NOTE_SAMPLE_COUNT);
   const positiveWordDirections = sample
     .filter(({ value }) => value > 0)
-    .map(({ directionWord }) => findDirection(directionWord));
+    .map(({ directionWord }) => findDirectionInPhrase(directionWord));
   const negativeCount = countWhere(rows, ({ value }) => value < 0);
   // Beside direction words, an occasional negative amount is a reversal.
   const hasOnlyReversals = negativeCount * 10 < rows.length && hasBothDirections(positiveWordDirections);
@@ -134,7 +156,7 @@ export function resolveSingleColumn(plan: PlanBuilder, rows: readonly DirectionE
     hasBothDirections(rows.map(({ balanceDirection }) => balanceDirection));
   return hasOnlyReversals || (negativeCount === 0 && hasRowDirections)
     ? resolveByWords(plan, rows)
-    : resolveBySign(plan, rows);
+    : resolveBySign(plan, rows, isAccountLayout);
 }
 
 /** For two amount columns that no heading tells apart. `value` is negative for the one assumed to be money out. */

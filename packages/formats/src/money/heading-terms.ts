@@ -53,8 +53,12 @@ export const HEADINGS = {
     περιγραφή, תיאור, *摘要*, *内容*, *적요*, *내용*`),
   memo: createTermPattern(`memo, note*, remark*, comment*, reference, message, *text, mededeling*, communication, viesti,
     poznámka, zpráva, observa*, *备注*, *メモ*, *商品*`),
+  /** Columns that an account's statement has and a card's lacks. */
+  accountDetail:
+    createTermPattern(`*iban*, bic, swift, sort code, bsb, blz, cheque, check, tegenrekening, counterparty,
+    gegenkonto, protiúčet, *zweck*, auftraggeber*`),
   /** Names that describe the user's own account. */
   ownAccount: createTermPattern(
-    'account name, card member, cardholder, card holder, bank name, bankname, auftragskonto',
+    'account name, account holder, member, cardholder, card holder, bank name, bankname, auftragskonto',
   ),
 } as const;

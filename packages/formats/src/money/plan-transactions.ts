@@ -48,13 +48,15 @@ function getLocation({ location }: Pick<StatementEntry, 'location'>): string {
 function convertToPayments(plan: PlanBuilder, entries: readonly StatementEntry[]): Promise<Payment[]> {
   const deriveId = createIdDeriver();
   return plan.readItems(entries, getLocation, (entry) => {
-    const { location, date, value, note, categoryName, isPending } = entry;
+    const { location, date, value, note, isPending } = entry;
     if (value === 0) return undefined;
     const normalizedNote = normalizeText(note);
     const content = [value.toFixed(4), normalizedNote];
     // A pending row's date and wording can change. With the suffix it is later matched as a typed one is.
     const id = isPending ? `${deriveId(date, ...content, 'pending')}-pending` : deriveId(date, ...content);
     const kind = entry.kind ?? inferKind(value, normalizedNote);
+    // A bank's "Salary" is not a spending category. Only our own export states `kind`.
+    const categoryName = isCategorized(kind) || entry.kind ? entry.categoryName : undefined;
     return { location, id, date, note, categoryName, kind, amount: convertToAmount(entry) };
   });
 }
@@ -96,7 +98,7 @@ export async function planTransactions(
       if (!isAdded) return;
     }
 
-    const category = isCategorized(kind) ? resolveCategory(payment) : undefined;
+    const category = isCategorized(kind) || payment.categoryName ? resolveCategory(payment) : undefined;
     const fields = { kind, amount, date, note, categoryId: category?.id };
     plan.addItem({ ...summary, detail: category?.name }, [
       createRecord(context, transactionEntity, fields, { parent: budget, id }),

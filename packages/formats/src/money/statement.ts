@@ -33,7 +33,9 @@ export function joinNote(payee: string, detail: string): string {
   const [first, second] = [cleanText(payee), cleanText(detail)];
   if (!first) return second;
   if (first.toLowerCase().includes(second.toLowerCase())) return first;
-  return second.startsWith(first) ? second : first + NOTE_SEPARATOR + second;
+  if (second.startsWith(first)) return second;
+  // In another letter case, `payee` is the bank's tidied form of a card terminal's text.
+  return second.startsWith(first.toUpperCase()) ? first : first + NOTE_SEPARATOR + second;
 }
 
 export function readMoney(cell: string): ParsedNumber {

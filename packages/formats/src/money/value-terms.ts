@@ -19,6 +19,21 @@ export function findDirection(text: string): Direction | undefined {
   return text === '+' || IN_WORDS.has(word) ? 1 : undefined;
 }
 
+const OUT_TERMS = createTermPattern(
+  'debit*, debet*, withdraw*, purchase, fee, compra, achat, transfer out, outgoing, sent',
+);
+const IN_TERMS = createTermPattern(
+  'credit*, kredit*, deposit*, refund*, *gutschrift, transfer in, incoming, received',
+);
+
+/** For a column that is known to hold the type of payment, where "Direct debit" is enough. */
+export function findDirectionInPhrase(text: string): Direction | undefined {
+  const phrase = normalizeWords(text).replace(/(?:credit|debit) card|kreditkarte/, '');
+  const [isOut, isIn] = [OUT_TERMS.test(phrase), IN_TERMS.test(phrase)];
+  if (isOut === isIn) return findDirection(text);
+  return isOut ? -1 : 1;
+}
+
 /** Only the symbols that one currency uses. */
 const CURRENCIES_BY_SYMBOL: ReadonlyMap<string, string> = new Map(
   Object.entries({
@@ -85,12 +100,12 @@ export const SPENDING_TERMS =
   debit card, transfer to, kartenzahlung, miete, retrait, loyer, compra, prelievo, betaalautomaat, kortköp, varekjøp`);
 
 const BALANCE_QUALIFIER =
-  '(?:opening|closing|beginning|starting|ending|previous|initial|final|available|ledger|current|account|statement|daily|ancien|nouveau|alter|neuer|anfangs|end|schluss|begin|eind|start|ingaende|utgaende)';
+  '(?:opening|closing|beginning|starting|ending|previous|initial|final|available|ledger|current|account|statement|daily|ancien|nouveau|alter|neuer|anfangs|end|schluss|begin|eind|start|ingaende|utgaende|alg|lopp|alku|loppu|pocatecni|konecny)';
 const BALANCE_SUFFIX =
   '(?:as (?:of|at)|(?:brought |carried )?forward|[bc] ?fw?d?|anterior|inicial|iniziale|initial|finale?|atual|actual|precedent|contabile|do dia|poczatkowe|koncowe|a[mlu]|per|vom|on)';
 /** Matches a whole normalized cell, so that a shop named "New Balance" stays a payment. */
 export const SUMMARY_LABEL = new RegExp(
-  `^(?:${BALANCE_QUALIFIER} ?){0,2}(?:balance|saldo|s a l d o|solde|kontostand)(?: ${BALANCE_SUFFIX}){0,2}[ \\d]*$|^(?:brought|carried) forward$`,
+  `^(?:${BALANCE_QUALIFIER} ?){0,2}(?:balance|saldo|s a l d o|solde|kontostand|zustatek)(?: ${BALANCE_SUFFIX}){0,2}[ \\d]*$|^(?:(?:brought|carried) forward|turnover|kaive|total (?:debits?|credits?)|前?月?繰越|(?:вх|исх)одящии остаток)$`,
 );
 export const TOTAL_LABEL = createTermPattern(
   'total*, subtotal, totaal, sum, summe, gesamt*, razem, итого, *合計*, *合计*',

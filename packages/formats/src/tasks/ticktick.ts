@@ -24,8 +24,8 @@ const COLUMN_PATTERNS = {
   completed: /^completed time$/,
   zone: /^timezone$/,
   isAllDay: /^is all day$/,
-  taskId: /^taskid$/,
-  parentId: /^parentid$/,
+  taskId: /^task ?id$/,
+  parentId: /^parent ?id$/,
 };
 type ColumnName = keyof typeof COLUMN_PATTERNS;
 type CellGetter = (name: ColumnName) => string;
@@ -104,7 +104,7 @@ async function planTickTick(plan: PlanBuilder, { rows, columns }: NamedTable<Col
 }
 
 export function recognizeTickTick(rows: readonly CsvRow[]): ImportSource | null {
-  const table = findNamedTable(rows, COLUMN_PATTERNS, ['list', 'title', 'status']);
+  const table = findNamedTable(rows, COLUMN_PATTERNS, ['list', 'status'], { title: 'Title' });
   return (
     table && { formatName: 'TickTick tasks', module: 'plan', fillPlan: (plan) => planTickTick(plan, table) }
   );

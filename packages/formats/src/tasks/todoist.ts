@@ -113,7 +113,7 @@ async function planTodoist(plan: PlanBuilder, table: TodoistTable): Promise<void
 }
 
 export function recognizeTodoist(rows: readonly CsvRow[]): ImportSource | null {
-  const table = findNamedTable(rows, COLUMN_PATTERNS, ['type', 'content', 'priority']);
+  const table = findNamedTable(rows, COLUMN_PATTERNS, ['type', 'priority', 'indent'], { content: 'CONTENT' });
   return (
     table && { formatName: 'Todoist tasks', module: 'plan', fillPlan: (plan) => planTodoist(plan, table) }
   );

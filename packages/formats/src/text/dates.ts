@@ -31,7 +31,9 @@ const MONTH_PATTERNS = [
 
 const MAX_DATE_LENGTH = 50;
 const TIME_PATTERN =
-  /(?:^|[t, ]+(?:at |- )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:z|utc|[a-z]{1,3}t\b)? ?(?:[+-]\d\d:?(?:\d\d)?)?/;
+  /(?:^|[-t, ]+(?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:z|utc|[a-z]{1,3}t\b)? ?(?:[+-]\d\d:?(?:\d\d)?)?/;
+/** A spreadsheet's quoting, a zone in brackets, or a time written with dots. */
+const DATE_DECORATION = /^[='"]+|["']$|\[.*\]$|(?<=.{8})[ -]\d\d\.\d\d(?:\.\d+)*$/g;
 const NUMERIC_DATE =
   /^(?:[a-z]{2,9}\.?,? )?(\d{1,4}) ?([-/.年년 ]) ?(\d{1,2}) ?[-/.'月월 ] ?(\d{1,4})[.日일]?$/;
 const NAMED_MONTH_DATE = /^(?:[^\d ]+ )?(?:(\d{1,4}) ([^\d ]+)|([^\d ]+) (\d{1,2})) (\d{2}|\d{4})$/;
@@ -86,10 +88,18 @@ function readNamedMonthDate(text: string): DateReadings {
   );
 }
 
+/** A spreadsheet takes 20260314 for a number, and may save it as "20,260,314" or "2.0260314e+07". */
+function removeNumberFormat(text: string): string {
+  if (/^\d\d(?:[., ]\d{3}){2}$/.test(text)) return text.replace(/\D/g, '');
+  return /^\d\.\d{6,7}e\+?0?7$/.test(text) ? String(Number(text)) : text;
+}
+
 function readDate(text: string, isDateExpected: boolean): DateReadings {
   const numeric = NUMERIC_DATE.exec(text);
   if (numeric) return readNumericDate(numeric[1]!, numeric[3]!, numeric[4]!, numeric[2]);
-  const compact = /^((?:19|20)\d\d)([01]\d)(\d\d)(?:\d{6}|\.0)?$/.exec(text);
+  const compact = /^((?:19|20)\d\d)([01]\d)(\d\d)(?:\d{6}|\.0)?$/.exec(
+    isDateExpected ? removeNumberFormat(text) : text,
+  );
   const compactDate = compact && buildDate(compact[1]!, compact[2]!, compact[3]!);
   if (compactDate) return buildUnambiguousReadings(compactDate);
   const digits = isDateExpected && /^(\d\d)(\d\d)(\d{2}|\d{4})$/.exec(text);
@@ -115,7 +125,7 @@ function formatTime([, hourText, minute, second = '00', meridiem]: RegExpExecArr
 /** `isDateExpected` also admits the forms that look like numbers: spreadsheet serial numbers and DDMMYY. */
 export function parseDate(cell: string, isDateExpected = true): ParsedDate | null {
   if (cell.length > MAX_DATE_LENGTH || !/[\d０-９]/.test(cell)) return null;
-  const text = /^[\d./-]+$/.test(cell) ? cell : normalizeText(cell).replace(/^[='"]+|["']$/g, '');
+  const text = /^[\d./-]+$/.test(cell) ? cell : normalizeText(cell).replace(DATE_DECORATION, '');
   if (isDateExpected && /^[2-6]\d{4}(?:[.,]\d+)?$/.test(text))
     return parseSerialNumber(Number(text.replace(',', '.')));
   const time = TIME_PATTERN.exec(text);

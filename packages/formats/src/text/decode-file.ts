@@ -11,7 +11,9 @@ export interface ImportFile {
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_FILE_MEGABYTES = 20;
 const MAX_BACKUP_MEGABYTES = 150;
-const ENCODING_SAMPLE_RADIUS = 2048;
+const SAMPLE_RADIUS = 512;
+/** chardet ranks UTF-8 first only once it has seen four multi-byte characters. */
+const SAMPLE_REPEAT_COUNT = 4;
 
 const EXPORT_HINT = 'Look for an export as CSV, OFX, QIF or ICS.';
 const MESSAGES_BY_SIGNATURE: readonly (readonly [RegExp, string])[] = [
@@ -24,11 +26,13 @@ const MESSAGES_BY_SIGNATURE: readonly (readonly [RegExp, string])[] = [
   [/^(?:\x89PNG|\xFF\xD8\xFF|GIF8|\0{3}.ftyp)/, `This is a picture or a video. ${EXPORT_HINT}`],
 ];
 
-/** Detection is slow, so it gets only the bytes around the first one that is not ASCII. */
-function detectEncoding(bytes: Uint8Array): string | undefined {
+/** Detection is slow, so it gets only the words around the first byte that is not ASCII. */
+function takeSample(bytes: Uint8Array): Uint8Array {
   const index = bytes.findIndex((byte) => byte > 0x7f);
-  const sample = bytes.subarray(Math.max(0, index - ENCODING_SAMPLE_RADIUS), index + ENCODING_SAMPLE_RADIUS);
-  return normalizeEncoding(detect(sample) ?? '') ?? undefined;
+  const window = bytes.subarray(Math.max(0, index - SAMPLE_RADIUS), index + SAMPLE_RADIUS);
+  const length =
+    index + SAMPLE_RADIUS < bytes.length ? window.findLastIndex((byte) => byte <= 0x7f) + 1 : window.length;
+  return Uint8Array.from({ length: length * SAMPLE_REPEAT_COUNT }, (_, offset) => window[offset % length]!);
 }
 
 /** Returns the text with LF line ends, and without NUL, which cannot be stored. */
@@ -47,7 +51,8 @@ export async function decodeFile({ name, byteCount, readBytes }: ImportFile): Pr
   if (refusal) throw new ImportError(refusal[1]);
 
   // JSON and iCalendar are UTF-8 by their specifications.
-  const text = legacyHookDecode(bytes, /\.(?:json|ics)$/i.test(name) ? 'utf-8' : detectEncoding(bytes));
+  const encoding = /\.(?:json|ics)$/i.test(name) ? 'utf-8' : detect(takeSample(bytes));
+  const text = legacyHookDecode(bytes, normalizeEncoding(encoding ?? '') ?? undefined);
   if (!/\S/.test(text)) throw new ImportError('This file is empty. Export it again.');
   return text.replace(/\r\n?/g, '\n').replaceAll('\0', '');
 }

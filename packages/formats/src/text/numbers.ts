@@ -40,7 +40,8 @@ export function parseNumber(cell: string): ParsedNumber | null {
   // In "12,-" the dash stands for zero cents.
   const surroundings = `${prefix} ${/[.,]$/.test(mantissa) ? suffix.replace(/^-+/, '') : suffix}`;
   const affixes = surroundings.split(/[-+() ]+/).filter(Boolean);
-  if (/-|\(.*\)/.test(surroundings)) return { digits, sign: '-', affixes };
+  const isInParentheses = /\([^)]*$/.test(prefix) && suffix.includes(')');
+  if (isInParentheses || surroundings.includes('-')) return { digits, sign: '-', affixes };
   return { digits, sign: surroundings.includes('+') ? '+' : null, affixes };
 }
 

@@ -124,7 +124,7 @@ export async function planTitles(plan: PlanBuilder, entries: readonly SourceTitl
 
   const titles = mergeRewatches(entries);
   const orders = generateOrdersAfter(items, titles.length);
-  const findInCatalog = titleCatalog && createCatalogMatcher(titleCatalog);
+  const findInCatalog = titleCatalog && createCatalogMatcher(titleCatalog, titles.length);
   if (!findInCatalog) plan.notices.push("You're offline, so titles are added as written, without posters.");
 
   await plan.readRows(titles, (title, index) => {

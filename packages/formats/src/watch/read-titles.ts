@@ -94,7 +94,7 @@ async function planTitleTable(plan: PlanBuilder, table: TitleTable, fileName: st
 }
 
 export function recognizeTitles(rows: readonly CsvRow[], fileName: string): ImportSource | null {
-  const table = findNamedTable(rows, COLUMN_PATTERNS, ['title', 'year', 'link']);
+  const table = findNamedTable(rows, COLUMN_PATTERNS, ['year', 'link'], { title: 'title' });
   const formatName = table?.columns.imdbId === undefined ? 'Letterboxd films' : 'IMDb titles';
   return table && { formatName, module: 'watch', fillPlan: (plan) => planTitleTable(plan, table, fileName) };
 }

@@ -7,6 +7,7 @@ import { convertToEpochMs } from '../import/instants.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
 import { validateFields } from '../import/record-fields.ts';
 import { getCell, unescapeFormula, type CsvRow } from '../text/csv.ts';
+import { cleanText } from '../text/words.ts';
 import { planWorkouts, type LoggedBlock, type LoggedWorkout } from './plan-workouts.ts';
 import { findStatedUnit, readDurationSec, readFigure, readSet, type Units } from './read-set.ts';
 import { findWorkoutTable, getFormatName, type WorkoutTable } from './workout-columns.ts';
@@ -52,7 +53,7 @@ function readWorkout(
   const endByDuration = startedAt === null || durationSec === null ? null : startedAt + durationSec * 1000;
   const endCell = getCell(row, columns.end);
   const fields = {
-    name: readText(row, columns.workoutName) || 'Workout',
+    name: cleanText(readText(row, columns.workoutName)) || 'Workout',
     note: readText(row, columns.workoutNote),
     date,
     startedAt,
@@ -65,7 +66,7 @@ function readWorkout(
 
 function addRowToWorkout(workout: LoggedWorkout, row: CsvRow, table: WorkoutTable, units: Units): void {
   const { columns } = table;
-  const name = readText(row, columns.exerciseName);
+  const name = cleanText(readText(row, columns.exerciseName));
   const setLabel = getCell(row, columns.setKind);
   const set = readSet(row, table, units);
   validateFields(workoutSetEntity, { ...set, order: 'a0' });

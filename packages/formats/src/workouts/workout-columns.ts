@@ -35,7 +35,10 @@ const STRONG_HEADER =
   );
 
 export function findWorkoutTable(rows: readonly CsvRow[]): WorkoutTable | null {
-  const table = findNamedTable(rows, COLUMN_PATTERNS, ['start', 'exerciseName']);
+  const table = findNamedTable(rows, COLUMN_PATTERNS, ['reps', 'weight'], {
+    start: 'date',
+    exerciseName: 'exercise name',
+  });
   const header = rows[0]?.cells ?? [];
   if (table || header.length !== STRONG_HEADER.length || header.at(-1) !== 'RPE') return table;
   // Strong translates every heading but the last, and keeps their order.

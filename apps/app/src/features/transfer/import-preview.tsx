@@ -89,7 +89,9 @@ export function ImportPreview({
   const header = (
     <>
       {question ? <QuestionPanel option={question} onAnswer={onAnswer} /> : <PlanPanel draft={draft} />}
-      <OptionRows options={plan.options} onAnswer={onAnswer} />
+      <VStack style={styles.options}>
+        <OptionRows options={plan.options} onAnswer={onAnswer} />
+      </VStack>
       {!question && (
         <VStack gap="md" style={styles.groups}>
           {plan.notices.map((notice) => (
@@ -144,5 +146,6 @@ export function ImportPreview({
 }
 
 const styles = StyleSheet.create({
+  options: { paddingTop: spacing.sm },
   groups: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

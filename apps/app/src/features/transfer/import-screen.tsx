@@ -56,13 +56,7 @@ export function ImportScreen(): ReactNode {
 
   const footer = (
     <VStack gap="md">
-      {errorMessage ? (
-        <Notice isError message={errorMessage} />
-      ) : (
-        <Text tone="mutedText">
-          Up to 20 MB, or 150 MB for a backup. The file is read on this device, and you see a preview first.
-        </Text>
-      )}
+      {errorMessage ? <Notice isError message={errorMessage} /> : null}
       <Button
         mode="contained"
         icon="file-outline"
@@ -89,6 +83,11 @@ export function ImportScreen(): ReactNode {
             leading={<ModuleIcon module={module} />}
           />
         ))}
+        <ListRow
+          tone="mutedText"
+          title="You see a preview first"
+          subtitle="Files are read on this device. They can be up to 20 MB, or 150 MB for a backup."
+        />
       </ScrollBody>
     </Screen>
   );

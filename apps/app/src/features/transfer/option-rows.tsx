@@ -30,6 +30,8 @@ function ChoiceSheet({ option, onAnswer, onDismiss }: OptionProps & { onDismiss:
     normalizeText(label).includes(normalizeText(searchText)),
   );
   const isSearchable = option.choices.length > MAX_VISIBLE_CHOICES;
+  if (isSearchable)
+    choices.sort((left, right) => Number(right.value === option.value) - Number(left.value === option.value));
 
   function selectChoice(value: string): void {
     onDismiss();
@@ -91,7 +93,7 @@ export function OptionRows({
       {columnOptions.length > 0 && (
         <ListRow
           title="Columns"
-          subtitle="Correct them if the rows below look wrong"
+          subtitle="Check or correct them"
           trailing={<Icon name={showsColumns ? 'chevron-up' : 'chevron-down'} />}
           onPress={() => setShowsColumns(!showsColumns)}
         />
