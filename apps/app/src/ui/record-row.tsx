@@ -22,7 +22,12 @@ export function RecordRow({
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
   const { title, details = [], date, status, payment } = description;
-  const subtitle = [title && kind.label, status, date && formatRelativeDate(date, today), ...details]
+  const subtitle = [
+    title && !payment && kind.label,
+    status,
+    date && formatRelativeDate(date, today),
+    ...details,
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

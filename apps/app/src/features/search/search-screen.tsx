@@ -12,6 +12,7 @@ import { RESULT_ROUTES } from './result-route';
 import { useSearchIndex } from './use-search-index';
 
 const INITIAL_ROW_COUNT = 3;
+const ONLY_GROUP_ROW_COUNT = 8;
 const PAGE_ROW_COUNT = 30;
 
 interface ResultGroup {
@@ -55,7 +56,7 @@ function SearchResults({ query }: { query: string }): ReactNode {
     const isOnlyGroup = index.isComplete && groups.length === 1;
     return listGroupItems(
       group,
-      (isOnlyGroup ? PAGE_ROW_COUNT : INITIAL_ROW_COUNT) + pageCount * PAGE_ROW_COUNT,
+      (isOnlyGroup ? ONLY_GROUP_ROW_COUNT : INITIAL_ROW_COUNT) + pageCount * PAGE_ROW_COUNT,
     );
   });
 
