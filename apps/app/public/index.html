@@ -30,6 +30,16 @@
       #root {
         display: flex;
       }
+      /* Inside the control, because rows run edge to edge and rounded parents clip their children. */
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
+      [role='main'][tabindex]:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
     </style>
   </head>
   <body>

@@ -8,7 +8,7 @@ import { ActiveWorkoutHost } from '../features/fitness/session/active-workout-ho
 import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { MergedItemCompleter } from '../features/plan/merged-item-completer';
 import { SessionContext, useObservable, useObservableProperty, useServices, useSession } from '../services';
-import { SnackbarHost, SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
+import { SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
 import { ConnectionBanner } from './connection-banner';
 import { ErrorScreen } from './error-screen';
 import { NavigationBar } from './navigation-bar';
@@ -36,15 +36,15 @@ function AppFrame(): ReactNode {
   const isWide = useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const segments: readonly string[] = useSegments();
-  const showsBottomBars = isInitialized && !isKeyboardVisible && !segments.includes(MODAL_GROUP);
+  const showsTabs = isInitialized && !segments.includes(MODAL_GROUP);
+  const showsBottomBars = showsTabs && !isKeyboardVisible;
   return (
     <View style={styles.frame}>
       {isInitialized && <MergedItemCompleter />}
       {isInitialized && <NotificationTapHandler />}
-      {isInitialized && isWide && <NavigationBar isRail />}
+      {showsTabs && isWide && <NavigationBar isRail />}
       <VStack fill>
         <VStack fill>{isInitialized ? <AppStack /> : <FirstSyncScreen />}</VStack>
-        <SnackbarHost />
         <ConnectionBanner />
         {isInitialized && <ActiveWorkoutHost showsBar={showsBottomBars} />}
         {showsBottomBars && !isWide && <NavigationBar isRail={false} />}

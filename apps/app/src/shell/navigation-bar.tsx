@@ -109,18 +109,21 @@ export function NavigationBar({ isRail }: { isRail: boolean }): ReactNode {
     tabs.find(({ href }) => href === `/${moduleName}` || href === PARENT_TAB_HREFS[moduleName])?.href ??
     '/more';
   return (
-    <View role="tablist" style={[isRail ? styles.rail : styles.bar, { borderColor: palette.divider }]}>
-      {tabs.map((tab) => (
-        <AccentProvider key={tab.href} accent={tab.accent}>
-          <TabButton tab={tab} isSelected={tab.href === selectedHref} isRail={isRail} />
-        </AccentProvider>
-      ))}
+    <View role="navigation" style={isRail && styles.railLandmark}>
+      <View role="tablist" style={[isRail ? styles.rail : styles.bar, { borderColor: palette.divider }]}>
+        {tabs.map((tab) => (
+          <AccentProvider key={tab.href} accent={tab.accent}>
+            <TabButton tab={tab} isSelected={tab.href === selectedHref} isRail={isRail} />
+          </AccentProvider>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  railLandmark: { flexDirection: 'row' },
   rail: { width: 88, paddingTop: spacing.lg, gap: spacing.sm, borderRightWidth: StyleSheet.hairlineWidth },
   tab: { alignItems: 'center', paddingVertical: spacing.sm, gap: 2, borderRadius: radius.md },
   barTab: { flex: 1 },

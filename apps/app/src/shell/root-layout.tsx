@@ -8,6 +8,7 @@ import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-co
 import { PaperProvider } from 'react-native-paper';
 import { useObservableProperty, useServices } from '../services';
 import { EmptyState, FormatterProvider, Icon, useAccentTheme } from '../ui';
+import { useControlKeys } from './control-keys';
 import { LinkAfterSignIn } from './link-after-sign-in';
 import { RouteReporter } from './route-reporter';
 
@@ -50,6 +51,7 @@ function SessionNavigator(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
+  useControlKeys();
   const theme = useAccentTheme('home');
   const { background } = theme.palette;
   const navigationTheme = theme.dark ? DarkTheme : DefaultTheme;

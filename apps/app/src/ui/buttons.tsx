@@ -1,9 +1,13 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB, Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import { MaxFontScaleContext } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { usePalette } from './theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
+
+/** Paper keeps a label on one line, so a larger one would be truncated. Its text fields stop here too. */
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 /** Something the user can do, as a button or a menu entry shows it. */
 export interface Action {
@@ -21,6 +25,7 @@ export function Button({
   ...props
 }: Action & Omit<ComponentProps<typeof PaperButton>, 'children'>): ReactNode {
   const palette = usePalette();
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_LABEL_FONT_SCALE;
   const destructiveColors =
     mode === 'contained' ? { buttonColor: palette.error } : { textColor: palette.error };
   return (
@@ -29,6 +34,7 @@ export function Button({
       style={[styles.button, style]}
       contentStyle={styles.buttonContent}
       labelStyle={styles.buttonLabel}
+      maxFontSizeMultiplier={maxFontScale}
       {...(isDestructive && destructiveColors)}
       {...props}
     >
@@ -68,6 +74,7 @@ export function FloatingButton({ label, icon = 'plus', onPress }: Action): React
     <FAB
       icon={icon}
       label={label}
+      labelMaxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       onPress={onPress}
       color={palette.background}
       style={[styles.floatingButton, { backgroundColor: palette.accent }]}

@@ -31,7 +31,7 @@ export function IconTile({
   const palette = usePalette();
   const { solid, container } = color
     ? palette.named[color]
-    : { solid: palette.accent, container: palette.accentPanel };
+    : { solid: palette.accent, container: palette.accentOverlay };
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: container }]}>
       <Icon name={name} size={size * 0.55} color={solid} />

@@ -1,4 +1,4 @@
-import type { ComponentRef, ReactNode, Ref } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton, type Action } from './buttons';
 import { Icon, type IconName } from './icon';
@@ -17,11 +17,15 @@ function InputBar({
   label,
   icon,
   action,
+  onFocus,
+  onBlur,
   ...props
 }: InputBarProps & { icon: IconName; action: Action & { icon: IconName } }): ReactNode {
   const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? palette.accent : palette.panel;
   return (
-    <HStack gap="sm" style={[styles.bar, { backgroundColor: palette.panel }]}>
+    <HStack gap="sm" style={[styles.bar, { backgroundColor: palette.panel, borderColor }]}>
       <Icon name={icon} color={palette.accent} />
       <TextInput
         aria-label={label}
@@ -29,6 +33,14 @@ function InputBar({
         placeholderTextColor={palette.mutedText}
         cursorColor={palette.accent}
         style={[styles.input, props.multiline && styles.multilineInput, { color: palette.text }]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         {...props}
       />
       {props.value !== '' && <IconButton {...action} />}
@@ -66,7 +78,7 @@ export function AddBar({ onAdd, ...props }: InputBarProps & { onAdd: () => void 
 }
 
 const styles = StyleSheet.create({
-  bar: { borderRadius: radius.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
-  input: { flex: 1, minWidth: 0, minHeight: 52, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
-  multilineInput: { paddingVertical: spacing.lg, lineHeight: 20 },
+  bar: { borderRadius: radius.md, borderWidth: 2, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  input: { flex: 1, minWidth: 0, minHeight: 48, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  multilineInput: { paddingVertical: 14, lineHeight: 20 },
 });

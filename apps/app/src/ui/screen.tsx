@@ -2,12 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { IconButton } from './buttons';
+import { MaxFontScaleContext } from './font-scale';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { HStack, VStack } from './layout';
 import { navigateBack } from './navigation';
+import { useScreenFocus } from './screen-focus';
+import { SnackbarHost } from './snackbar/snackbar';
 import { Text } from './text';
 import { usePalette } from './theme/theme';
 import { FAB_CLEARANCE, MAX_CONTENT_WIDTH, spacing } from './theme/tokens';
+
+/** Like the systems' own bars, the header grows little with the text size, which leaves room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+const MAX_TAB_TITLE_FONT_SCALE = 1.15;
 
 export interface ScreenProps {
   readonly title: string;
@@ -31,8 +38,9 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const palette = usePalette();
+  const screenRef = useScreenFocus();
   return (
-    <VStack fill role="main" style={{ backgroundColor: palette.background }}>
+    <View ref={screenRef} role="main" style={[styles.screen, { backgroundColor: palette.background }]}>
       <VStack fill style={styles.column}>
         <HStack style={styles.header}>
           {variant === 'detail' && <IconButton icon="arrow-left" label="Back" onPress={navigateBack} />}
@@ -43,21 +51,23 @@ export function Screen({
               aria-level={1}
               variant={variant === 'tab' ? 'headlineMedium' : 'titleLarge'}
               numberOfLines={2}
+              maxFontSizeMultiplier={variant === 'tab' ? MAX_TAB_TITLE_FONT_SCALE : MAX_HEADER_FONT_SCALE}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text tone="mutedText" numberOfLines={1}>
+              <Text tone="mutedText" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                 {subtitle}
               </Text>
             ) : null}
           </VStack>
-          {headerActions}
+          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{headerActions}</MaxFontScaleContext>
         </HStack>
         <VStack fill>{children}</VStack>
+        <SnackbarHost />
         {footer && <View style={styles.footer}>{footer}</View>}
       </VStack>
-    </VStack>
+    </View>
   );
 }
 
@@ -75,6 +85,7 @@ export function ScrollBody({ padded, children }: { padded?: boolean; children: R
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { minHeight: 64, padding: spacing.sm, paddingTop: spacing.md },
   titles: { paddingHorizontal: spacing.sm },

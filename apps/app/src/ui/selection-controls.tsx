@@ -1,7 +1,8 @@
 import type { ColorName } from '@all-one/domain/common';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { MaxFontScaleContext } from './font-scale';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
 import { HStack } from './layout';
@@ -88,6 +89,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
 /** For two to four short options. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const palette = usePalette();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, { backgroundColor: palette.panel }]}>
       {options.map((option) => {
@@ -104,6 +106,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             <Text
               variant="labelLarge"
               tone={isSelected ? 'text' : 'mutedText'}
+              maxFontSizeMultiplier={maxFontScale}
               style={isSelected && styles.selectedSegmentLabel}
             >
               {option.label}

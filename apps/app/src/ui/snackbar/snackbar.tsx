@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -53,9 +54,7 @@ function MessageBar({ text, action, onDismiss }: SnackbarMessage & { onDismiss: 
   );
 }
 
-/** Takes part in the layout, so that it never covers the tabs or a screen's main button. */
-export function SnackbarHost(): ReactNode {
-  const controller = useSnackbarController();
+function MessageBars({ controller }: { controller: SnackbarController }): ReactNode {
   const { undoText, message } = useStore(controller.state);
   return (
     <>
@@ -69,6 +68,13 @@ export function SnackbarHost(): ReactNode {
       )}
     </>
   );
+}
+
+/** Takes its room from the focused screen's body, so that it covers nothing and the footer stays in place. */
+export function SnackbarHost(): ReactNode {
+  const controller = use(SnackbarContext);
+  const isFocused = useIsFocused();
+  return controller && isFocused && <MessageBars controller={controller} />;
 }
 
 const styles = StyleSheet.create({

@@ -66,6 +66,8 @@ export interface Palette extends Readonly<Record<keyof typeof NEUTRALS.light, st
   readonly accentPanel: string;
   /** A stronger wash, for selected controls. */
   readonly accentContainer: string;
+  /** A translucent wash, which shows on the background and on a panel alike. */
+  readonly accentOverlay: string;
   readonly errorContainer: string;
   /** `solid` is for fills and icons; `container` is a wash on which `text` is readable. */
   readonly named: Readonly<Record<ColorName, { readonly solid: string; readonly container: string }>>;
@@ -93,6 +95,7 @@ export function buildPalette(scheme: ColorScheme, accentName: AccentName): Palet
     accent,
     accentPanel: mixIntoBackground(accent, 0.09),
     accentContainer: mixIntoBackground(accent, 0.2),
+    accentOverlay: colord(accent).alpha(0.11).toRgbString(),
     errorContainer: mixIntoBackground(neutrals.error, 0.14),
     named: Object.fromEntries(namedEntries),
   };

@@ -1,0 +1,21 @@
+import { createContext, useSyncExternalStore } from 'react';
+import { Dimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.4;
+
+/** The `maxFontSizeMultiplier` of the controls in a bar that cannot wrap, such as a screen's header. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+function subscribeToDimensions(listener: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+function isLargeText(): boolean {
+  return Dimensions.get('window').fontScale >= LARGE_FONT_SCALE;
+}
+
+/** Unlike `useWindowDimensions`, does not render again when only the window's size changes. */
+export function useIsLargeText(): boolean {
+  return useSyncExternalStore(subscribeToDimensions, isLargeText);
+}
