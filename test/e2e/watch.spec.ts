@@ -170,8 +170,8 @@ test('a watched title keeps its date and stars, and a swipe deletes it', async (
 
 test('one tap advances a series by an episode', async ({ page, device }) => {
   await openList(page, device, ['The Bear']);
-  await tapButton(page, 'Mark S1 E1 of The Bear watched');
-  await tapButton(page, 'Mark S1 E2 of The Bear watched');
+  await tapButton(page, 'Start: mark S1 E1 of The Bear watched');
+  await tapButton(page, 'S1 E1: mark S1 E2 of The Bear watched');
   await expect(getVisibleText(page, 'S1 E2')).toBeVisible();
 });
 

@@ -103,7 +103,7 @@ function MealForm({ plans, initialSpaceId, initialValues, entry, onDelete }: Mea
 
   return (
     <FormScreen
-      title={entry ? 'Meal' : 'Add meal'}
+      title={entry ? 'Edit meal' : 'Add meal'}
       form={form}
       onDelete={onDelete}
       headerActions={entry && <CopyMealButton entry={entry} />}

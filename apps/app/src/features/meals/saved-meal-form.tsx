@@ -31,7 +31,7 @@ function SavedMealForm({ savedMeal }: { savedMeal?: SavedMeal }): ReactNode {
   });
   return (
     <FormScreen
-      title={savedMeal ? 'Saved meal' : 'New saved meal'}
+      title={savedMeal ? 'Edit saved meal' : 'New saved meal'}
       form={form}
       onDelete={savedMeal && (() => deleteSavedMeal(savedMeal))}
     >

@@ -1,6 +1,7 @@
 import { formatCount } from '@all-one/domain/common';
 import type { Allowance } from '@all-one/domain/money';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text, useFormatter, VStack } from '../../ui';
 import type { BudgetMonth } from '../../ui/money/use-ledger';
 
@@ -24,7 +25,7 @@ export function MonthHeadline({
     formatAmount({ minorUnits, currency: summary.currency });
   const isOverspent = allowance !== null && allowance.remaining < 0;
   return (
-    <VStack>
+    <VStack style={styles.headline}>
       <Text tone="mutedText">{getHeadlineLabel(allowance)}</Text>
       <Text variant={variant} tone={isOverspent ? 'error' : 'text'}>
         {formatMinorUnits(allowance ? Math.abs(allowance.remaining) : summary.spend)}
@@ -38,3 +39,5 @@ export function MonthHeadline({
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ headline: { maxWidth: '100%' } });

@@ -102,7 +102,7 @@ function EditTransactionForm({ entry }: { entry: MoneyTransaction }): ReactNode 
   });
   return (
     <FormScreen
-      title={entry.billId ? 'This payment only' : 'Transaction'}
+      title={entry.billId ? 'This payment only' : 'Edit transaction'}
       form={form}
       onDelete={useDeleteTransaction(entry)}
     >

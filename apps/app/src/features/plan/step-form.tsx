@@ -26,7 +26,7 @@ function StepForm({ step }: { step: PlanStep }): ReactNode {
     onSubmit: (_values, changes) => transact([editPlanStep(step, changes, today)]),
   });
   return (
-    <FormScreen title="Step" form={form} onDelete={entry && (() => removeEntry(entry))}>
+    <FormScreen title="Edit step" form={form} onDelete={entry && (() => removeEntry(entry))}>
       <TextField form={form} name="title" label="Title" autoFocus />
       <DeadlineFields form={form} />
       <TextField form={form} name="notes" label="Notes" multiline numberOfLines={4} />

@@ -1,6 +1,7 @@
 import { updateSettings, type Settings } from '@all-one/domain/settings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCommandContext, useSession, useSettings } from '../../services';
 import {
   Icon,
@@ -11,6 +12,7 @@ import {
   ScrollBody,
   SectionHeader,
   SegmentedControl,
+  spacing,
   useFormatter,
   useMutations,
   type IconName,
@@ -40,12 +42,14 @@ function UnitRow<Name extends 'weightUnit' | 'distanceUnit'>({
       title={title}
       leading={<IconTile name={icon} />}
       endControl={
-        <SegmentedControl
-          label={title}
-          options={options}
-          value={settings[name]}
-          onChange={(unit) => transact(updateSettings(context, { [name]: unit }))}
-        />
+        <View style={styles.units}>
+          <SegmentedControl
+            label={title}
+            options={options}
+            value={settings[name]}
+            onChange={(unit) => transact(updateSettings(context, { [name]: unit }))}
+          />
+        </View>
       }
     />
   );
@@ -136,3 +140,5 @@ export function SettingsScreen({ notificationSettings, accountActions }: Setting
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ units: { marginRight: spacing.sm } });

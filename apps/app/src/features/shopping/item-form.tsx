@@ -48,7 +48,7 @@ function ItemForm({ item }: { item: ShoppingItem }): ReactNode {
   const aisleId = useFieldValue(form, 'aisleId');
 
   return (
-    <FormScreen title="Item" form={form} onDelete={useDeleteShoppingItem(item)}>
+    <FormScreen title="Edit item" form={form} onDelete={useDeleteShoppingItem(item)}>
       <TextField form={form} name="name" label="Name" />
       <TextField form={form} name="quantity" label="Quantity" autoCapitalize="none" />
       <VisibilityNotice spaceId={spaceId} />

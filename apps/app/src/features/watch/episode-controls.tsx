@@ -34,6 +34,7 @@ export function NextEpisodeButton({ item }: { item: WatchItem }): ReactNode {
   const palette = usePalette();
   const { logEpisode } = useItemActions(item);
   const nextEpisode = getNextEpisode(item.lastEpisode);
+  const badgeText = item.lastEpisode ? formatEpisode(item.lastEpisode) : 'Start';
 
   function advanceEpisode(): void {
     playSelectionHaptic();
@@ -44,12 +45,13 @@ export function NextEpisodeButton({ item }: { item: WatchItem }): ReactNode {
     <TouchableRipple
       borderless
       role="button"
-      aria-label={`Mark ${formatEpisode(nextEpisode)} of ${item.title} watched`}
+      // Voice control finds a button by its visible text.
+      aria-label={`${badgeText}: mark ${formatEpisode(nextEpisode)} of ${item.title} watched`}
       onPress={advanceEpisode}
       style={styles.button}
     >
       <HStack gap="xs" style={[styles.badge, { backgroundColor: palette.accentContainer }]}>
-        <Text variant="labelMedium">{item.lastEpisode ? formatEpisode(item.lastEpisode) : 'Start'}</Text>
+        <Text variant="labelMedium">{badgeText}</Text>
         <Icon name="plus" size={16} color={palette.accent} />
       </HStack>
     </TouchableRipple>

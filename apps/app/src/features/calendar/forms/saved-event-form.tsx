@@ -74,7 +74,7 @@ function SavedEventForm({ saved }: { saved?: SavedEvent }): ReactNode {
   });
   return (
     <FormScreen
-      title={saved ? 'Saved event' : 'New saved event'}
+      title={saved ? 'Edit saved event' : 'New saved event'}
       form={form}
       onDelete={saved && (() => deleteSavedEvent(saved))}
     >

@@ -7,7 +7,7 @@ import {
 } from '@all-one/domain/calendar';
 import { formatCount, getMonth, getWeekStart, listDates } from '@all-one/domain/common';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { HStack, radius, spacing, useFormatter, usePalette } from '../../../ui';
 import { BarSurface, DayNumber, getBarStyle, GridText, useGridFontScale } from './grid-parts';
@@ -18,10 +18,13 @@ const CELL_PADDING = 1;
 const LANE_HEIGHT = 17;
 const MIN_LANE_COUNT = 2;
 const MAX_LANE_COUNT = 5;
+/** The window width, at the default text size, from which "+5" fits beside a centred day number. */
+const MIN_CENTERED_NUMBER_WIDTH = 360;
 
 interface DayCellProps extends BarColumn {
   readonly isInMonth: boolean;
   readonly isSelected: boolean;
+  readonly isNarrow: boolean;
   readonly numberSize: number;
   readonly onPress: (date: string) => void;
 }
@@ -32,6 +35,7 @@ const DayCell = memo(function DayCell({
   hiddenCount,
   isInMonth,
   isSelected,
+  isNarrow,
   numberSize,
   onPress,
 }: DayCellProps): ReactNode {
@@ -45,15 +49,11 @@ const DayCell = memo(function DayCell({
       onPress={() => onPress(date)}
       style={[
         styles.cell,
+        isNarrow && hiddenCount > 0 && styles.cellBesideCount,
         isSelected && { backgroundColor: palette.accentPanel, borderColor: palette.accent },
       ]}
     >
-      <>
-        <DayNumber date={date} size={numberSize} isMuted={!isInMonth} />
-        {hiddenCount > 0 && (
-          <GridText tone="mutedText" style={styles.hiddenCount}>{`+${hiddenCount}`}</GridText>
-        )}
-      </>
+      <DayNumber date={date} size={numberSize} isMuted={!isInMonth} />
     </TouchableRipple>
   );
 });
@@ -84,6 +84,7 @@ const WeekRow = memo(function WeekRow({
 }: WeekRowProps): ReactNode {
   const palette = usePalette();
   const scale = useGridFontScale();
+  const isNarrow = useWindowDimensions().width / scale < MIN_CENTERED_NUMBER_WIDTH;
   const { bars, columns } = layOutBars(items, getWeekRange(weekStart), laneCount);
   const barsTop = DAY_NUMBER_SIZE * scale + 2 * CELL_PADDING;
   return (
@@ -99,6 +100,7 @@ const WeekRow = memo(function WeekRow({
           {...column}
           isInMonth={getMonth(column.date) === month}
           isSelected={column.date === selectedDate}
+          isNarrow={isNarrow}
           numberSize={DAY_NUMBER_SIZE * scale}
           onPress={onDayPress}
         />
@@ -109,6 +111,19 @@ const WeekRow = memo(function WeekRow({
             <BarSurface item={bar.item} />
           </View>
         ))}
+        {columns.map(
+          ({ hiddenCount }, weekday) =>
+            hiddenCount > 0 && (
+              <GridText
+                key={weekday}
+                tone="mutedText"
+                style={[
+                  styles.hiddenCount,
+                  { top: 6 * scale - barsTop, right: `${((6 - weekday) / 7) * 100}%` },
+                ]}
+              >{`+${hiddenCount}`}</GridText>
+            ),
+        )}
       </View>
     </View>
   );
@@ -157,6 +172,7 @@ const styles = StyleSheet.create({
     borderWidth: CELL_PADDING,
     borderColor: 'transparent',
   },
-  hiddenCount: { position: 'absolute', top: 5, right: 1, fontSize: 10 },
+  cellBesideCount: { paddingRight: spacing.md },
+  hiddenCount: { position: 'absolute', paddingRight: 2, fontSize: 10 },
   bars: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

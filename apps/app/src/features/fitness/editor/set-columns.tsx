@@ -39,7 +39,7 @@ export function SetColumns({
 
 function ColumnTitle({ title }: { title: string }): ReactNode {
   return (
-    <Text aria-hidden variant="labelMedium" tone="mutedText" numberOfLines={1}>
+    <Text aria-hidden variant="labelMedium" tone="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
       {title}
     </Text>
   );

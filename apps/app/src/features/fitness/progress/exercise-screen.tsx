@@ -94,7 +94,11 @@ function ExerciseProgress({
         empty={{
           icon: 'chart-line',
           message: 'Finish a workout with this exercise to see your progress.',
-          action: { label: 'Start workout', onPress: () => starter.requestStart({ type: 'empty' }) },
+          action: {
+            label: 'Start workout',
+            icon: 'play',
+            onPress: () => starter.requestStart({ type: 'empty' }),
+          },
         }}
       />
       {starter.sheet}

@@ -14,6 +14,7 @@ import {
   SectionHeader,
   spacing,
   SwipeRow,
+  type Action,
 } from '../../../ui';
 import { useWorkoutStarter } from '../../../ui/fitness/use-workout-starter';
 import { EXERCISE_KIND_APPEARANCES } from '../labels';
@@ -44,7 +45,11 @@ export function ProgressScreen(): ReactNode {
       <SectionHeader title="Exercises" />
     </>
   );
-  const startAction = { label: 'Start workout', onPress: () => starter.requestStart({ type: 'empty' }) };
+  const startAction: Action = {
+    label: 'Start workout',
+    icon: 'play',
+    onPress: () => starter.requestStart({ type: 'empty' }),
+  };
   return (
     <Screen title="Progress">
       {(isSearching || exercises?.length !== 0) && (
