@@ -1,0 +1,60 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/fixtures.ts';
+import { buildScreenUrl, listScreenPaths, seedSampleLife, showScreen } from './support/screens.ts';
+
+/** Paper always asks for the native animation driver, and React Native for Web warns once that it has none. */
+const EXPECTED_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+async function listSeriousViolations(page) {
+  // Legacy mode checks the page in place, where the default mode opens a second page for each run.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+function collectConsoleMessages(page) {
+  const messages = [];
+  page.on('console', (message) => {
+    // Chromium's own hints to developers have the verbose level.
+    if (message.type() !== 'verbose' && !message.text().startsWith(EXPECTED_WARNING))
+      messages.push(`${page.url()}: ${message.text()}`);
+  });
+  return messages;
+}
+
+test('every screen of the app opens with no serious axe violation and a clean console', async ({
+  page,
+  device,
+}) => {
+  test.slow();
+  const consoleMessages = collectConsoleMessages(page);
+  await seedSampleLife(device);
+  await page.goto('/');
+  await expect(page.getByRole('tablist')).toBeVisible();
+
+  for (const path of listScreenPaths('(app)')) {
+    await showScreen(page, await buildScreenUrl(device, path));
+    expect.soft(await page.getByRole('heading', { level: 1 }).textContent(), path).not.toBe('Not here');
+    expect.soft(await listSeriousViolations(page), path).toEqual([]);
+  }
+
+  expect(consoleMessages).toEqual([]);
+});
+
+test('every signed-out screen opens with no serious axe violation and a clean console', async ({
+  openPage,
+}) => {
+  const page = await openPage(undefined, { colorScheme: 'dark' });
+  const consoleMessages = collectConsoleMessages(page);
+  await page.goto('/sign-in');
+  await expect(page.getByRole('main')).toBeVisible();
+
+  for (const path of [...listScreenPaths('(auth)'), '/unknown-address']) {
+    await showScreen(page, path);
+    expect.soft(await listSeriousViolations(page), path).toEqual([]);
+  }
+
+  expect(consoleMessages).toEqual([]);
+});

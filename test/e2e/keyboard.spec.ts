@@ -1,0 +1,47 @@
+import { addItems } from '../support/shopping-records.ts';
+import { expect, test } from './support/fixtures.ts';
+import { getButton, getRow } from './support/interactions.ts';
+import { buildScreenUrl } from './support/screens.ts';
+
+test('an arrow key moves to the next radio with a visible ring, and Space selects it', async ({ page }) => {
+  await page.goto('/money/new-bill');
+  const income = page.getByRole('radio', { name: 'Income' });
+
+  await page.getByRole('radio', { name: 'Spending' }).press('ArrowRight');
+  await expect(income).toHaveCSS('outline-width', '2px');
+  await page.keyboard.press('Space');
+
+  await expect(income).toBeChecked();
+});
+
+test('Space ticks a check box', async ({ page, device }) => {
+  await addItems(device, 'Milk');
+  await device.sync();
+  await page.goto(await buildScreenUrl(device, '/shopping/list'));
+
+  await page.getByRole('checkbox', { name: 'Milk' }).press('Space');
+
+  await expect(page.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
+});
+
+test('focus enters a screen that opens, and returns to its row on Back', async ({ page }) => {
+  await page.goto('/more');
+
+  await getRow(page, 'Settings').press('Enter');
+  await expect(page.getByRole('main')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Back')).toBeFocused();
+  await page.keyboard.press('Enter');
+
+  await expect(getRow(page, 'Settings')).toBeFocused();
+});
+
+test('focus enters a sheet, and returns to its row on Escape', async ({ page }) => {
+  await page.goto('/settings');
+
+  await getRow(page, 'Sign out').press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await expect(getRow(page, 'Sign out')).toBeFocused();
+});
