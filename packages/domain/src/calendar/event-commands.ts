@@ -1,6 +1,6 @@
 import { deleteRecord, editRecord, type CommandContext, type InputOf, type Operation } from '@all-one/sync';
 import { dequal } from 'dequal/lite';
-import { setLastUsed } from '../common/index.ts';
+import { pickChangedFields, setLastUsed } from '../common/index.ts';
 import { canRuleFollow } from '../recurrence/index.ts';
 import { getCalendarRef } from './calendars.ts';
 import { calendarEntity, eventEntity } from './entities.ts';
@@ -17,7 +17,6 @@ import {
 import {
   createSeries,
   deriveSplitId,
-  pickChangedFields,
   setException,
   updateSeries,
   type StoredSeries,

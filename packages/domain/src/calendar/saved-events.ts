@@ -1,8 +1,7 @@
 import { createRecord, editRecord, type CommandContext, type Operation } from '@all-one/sync';
-import { normalizeText } from '../common/index.ts';
+import { normalizeText, pickChangedFields } from '../common/index.ts';
 import { savedEventEntity, type Calendar, type SavedEvent, type SavedEventFields } from './entities.ts';
 import { convertDraftToFields, convertFieldsToDraft, moveDraftEnd, type EventDraft } from './event-draft.ts';
-import { pickChangedFields } from './series-records.ts';
 import { buildAllDayTiming, buildTimedTiming, getDurationMin } from './timing.ts';
 import { MINUTES_PER_DAY, type WallTime } from './wall-time.ts';
 

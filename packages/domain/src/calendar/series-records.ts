@@ -12,7 +12,7 @@ import {
   type Operation,
   type RecordRef,
 } from '@all-one/sync';
-import { dequal } from 'dequal/lite';
+import { pickChangedFields } from '../common/index.ts';
 import { ensureCalendar, getCalendarRef } from './calendars.ts';
 import {
   eventEntity,
@@ -34,14 +34,6 @@ export async function readSeries(store: DataStore, ref: RecordRef): Promise<Stor
     readRows(store, selectChildren(eventExceptionEntity, ref)),
   ]);
   return event ? { event, exceptions } : null;
-}
-
-/** The entries of `after` whose value differs in `before`. */
-export function pickChangedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
-  const entries = Object.entries(after).filter(
-    ([name, value]) => !dequal(value, before[name as keyof Fields]),
-  );
-  return Object.fromEntries(entries) as Partial<Fields>;
 }
 
 /** Its id derives from its date, so two devices' changes to one occurrence merge field by field. */

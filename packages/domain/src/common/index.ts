@@ -1,3 +1,4 @@
+export * from './changed-fields.ts';
 export * from './dates.ts';
 export * from './field-types.ts';
 export * from './last-used.ts';

@@ -1,5 +1,5 @@
+import { pickChangedFields } from '@all-one/domain/common';
 import type { FieldIssue, ValidationResult } from '@all-one/sync';
-import { dequal } from 'dequal/lite';
 import { useRef } from 'react';
 import {
   useController,
@@ -51,12 +51,6 @@ function listParseIssues(input: FieldValues): FieldIssue[] {
   );
 }
 
-function pickChanges<Values extends object>(values: Values, initialValues: FieldValues): Partial<Values> {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !dequal(value, initialValues[name])),
-  ) as Partial<Values>;
-}
-
 export function useValidatedForm<Values extends object>({
   validate,
   initialValues,
@@ -86,7 +80,10 @@ export function useValidatedForm<Values extends object>({
     isSubmittingRef.current = true;
     let isSuccessful = false;
     const submitIfValid = handleSubmit(async (values) => {
-      const outcome = await onSubmit(values as Values, pickChanges(values as Values, defaultValues));
+      const outcome = await onSubmit(
+        values as Values,
+        pickChangedFields(defaultValues as Values, values as Values),
+      );
       if (typeof outcome === 'object')
         setError(outcome.field, { message: outcome.message }, { shouldFocus: true });
       isSuccessful = outcome === true;

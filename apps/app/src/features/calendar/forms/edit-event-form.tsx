@@ -4,12 +4,12 @@ import {
   eventEntity,
   eventExceptionEntity,
   findOccurrenceFields,
-  pickChangedFields,
   validateEventDraft,
   viewableDateType,
   type CalendarEvent,
   type StoredSeries,
 } from '@all-one/domain/calendar';
+import { pickChangedFields } from '@all-one/domain/common';
 import { pinClampedDay } from '@all-one/domain/recurrence';
 import { setReminderLead } from '@all-one/domain/reminders';
 import { selectChildren } from '@all-one/sync';
