@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { namePreparedStatements } from './prepared-statements.ts';
 import type { Tables } from './tables.ts';
 
 /** A connection pool or an open transaction. */
@@ -26,5 +27,5 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: namePreparedStatements(pool) }) });
 }

@@ -1,6 +1,7 @@
 import type { Rejection, SyncConflictCode, SyncRequest } from '@all-one/sync';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import { PREPARED } from '../db/prepared-statements.ts';
 import { createNoProfileError, HttpError } from '../http/http-error.ts';
 
 /** A device whose outbox was evicted starts a new one, so this limit refuses nobody. */
@@ -17,7 +18,7 @@ export interface OutboxState {
 /** The row lock makes a repeat of a request wait for the original, and then find nothing to do. */
 export async function lockOutbox(database: Database, userId: string, outboxId: string): Promise<OutboxState> {
   // The profile's lock keeps the account from being deleted during the write.
-  const { rows } = await sql<OutboxState>`
+  const { rows } = await sql<OutboxState>`${PREPARED}
     insert into outboxes (user_id, id)
     select user_id, ${outboxId} from profiles where user_id = ${userId} for key share
     on conflict (user_id, id) do update set last_number = outboxes.last_number

@@ -7,6 +7,7 @@ import {
 } from '@all-one/sync';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import { PREPARED } from '../db/prepared-statements.ts';
 import { createNoProfileError, HttpError } from '../http/http-error.ts';
 
 interface SpaceChanges {
@@ -48,7 +49,7 @@ export async function pullChanges(
     Object.entries(cursors).filter(([spaceId]) => SPACE_ID_PATTERN.test(spaceId)),
   );
   // One statement, so that membership (the only read-access check) and records share a snapshot.
-  const { rows } = await sql<SpaceChanges>`
+  const { rows } = await sql<SpaceChanges>`${PREPARED}
     with accessible as (
       select space_id, spaces.version as space_version, owner_id = user_id as is_owner,
         coalesce((${JSON.stringify(validCursors)}::jsonb ->> space_id)::bigint, 0) as cursor

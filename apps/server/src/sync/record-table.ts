@@ -1,6 +1,7 @@
 import { serializeKey, type RecordKey, type SpaceUsage, type StoredRecord } from '@all-one/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database.ts';
+import { PREPARED } from '../db/prepared-statements.ts';
 import type { Tables } from '../db/tables.ts';
 
 export interface VersionedRecord extends StoredRecord {
@@ -60,7 +61,7 @@ export async function upsertRecords(
   records: readonly VersionedRecord[],
   spaces: readonly SpaceState[],
 ): Promise<void> {
-  await sql`
+  await sql`${PREPARED}
     with written as (
       insert into records (space_id, entity, id, parent_id, version, fields, stamps, added_by, deletion_mark, deleted_at)
       select * from jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as input (

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../db/database.ts';
+import { PREPARED } from '../db/prepared-statements.ts';
 import type { PushEvent } from '../push/push-events.ts';
 import type { CoreServices } from '../services.ts';
 import { upsertRecords, type SpaceState } from './record-table.ts';
@@ -58,7 +59,7 @@ export class SpaceWriter {
     const unlockedIds = [...new Set(spaceIds)].filter((spaceId) => !this.lockedSpaces.has(spaceId));
     if (unlockedIds.length === 0) return;
     const hasMember = sql`and exists (select from members where space_id = id and user_id = ${memberId})`;
-    const { rows: spaces } = await sql<SpaceState>`
+    const { rows: spaces } = await sql<SpaceState>`${PREPARED}
       select id, version, record_count as "recordCount", content_length as "contentLength"
       from spaces where id = any(${unlockedIds}) ${memberId ? hasMember : sql``}
       order by id <> owner_id, id for no key update
