@@ -1,5 +1,6 @@
 import { SOCKET_PATH, SYNC_PATH, type SyncRequest } from '../protocol.ts';
 import { LiveSocket } from './live-socket.ts';
+import { addReadAhead } from './read-ahead.ts';
 import type { SyncTransport, TransportResponse } from './transport.ts';
 
 /** Sends over the socket while it is ready, and over HTTP otherwise. */
@@ -16,7 +17,7 @@ export function createNetworkTransport(serverUrl: string, getToken: () => string
     return { status: response.status, body: await response.json() };
   }
 
-  return {
+  return addReadAhead({
     async sendRequest(request, { signal, isBulk }) {
       if (isBulk || !socket?.isReady) return sendOverHttp(request, signal);
       // A closed socket does not mean that the server is unreachable, and repeating a request is safe.
@@ -27,5 +28,5 @@ export function createNetworkTransport(serverUrl: string, getToken: () => string
       socket = new LiveSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH, getToken, onSignal);
     },
     disconnect: () => socket?.close(),
-  };
+  });
 }
