@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { schema } from '@all-one/domain/schema';
-import { getOrInsert, readRows, RejectionError, selectAll } from '@all-one/sync';
+import { getOrInsert, readRows, RejectionError, selectAll, serializeKey } from '@all-one/sync';
 import { createSingleTabCoordinator, StorageError } from '@all-one/sync/client';
 import { SyncExchange } from '../../packages/sync/src/client/exchange.ts';
 import { LocalStore } from '../../packages/sync/src/client/local-store.ts';
+import { OptimisticView } from '../../packages/sync/src/client/optimistic-view.ts';
 import { SimulatedDisk } from './simulated-disk.ts';
 
 class NetworkError extends Error {}
@@ -110,6 +112,7 @@ export class SimulatedDevice {
     if (!this.inFlight) return;
     const { request, response, finished } = this.inFlight;
     this.inFlight = undefined;
+    const previousCursors = this.store.database.download.cursors;
     if (body) response.resolve({ status: 200, body });
     else response.reject(new NetworkError());
 
@@ -118,8 +121,21 @@ export class SimulatedDevice {
       // A process that dies just after storing a response never shows that response's toast.
       return this.hasCrashed ? (body?.rejections ?? []) : [];
     });
+    const hasNewRecords = !isDeepStrictEqual(this.store.database.download.cursors, previousCursors);
+    if (hasNewRecords && !this.hasCrashed) this.#assertViewMatchesReplay();
     for (const { number, reason } of rejections)
       this.reportedRejections.set(request.transactions.find((sent) => sent.number === number).id, reason);
+  }
+
+  /** The view skips a replay of the queue where it finds that the result would be the same. */
+  #assertViewMatchesReplay() {
+    const { database, view } = this.store;
+    const replayedView = new OptimisticView(schema, database, this.user.id);
+    replayedView.rebaseTransactions(database.outbox.listPending(), undefined);
+    const [actual, expected] = [view, replayedView].map((source) =>
+      Map.groupBy(source.listPendingRecords(), serializeKey),
+    );
+    assert.deepEqual(actual, expected, 'The view differs from a replay of the queue');
   }
 
   #getStoredIds() {

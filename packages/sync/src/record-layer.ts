@@ -20,8 +20,13 @@ export class RecordLayer implements RecordReader {
   putRecord(record: StoredRecord): void {
     this.recordsByKey.set(serializeKey(record), record);
     if (record.parentId === null) return;
-    const parentKey = serializeKey({ spaceId: record.spaceId, entity: record.entity, id: record.parentId });
-    getOrInsert(this.childrenByParent, parentKey, () => new Map()).set(record.id, record);
+    this.getSiblings(record, record.parentId).set(record.id, record);
+  }
+
+  /** Lets the base's version of `record` show again. */
+  removeRecord(record: StoredRecord): void {
+    this.recordsByKey.delete(serializeKey(record));
+    if (record.parentId !== null) this.getSiblings(record, record.parentId).delete(record.id);
   }
 
   putRecords(records: Iterable<StoredRecord>): void {
@@ -47,5 +52,13 @@ export class RecordLayer implements RecordReader {
     );
     if (!ownChildren) return baseChildren;
     return [...baseChildren.filter((child) => !ownChildren.has(child.id)), ...ownChildren.values()];
+  }
+
+  private getSiblings({ spaceId, entity }: RecordKey, parentId: string): Map<string, StoredRecord> {
+    return getOrInsert(
+      this.childrenByParent,
+      serializeKey({ spaceId, entity, id: parentId }),
+      () => new Map(),
+    );
   }
 }

@@ -35,6 +35,11 @@ async function fetchDescendants(
   return children.concat(await fetchDescendants(schema, children, fetchRecords));
 }
 
+/** Whether the records that `operation` reads depend on what is stored, rather than on its own keys alone. */
+export function hasVariableWorkingSet(operation: Operation): boolean {
+  return 'revive' in operation || SUBTREE_KINDS.includes(getOperationKind(operation));
+}
+
 /** Fetches every record that `applyTransaction` may read for `operations`, so that it can be synchronous. */
 export async function fetchWorkingSet(
   schema: Schema,

@@ -4,7 +4,7 @@ import { generateId } from '../ids.ts';
 import type { Operation } from '../protocol.ts';
 import type { StoredRecord } from '../record.ts';
 import type { Schema } from '../schema.ts';
-import { fetchWorkingSet } from '../working-set.ts';
+import { fetchWorkingSet, hasVariableWorkingSet } from '../working-set.ts';
 import {
   DamagedStorageError,
   StorageError,
@@ -126,9 +126,14 @@ export class DeviceDatabase {
     });
   }
 
-  /** Call under the lock before replaying the outbox and `unsavedOperations` on changed records. */
-  async loadPendingWorkingSet(unsavedOperations: readonly Operation[] = []): Promise<void> {
-    const operations = this.outbox.listPending().flatMap((transaction) => transaction.operations);
+  /**
+   * Call under the lock before replaying the outbox and `unsavedOperations` on changed records. Pages
+   * stay loaded, so an operation with a fixed working set needs no more than it did when it was queued.
+   */
+  async loadPendingWorkingSet(unsavedOperations: readonly Operation[]): Promise<void> {
+    const operations = this.outbox
+      .listPending()
+      .flatMap((transaction) => transaction.operations.filter(hasVariableWorkingSet));
     await this.loadWorkingSet([...operations, ...unsavedOperations], this.loadUnderLock);
   }
 
@@ -187,7 +192,8 @@ export class DeviceDatabase {
     try {
       await this.replica.reloadHeaders(pageCount);
       this.download = download;
-      await this.loadPendingWorkingSet();
+      const operations = this.outbox.listPending().flatMap((transaction) => transaction.operations);
+      await this.loadWorkingSet(operations, this.loadUnderLock);
       return true;
     } catch (error) {
       if (error instanceof DamagedStorageError) return false;

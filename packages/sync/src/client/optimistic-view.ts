@@ -14,6 +14,7 @@ import type { Schema } from '../schema.ts';
 import { SpaceUsageTracker, type SpaceUsage } from '../space-usage.ts';
 import type { DeviceDatabase } from './device-database.ts';
 import type { DraftTransaction } from './outbox.ts';
+import { ReplayLog } from './replay-log.ts';
 
 // A pending edit always shows. Only the server knows its real stamp, and decides whether it wins.
 const PENDING_STAMP = Number.MAX_SAFE_INTEGER;
@@ -26,6 +27,7 @@ export class OptimisticView implements QuerySource, RecordReader {
   private readonly actor: Actor;
   private overlay: RecordLayer;
   private usage: SpaceUsageTracker;
+  private log = new ReplayLog();
   /** Shared spaces that the user has left, in a transaction that is still pending. */
   private leftSpaceIds = new Set<string>();
 
@@ -74,11 +76,13 @@ export class OptimisticView implements QuerySource, RecordReader {
     pending: readonly DraftTransaction[],
     changedKeys: readonly RecordKey[] | undefined,
   ): void {
+    if (changedKeys && this.rebaseWithoutReplay(pending, changedKeys)) return;
     const previousRecords = this.overlay.listOwnRecords();
     const hadLeftSpaces = this.leftSpaceIds.size > 0;
     this.overlay = new RecordLayer(this.database.replica);
     this.usage = new SpaceUsageTracker(this.schema, this.getConfirmedUsage);
     this.leftSpaceIds = new Set();
+    this.log = new ReplayLog();
     for (const draft of pending) {
       try {
         this.applyDraft(draft);
@@ -89,6 +93,23 @@ export class OptimisticView implements QuerySource, RecordReader {
     }
     if (!changedKeys || hadLeftSpaces || this.leftSpaceIds.size > 0) this.queries.publishReset();
     else this.queries.publishChanges([...changedKeys, ...previousRecords, ...this.overlay.listOwnRecords()]);
+  }
+
+  /** Returns false, having changed nothing, if a replay could give another result. */
+  private rebaseWithoutReplay(
+    pending: readonly DraftTransaction[],
+    changedKeys: readonly RecordKey[],
+  ): boolean {
+    // Replaying an empty queue costs nothing, and resets the log and the usage counts.
+    if (pending.length === 0 || this.leftSpaceIds.size > 0) return false;
+    const settledRecords = this.log.dropSettled(
+      pending.map(({ id }) => id),
+      changedKeys,
+    );
+    if (!settledRecords) return false;
+    for (const record of settledRecords) this.overlay.removeRecord(record);
+    this.queries.publishChanges([...changedKeys, ...settledRecords]);
+    return true;
   }
 
   private assertRoomForMember(operation: Operation): void {
@@ -113,13 +134,12 @@ export class OptimisticView implements QuerySource, RecordReader {
   });
 
   private applyDraft({ id, operations, editedAt }: DraftTransaction): StoredRecord[] {
-    const records = applyTransaction(this.schema, this.overlay, this.actor, {
-      id,
-      operations,
-      stamp: PENDING_STAMP,
-      appliedAt: editedAt,
+    const transaction = { id, operations, stamp: PENDING_STAMP, appliedAt: editedAt };
+    const records = this.log.logTransaction(id, this.overlay, (reader) => {
+      const changedRecords = applyTransaction(this.schema, reader, this.actor, transaction);
+      this.usage.countChanges(this.overlay, changedRecords);
+      return changedRecords;
     });
-    this.usage.countChanges(this.overlay, records);
     this.overlay.putRecords(records);
     for (const operation of operations) {
       const isLeaving =

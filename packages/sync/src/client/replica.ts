@@ -1,5 +1,5 @@
 import { getParentKey } from '../apply.ts';
-import { compareStrings, getOrInsert, groupBy } from '../collections.ts';
+import { compareStrings, getOrInsert, groupBy, splitIntoChunks } from '../collections.ts';
 import type { KeyFilter } from '../query.ts';
 import type { RecordKey, RecordReader, RecordRef, StoredRecord } from '../record.ts';
 import type { Schema } from '../schema.ts';
@@ -17,6 +17,8 @@ import { ignoreDamage, parseStoredValue } from './stored-values.ts';
 
 const HEADER_PREFIX = 'header/';
 const PAGE_PREFIX = 'page/';
+/** Input is handled between two reads, so this bounds how long decoding blocks the screen. */
+const MAX_PAGES_PER_READ = 10;
 
 export interface PageSelector {
   readonly entity: string;
@@ -112,13 +114,12 @@ export class Replica implements RecordReader {
 
   async loadPages(pages: readonly Page[]): Promise<void> {
     const unloadedPages = pages.filter((page) => !page.records);
-    if (unloadedPages.length === 0) return;
-    const values = await this.storage.readValues(
-      unloadedPages.map(({ header }) => PAGE_PREFIX + header.pageId),
-    );
-    unloadedPages.forEach((page, index) => {
-      page.records = decodeRecords(page.header, values[index]);
-    });
+    for (const chunk of splitIntoChunks(unloadedPages, MAX_PAGES_PER_READ)) {
+      const values = await this.storage.readValues(chunk.map(({ header }) => PAGE_PREFIX + header.pageId));
+      chunk.forEach((page, index) => {
+        page.records = decodeRecords(page.header, values[index]);
+      });
+    }
   }
 
   /** Returns every record of the selected pages, which must be loaded. */
