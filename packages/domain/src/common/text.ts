@@ -12,8 +12,12 @@ const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
   ς: 'σ',
 };
 
+/** ASCII words with single spaces: most text, and several times cheaper to normalise. */
+const PLAIN_WORDS_PATTERN = /^[!-~]+(?: [!-~]+)*$/;
+
 /** Removes differences of case, accent and spacing, for search and duplicate checks. */
 export function normalizeText(text: string): string {
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')
