@@ -47,9 +47,8 @@ test('a write that the server rejects rolls back and shows a toast', async ({
   const budget = getPersonalBudget(ownerDevice.context);
   await makeFriends(ownerDevice, device);
   await shareItem(ownerDevice, budget, device);
-  await page.goto('/money');
-  await tapButton(page, 'Switch budget');
-  await page.getByRole('radio', { name: /Shared by User B/ }).tap();
+  await page.goto(`/money?${new URLSearchParams(budget)}`);
+  await expect(getVisibleText(page, 'Personal · Shared by User B')).toBeVisible();
 
   await setOffline(page, true);
   await tapButton(page, 'Add transaction');

@@ -47,3 +47,22 @@ test("a form's field and Save stay visible above a keyboard on a small phone", a
   await expect(getField(page, 'Note')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
 });
+
+test("every module's empty list shows a prompt and an add button", async ({ page }) => {
+  for (const path of [
+    '/money',
+    '/money/bills',
+    '/fitness',
+    '/calendar/saved-events',
+    '/meals/saved',
+    '/shopping',
+    '/watch',
+    '/friends',
+    '/plan',
+  ]) {
+    await page.goto(path);
+    const emptyState = page.getByTestId('empty-state').filter({ visible: true });
+    await expect(emptyState, path).toContainText(/\w+ \w+.*\./);
+    await expect(emptyState.getByRole('button').first(), path).toBeVisible();
+  }
+});

@@ -1,7 +1,7 @@
 import { INVITE_LIFETIME_DAYS, MAX_OPEN_INVITES } from '@all-one/domain/invites';
 import { shoppingListEntity } from '@all-one/domain/shopping';
 import { friendshipEntity, sendFriendRequest } from '@all-one/domain/social';
-import { createRecord, deleteRecord } from '@all-one/sync';
+import { createRecord, deleteRecord, restoreRecord } from '@all-one/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { searchDatabase } from '../support/account-api.ts';
 import { openNewUserDevice, setUpServer } from '../support/backend.ts';
@@ -76,6 +76,15 @@ test('an invite to a deleted item makes only the friendship', async () => {
   await inviter.sync();
   expect((await acceptInvite(invitee, invite)).body.item).toBeNull();
   expect(await readStatuses(invitee)).toEqual(['accepted']);
+});
+
+test('an invite does not share an item that was deleted and restored', async () => {
+  const invite = await createInvite(list.spaceId);
+  await inviter.transact(deleteRecord(shoppingListEntity, list));
+  await inviter.transact(restoreRecord(shoppingListEntity, list));
+  await inviter.sync();
+  await acceptInvite(invitee, invite);
+  expect(await readListNames(invitee)).toEqual([]);
 });
 
 test('of two users who accept at once, exactly one succeeds', async () => {

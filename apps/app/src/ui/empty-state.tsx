@@ -24,7 +24,7 @@ export const IMPORT_ACTION: Action = {
 
 export function EmptyState({ icon, message, action, secondaryAction }: EmptyStateProps): ReactNode {
   return (
-    <VStack gap="lg" style={styles.container}>
+    <VStack testID="empty-state" gap="lg" style={styles.container}>
       <IconTile name={icon} size={64} />
       <Text variant="bodyLarge" tone="mutedText" style={styles.message}>
         {message}

@@ -3,10 +3,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** For a screen's scrolling body. iOS has no key that closes the keyboard, so there a drag does. */
-export const KEYBOARD_SCROLL_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
-} as const satisfies ScrollViewProps;
+export const KEYBOARD_SCROLL_PROPS = Platform.select<
+  Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'>
+>({
+  ios: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' },
+  android: { keyboardShouldPersistTaps: 'handled' },
+});
 
 /** The height of the home bar, or 0 while the keyboard covers it. */
 export function useBottomInset(): number {

@@ -81,7 +81,7 @@ async function buildCopy(
   });
 }
 
-async function assertRoomForRequest(database: Database, requesterId: string): Promise<void> {
+async function assertRequestLimit(database: Database, requesterId: string): Promise<void> {
   const { count } = await database
     .selectFrom('friendships')
     .select(database.fn.countAll<number>().as('count'))
@@ -141,7 +141,7 @@ export async function applyFriendshipOperation(
   const current = await findFriendship(database, userIds);
   const next = computeNextState(current, operation, userId, writer.now);
   if (next === current) return;
-  if (!current) await assertRoomForRequest(database, userId);
+  if (!current) await assertRequestLimit(database, userId);
   await writeFriendship(writer, userIds, next);
 }
 
@@ -153,7 +153,7 @@ export async function establishFriendship(
 ): Promise<void> {
   const current = await findFriendship(writer.database, [requesterId, addresseeId]);
   if (current?.status === 'accepted') return;
-  if (!current) await assertRoomForRequest(writer.database, requesterId);
+  if (!current) await assertRequestLimit(writer.database, requesterId);
   const request = current ?? { requester_id: requesterId, addressee_id: addresseeId, created_at: writer.now };
   await writeFriendship(writer, [addresseeId, requesterId], { ...request, status: 'accepted' });
 }

@@ -17,7 +17,7 @@ import type { SpaceWriter } from '../sync/space-writer.ts';
 import { findFriendship } from './friendships.ts';
 import { buildErasedCopy, buildProfileCopy } from './profile-copy.ts';
 
-async function assertRoomForMember(writer: SpaceWriter, spaceId: string, memberId: string): Promise<void> {
+async function assertMemberLimits(writer: SpaceWriter, spaceId: string, memberId: string): Promise<void> {
   assertWithinLimit('members of a space', writer.getMemberIds(spaceId).size + 1, MAX_MEMBERS_PER_SPACE);
   const { count } = await writer.database
     .selectFrom('members')
@@ -42,7 +42,7 @@ export async function grantAccess(
   const friendship = await findFriendship(writer.database, [ownerId, memberId]);
   if (friendship?.status !== 'accepted')
     throw new RejectionError('forbidden', 'Only an accepted friend can be added as a member');
-  await assertRoomForMember(writer, spaceId, memberId);
+  await assertMemberLimits(writer, spaceId, memberId);
 
   for (const userId of [ownerId, memberId]) {
     const profile = await findProfile(writer.database, 'user_id', userId);
@@ -51,7 +51,6 @@ export async function grantAccess(
         buildProfileCopy(memberEntity, spaceId, profile, { addedAt: writer.now.getTime() }),
       ]);
   }
-  writer.pushEvents.push({ type: 'share', actorId: ownerId, spaceId, recipientId: memberId });
 }
 
 export async function applyMemberOperation(
@@ -76,5 +75,8 @@ export async function applyMemberOperation(
     );
   }
   if (isRemoval && memberIds.has(memberId)) await writer.writeRecords([buildErasedCopy(operation)]);
-  if (!isRemoval && !memberIds.has(memberId)) await grantAccess(writer, spaceId, ownerId, memberId);
+  if (!isRemoval && !memberIds.has(memberId)) {
+    await grantAccess(writer, spaceId, ownerId, memberId);
+    writer.pushEvents.push({ type: 'share', actorId: ownerId, spaceId, recipientId: memberId });
+  }
 }

@@ -29,6 +29,12 @@ export function convertToRejection(error: unknown, number: number): Rejection {
   return { number, reason: error.reason, message: error.message };
 }
 
+function listDeletedSpaceIds(records: readonly StoredRecord[]): string[] {
+  return records
+    .filter(({ entity, deletionMark }) => deletionMark !== null && schema.findEntity(entity)?.shareable)
+    .map(({ spaceId }) => spaceId);
+}
+
 function listCreatedSpaceIds(operations: readonly Operation[], userId: string): string[] {
   return operations
     .filter((operation) => isCreateOperation(operation) && schema.findEntity(operation.entity)?.shareable)
@@ -98,11 +104,13 @@ export async function commitTransactions(
   // Not the stamp, which a device could backdate in order to leave nothing to restore.
   const appliedAt = writer.now.getTime();
   const rejections: Rejection[] = [];
+  const deletedSpaceIds: string[] = [];
   for (const transaction of transactions) {
     try {
       const records = applyTransaction(schema, changes, actor, { ...transaction, appliedAt });
       checkLimits(changes, records);
       changes.putRecords(records);
+      deletedSpaceIds.push(...listDeletedSpaceIds(records));
     } catch (error) {
       rejections.push(convertToRejection(error, transaction.number));
     }
@@ -110,6 +118,13 @@ export async function commitTransactions(
   const changedRecords = changes.listOwnRecords();
   await writer.writeRecords(changedRecords);
   addChangeEvents(writer, userId, changedRecords);
+  // A deleted item loses its shares for good, so a link must not share it after a restore either.
+  if (deletedSpaceIds.length > 0)
+    await writer.database
+      .updateTable('invites')
+      .set({ space_id: null })
+      .where('space_id', 'in', deletedSpaceIds)
+      .execute();
   if (rejections.length > 0 && createdSpaceIds.length > 0) {
     await writer.database
       .deleteFrom('spaces')

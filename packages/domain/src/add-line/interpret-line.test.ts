@@ -7,6 +7,7 @@ const now = { date: '2027-01-13', time: '10:00' };
 const options = {
   today: now.date,
   currency: 'GBP',
+  currencySymbol: '£',
   separators: { decimal: '.', group: ',' },
   parseDates: (text, extra) => parseDatedLine(text, { now, ...extra }),
 };
@@ -20,6 +21,13 @@ test.each([
     { kind: 'money', amount: { minorUnits: 400 }, note: 'Coffee', date: '2027-01-11' },
   ],
   ['2 coffees 7.20', { kind: 'money', amount: { minorUnits: 720 }, note: '2 coffees' }],
+  ['lunch 12', { kind: 'money', amount: { minorUnits: 1200 } }],
+  ['€15 museum', { kind: 'money', amount: null, note: '€15 museum' }],
+  ['12.50 lunch mon', { kind: 'money', note: 'Lunch', date: '2027-01-11' }],
+  ['12.50 lunch 5 jan', { kind: 'money', note: 'Lunch', date: '2027-01-05' }],
+  ['30 min run', { kind: 'plan', title: '30 min run' }],
+  ['dentist 9.30 friday', { kind: 'calendar', title: 'Dentist', date: '2027-01-15', time: '09:30' }],
+  ['meeting at 10.30', { kind: 'calendar', title: 'Meeting', time: '10:30' }],
   ['12 lunch', { kind: 'money', amount: { minorUnits: 1200 } }],
   ['dentist tue 3pm', { kind: 'calendar', title: 'Dentist', date: '2027-01-19', time: '15:00' }],
   ['3 pm standup', { kind: 'calendar', title: 'Standup', time: '15:00' }],

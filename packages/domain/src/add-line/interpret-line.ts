@@ -1,4 +1,4 @@
-import type { NumberSeparators } from '../common/index.ts';
+import { capitalizeText, type NumberSeparators } from '../common/index.ts';
 import type { DatedLine } from '../date-phrases/index.ts';
 import { MEAL_SLOTS, type MealSlot } from '../meals/index.ts';
 import type { ModuleName } from '../modules/index.ts';
@@ -19,6 +19,8 @@ export type LineKind = (typeof LINE_KINDS)[number];
 export interface LineOptions {
   readonly today: string;
   readonly currency: string;
+  /** Such as "£". Undefined for a currency that is written with letters. */
+  readonly currencySymbol: string | undefined;
   readonly separators: NumberSeparators;
   /** `parseDatedLine`, passed in because it loads lazily. */
   readonly parseDates: (text: string, options?: { allowsRepeat?: boolean }) => DatedLine | null;
@@ -39,27 +41,34 @@ const MEAL_PREFIX = new RegExp(`^(${MEAL_SLOTS.join('|')})[:,]? `, 'i');
 const TASK_WORDING =
   /^(?:buy|call|phone|ring|text|email|send|pay|finish|submit|hand in|book|renew|cancel|return|order|remind)\b|\b(?:due|by)\b/i;
 const MAX_WORDS_AFTER_BARE_AMOUNT = 2;
-
-function capitalizeText(text: string): string {
-  return /^\p{Ll}\p{Lu}/u.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
-}
+const LEADING_UNIT = /^(?:min(?:ute)?|h(?:ou)?r|day|week|km|mile|kg|page|rep|lap)s?\b/i;
+const DAY_WORD = '(?:tomorrow|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?)';
+const DOTTED_TIME = String.raw`([01]?\d|2[0-3])\.([0-5][05])\b`;
+const TIME_AFTER_CUE = new RegExp(String.raw`\b(at|${DAY_WORD}) ${DOTTED_TIME}`, 'i');
+const TIME_BEFORE_DAY = new RegExp(String.raw` ${DOTTED_TIME}(?= ${DAY_WORD}\b)`, 'i');
 
 function collapseSpaces(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
+/** In "meeting at 10.30" and "dentist 9.30 friday" the number is a time. */
+function convertDottedTime(line: string): string {
+  return line.replace(TIME_AFTER_CUE, '$1 $2:$3').replace(TIME_BEFORE_DAY, ' $1:$2');
+}
+
 function isSpending(line: string, dated: DatedLine | null, options: LineOptions): boolean {
   const { amount, isUnmistakable, isAmountFirst, note } = parseSpendingLine(line, options);
-  if (!amount) return false;
-  // In "dentist tue 3.30" the number is a time, and "pay Visa 40.00" has yet to be done.
-  if (isUnmistakable) return isAmountFirst || (!options.parseDates(note) && !TASK_WORDING.test(note));
+  // "pay Visa 40.00" has yet to be done.
+  if (isUnmistakable) return isAmountFirst || !TASK_WORDING.test(note);
+  if (!amount || LEADING_UNIT.test(note)) return false;
+  if (!isAmountFirst) return MEAL_SLOTS.some((slot) => slot === note.toLowerCase());
   const isPartOfDate = dated !== null && !/^\d/.test(dated.title);
-  return isAmountFirst && !isPartOfDate && note.split(' ').length <= MAX_WORDS_AFTER_BARE_AMOUNT;
+  return !isPartOfDate && note.split(' ').length <= MAX_WORDS_AFTER_BARE_AMOUNT;
 }
 
 /** Lists the kinds that the line reads as, the likeliest first. A task is always among them. */
 export function detectLineKinds(text: string, options: LineOptions): LineKind[] {
-  const line = collapseSpaces(text);
+  const line = convertDottedTime(collapseSpaces(text));
   const dated = options.parseDates(line);
   const title = dated?.title ?? line;
   const isMealOut = MEAL_PREFIX.test(title) && /^(?:with|at) /i.test(title.replace(MEAL_PREFIX, ''));
@@ -101,7 +110,7 @@ export function interpretLine(kind: LineKind, text: string, options: LineOptions
     time = null,
     endTime = null,
     rule = null,
-  } = options.parseDates(line) ?? {};
+  } = options.parseDates(convertDottedTime(line)) ?? {};
   const schedule = { title: capitalizeText(title), time, rule };
   return kind === 'plan'
     ? { kind, ...schedule, date }

@@ -39,3 +39,9 @@ export function sortByName<Item extends { readonly name: string }>(items: readon
     .sort((left, right) => compareStrings(left.key, right.key))
     .map(({ item }) => item);
 }
+
+/** Leaves a first word such as "iPhone" as it is. */
+export function capitalizeText(text: string): string {
+  const [firstWord = ''] = text.split(' ');
+  return firstWord === firstWord.toLowerCase() ? text.charAt(0).toUpperCase() + text.slice(1) : text;
+}

@@ -68,7 +68,9 @@ export function updateMeal(
   plan?: RecordRef,
 ): Operation[] {
   if (!plan || plan.spaceId === entry.spaceId) return [editRecord(mealEntryEntity, entry, changes)];
-  return [copyMeal(context, entry, changes, plan), deleteRecord(mealEntryEntity, entry, { purge: true })];
+  // It keeps its id, by which shopping items remember that its ingredients were added.
+  const movedEntry = { ...copyMeal(context, entry, changes, plan), id: entry.id };
+  return [movedEntry, deleteRecord(mealEntryEntity, entry, { purge: true })];
 }
 
 function buildDuplicateKey({ spaceId, slot, name, eaterIds }: MealEntry, date: string): string {

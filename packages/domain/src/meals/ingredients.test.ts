@@ -30,6 +30,11 @@ test('a recipe’s preparation is not part of the product', async () => {
   expect(readIngredients()).toMatchObject([{ name: 'Onion', quantity: '3' }, { name: 'Salt' }]);
 });
 
+test('text after a comma that is not a preparation stays in the name', async () => {
+  await planMeal(account, { ingredients: '2 boneless, skinless thighs\nsalt, pepper' });
+  expect(readIngredients()).toMatchObject([{ name: 'Boneless, skinless thighs' }, { name: 'Salt, pepper' }]);
+});
+
 test('an ingredient adds to the quantity on the list', async () => {
   await addItems(account, '6 eggs');
   await planMeal(account, { ingredients: '2 eggs' });

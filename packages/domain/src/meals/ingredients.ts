@@ -10,7 +10,8 @@ import type { MealEntry } from './entities.ts';
 import type { MealDay } from './queries.ts';
 
 /** What a recipe says after the product: "onion, finely chopped", "salt to taste". */
-const PREPARATION_SUFFIX = /(.)(?:, .*| to (?:taste|serve))$/i;
+const PREPARATION_SUFFIX =
+  /(.)(?:, (?:\w+ly )?(?:(?:chopp|dic|slic|minc|grat|crush|peel|drain|rins|melt|soften|halv|quarter|trimm|shredd|cub|cook|divid)ed|beaten|cut|torn|optional|plus|for|to|at)\b.*| to (?:taste|serve))$/i;
 
 function sumDrafts(drafts: readonly ItemDraft[]): string {
   return sumQuantities(drafts.map(({ quantity }) => quantity));

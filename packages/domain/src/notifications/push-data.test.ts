@@ -8,7 +8,7 @@ test.each([
   ['watch', 'user-a~watchList~list1', '/watch/list?spaceId=user-a~watchList~list1&id=list1'],
   ['meal', 'user-a~mealPlan~plan1', '/meals'],
   ['calendar', 'user-a~calendar~calendar1', '/calendar'],
-  ['budget', 'user-a~budget~budget1', '/money'],
+  ['budget', 'user-a~budget~budget1', '/money?spaceId=user-a~budget~budget1&id=budget1'],
   ['album', 'user-a~photoAlbum~album1', '/'],
 ])('a %s push for %s opens %s', (itemType, itemId, expectedPath) => {
   expect(getPushPath({ itemType, itemId })).toBe(expectedPath);

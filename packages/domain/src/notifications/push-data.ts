@@ -30,7 +30,7 @@ export function buildRecordPath(pathname: string, { spaceId, id }: RecordRef): s
 }
 
 const KINDS_BY_ENTITY = new Map<string | undefined, SharedItemKind>([
-  ['budget', { itemType: 'budget', noun: 'budget', getPath: () => '/money' }],
+  ['budget', { itemType: 'budget', noun: 'budget', getPath: (root) => buildRecordPath('/money', root) }],
   ['calendar', { itemType: 'calendar', noun: 'calendar', hasReminders: true, getPath: () => '/calendar' }],
   ['mealPlan', { itemType: 'meal', noun: 'meal plan', getPath: () => '/meals' }],
   [

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../common/index.ts';
 import { NUMBER_PATTERN, UNIT_PATTERN } from './quantity.ts';
 
 export interface ItemDraft {
@@ -25,12 +26,6 @@ const QUANTITY_PATTERNS = [
 /** Bullets, check boxes and numbering that come along with pasted text. */
 const LIST_MARKER = /^(?:(?:[-–*+]|\d+[.)])(?: |$)|[•·◦▪▢☐☑✓] ?|\[[ x]?\] ?)+/i;
 
-/** Leaves a first word such as "iPhone" as it is. */
-function capitalizeName(name: string): string {
-  const [firstWord = ''] = name.split(' ');
-  return firstWord === firstWord.toLowerCase() ? name.charAt(0).toUpperCase() + name.slice(1) : name;
-}
-
 /** Splits "2 l milk" or "eggs x12" into name and quantity. Returns null for a blank line. */
 export function parseItem(line: string): ItemDraft | null {
   const text = line.replace(/\s+/g, ' ').trim().replace(LIST_MARKER, '');
@@ -38,9 +33,9 @@ export function parseItem(line: string): ItemDraft | null {
   for (const pattern of QUANTITY_PATTERNS) {
     const quantity = pattern.exec(text)?.[1];
     const name = text.replace(pattern, '');
-    if (quantity && name) return { name: capitalizeName(name), quantity };
+    if (quantity && name) return { name: capitalizeText(name), quantity };
   }
-  return { name: capitalizeName(text), quantity: '' };
+  return { name: capitalizeText(text), quantity: '' };
 }
 
 /** One item a line. Among several lines, one that ends in a colon is a heading and is skipped. */

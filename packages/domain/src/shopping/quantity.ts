@@ -54,7 +54,12 @@ function parseNumber(text: string): number {
 function parseTerm(text: string): Term {
   const [, number, spelling = ''] = NUMERIC_TERM.exec(text.toLowerCase()) ?? [];
   if (!number) return { text, value: null, unit: text };
-  return { text, value: parseNumber(number), unit: UNITS_BY_SPELLING.get(spelling)?.[0] ?? spelling };
+  const unit = UNITS_BY_SPELLING.get(spelling)?.[0] ?? spelling;
+  if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(number)) return { text, value: parseNumber(number), unit };
+  // "1,250" depends on its author's locale. Only of grams and millilitres is it certainly thousands.
+  return unit === 'g' || unit === 'ml'
+    ? { text, value: Number(number.replace(/\D/, '')), unit }
+    : { text, value: null, unit: text };
 }
 
 function parseTerms(quantities: readonly string[]): Term[] {

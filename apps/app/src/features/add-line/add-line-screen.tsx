@@ -5,6 +5,7 @@ import {
   saveLine,
   type InterpretedLine,
   type LineKind,
+  type LineOptions,
 } from '@all-one/domain/add-line';
 import { MAX_NAME_LENGTH } from '@all-one/domain/common';
 import { router } from 'expo-router';
@@ -25,6 +26,7 @@ import {
   useFormatter,
   useMutations,
 } from '../../ui';
+import { useDiscardGuard } from '../../ui/form/discard-guard';
 import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
 import { useDatedLineParser } from '../../ui/plan/use-dated-line-parser';
 import { LINE_KIND_DETAILS } from './line-kinds';
@@ -50,7 +52,10 @@ function FormShortcut({ kind, targets }: { kind: LineKind; targets: LoadedTarget
   );
 }
 
-function useSubmitLine(targets: LoadedTargets | undefined): (line: InterpretedLine | null) => void {
+function useSubmitLine(
+  targets: LoadedTargets | undefined,
+  closeScreen: (navigate: () => void) => void,
+): (line: InterpretedLine | null) => void {
   const context = useCommandContext();
   const { clock } = useServices();
   const { transact, showMessage } = useMutations();
@@ -60,11 +65,11 @@ function useSubmitLine(targets: LoadedTargets | undefined): (line: InterpretedLi
     if (!operations) {
       const params = {
         ...(line.kind === 'watch' && { query: line.query }),
-        ...(line.kind === 'money' && { note: line.note }),
+        ...(line.kind === 'money' && { note: line.note, date: line.date }),
       };
-      router.replace({ pathname: LINE_KIND_DETAILS[line.kind].formPath, params });
+      closeScreen(() => router.replace({ pathname: LINE_KIND_DETAILS[line.kind].formPath, params }));
     } else if (await transact(operations)) {
-      navigateBack();
+      closeScreen(navigateBack);
       showMessage(`Added to ${MODULE_APPEARANCES[line.kind].label}`, {
         label: 'Open',
         onPress: () => router.navigate(`/${line.kind}`),
@@ -73,21 +78,27 @@ function useSubmitLine(targets: LoadedTargets | undefined): (line: InterpretedLi
   });
 }
 
+/** Null while loading. */
+function useLineOptions(currency: string | undefined): LineOptions | null {
+  const parseDates = useDatedLineParser();
+  const { separators, formatAmount } = useFormatter();
+  const today = useToday();
+  if (!currency || !parseDates) return null;
+  const currencySymbol = /\p{Sc}/u.exec(formatAmount({ minorUnits: 0, currency }).normalize('NFKC'))?.[0];
+  return { today, separators, parseDates, currency, currencySymbol };
+}
+
 export function AddLineScreen(): ReactNode {
   const [text, setText] = useState('');
   const [chosenKind, setChosenKind] = useState<LineKind | null>(null);
   const visibleModules = useVisibleModules();
   const targets = useLineTargets();
-  const submitLine = useSubmitLine(targets);
-  const parseDates = useDatedLineParser();
-  const { separators } = useFormatter();
-  const today = useToday();
+  const { closeScreen, discardSheet } = useDiscardGuard(text.trim() !== '');
+  const submitLine = useSubmitLine(targets, closeScreen);
+  const lineOptions = useLineOptions(targets?.budget.currency);
 
   const kinds = LINE_KINDS.filter((kind) => visibleModules?.includes(kind));
-  const options =
-    text.trim() !== '' && targets && parseDates
-      ? { today, separators, parseDates, currency: targets.budget.currency }
-      : null;
+  const options = text.trim() === '' ? null : lineOptions;
   const kind =
     options &&
     (chosenKind ?? detectLineKinds(text, options).find((candidate) => kinds.includes(candidate)) ?? kinds[0]);
@@ -133,6 +144,7 @@ export function AddLineScreen(): ReactNode {
             ))
           )}
         </ScrollBody>
+        {discardSheet}
       </Screen>
     </AccentProvider>
   );

@@ -154,8 +154,11 @@ function IngredientPicker({
 export function IngredientsScreen(): ReactNode {
   const today = useToday();
   const date = useDateParam();
-  const { scope } = useLocalSearchParams();
-  const days = useMealDays(getMealWeek(date));
+  const { scope, spaceId } = useLocalSearchParams();
+  const days = useMealDays(getMealWeek(date))?.map((day) => ({
+    ...day,
+    entries: day.entries.filter((entry) => !spaceId || entry.spaceId === spaceId),
+  }));
   return (
     days && (
       <IngredientPicker

@@ -15,8 +15,9 @@ export function openDay(date: string): void {
 }
 
 /** `scope` says whether `date` alone or its whole week starts out chosen. */
-export function openIngredients(date: string, scope: 'day' | 'week'): void {
-  router.navigate({ pathname: '/meals/ingredients', params: { date, scope } });
+/** With `spaceId`, gathers that plan's meals only. */
+export function openIngredients(date: string, scope: 'day' | 'week', spaceId?: string): void {
+  router.navigate({ pathname: '/meals/ingredients', params: { date, scope, spaceId } });
 }
 
 export function openTargets(): void {

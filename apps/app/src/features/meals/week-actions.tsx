@@ -34,7 +34,10 @@ function RepeatWeekSheet({ week, entries, onDismiss }: WeekProps & { onDismiss: 
       title="Repeat this week"
       onDismiss={onDismiss}
       actions={REPEAT_WEEK_COUNTS.map((weekCount) => ({
-        label: weekCount === 1 ? 'Next week' : `The next ${formatCount(weekCount, 'week')}`,
+        label:
+          weekCount === 1
+            ? 'Next week'
+            : `The next ${formatCount(weekCount, 'week', showsAllPlans ? undefined : plan?.spaceId)}`,
         onPress: () => storeCopies(repeatWeek(context, entries, weekCount, laterEntries)),
       }))}
     />
@@ -42,7 +45,12 @@ function RepeatWeekSheet({ week, entries, onDismiss }: WeekProps & { onDismiss: 
 }
 
 /** The buttons in the header of the week screen. */
-export function WeekActions({ plan, week, entries }: WeekProps & { plan: MealPlan | undefined }): ReactNode {
+export function WeekActions({
+  plan,
+  showsAllPlans,
+  week,
+  entries,
+}: WeekProps & { plan: MealPlan | undefined; showsAllPlans: boolean }): ReactNode {
   const context = useCommandContext();
   const { transact } = useMutations();
   const isNarrow = useIsNarrow();

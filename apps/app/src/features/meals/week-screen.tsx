@@ -70,7 +70,9 @@ function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan 
     <Screen
       title="Meals"
       subtitle={[plans.length > 1 && plan?.name, sharingLabel].filter(Boolean).join(' · ')}
-      headerActions={<WeekActions plan={plan} week={week} entries={entries ?? []} />}
+      headerActions={
+        <WeekActions plan={plan} showsAllPlans={showsAllPlans} week={week} entries={entries ?? []} />
+      }
     >
       <WeekSwitcher week={week} />
       {plans.length > 1 && (

@@ -1,8 +1,9 @@
-import { addMonths } from '@all-one/domain/common';
-import { getBudgetMonth, type Budget, type MoneyTransaction } from '@all-one/domain/money';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useToday } from '../../services';
+import { addMonths, setLastUsed } from '@all-one/domain/common';
+import { budgetEntity, getBudgetMonth, type Budget, type MoneyTransaction } from '@all-one/domain/money';
+import type { RecordRef } from '@all-one/sync';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useCommandContext, useToday } from '../../services';
 import {
   Button,
   IconButton,
@@ -10,6 +11,8 @@ import {
   PeriodSwitcher,
   Screen,
   useFormatter,
+  useMutations,
+  useRecordParams,
   useSharingLabel,
 } from '../../ui';
 import { getCategoryLabel, UNCATEGORISED } from '../../ui/money/category-label';
@@ -100,7 +103,23 @@ function MonthView({ budget, budgetCount }: { budget: Budget; budgetCount: numbe
   );
 }
 
+/** A link or a notification can name a budget, which then becomes the current one. */
+function useLinkedBudget(): void {
+  const context = useCommandContext();
+  const { transact } = useMutations();
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+  const { spaceId, id } = useRecordParams() ?? {};
+  const switchBudget = useEffectEvent((budget: RecordRef) => {
+    void transact(setLastUsed(context, budgetEntity, budget));
+    navigation.setParams({ spaceId: undefined, id: undefined });
+  });
+  useEffect(() => {
+    if (spaceId && id) switchBudget({ spaceId, id });
+  }, [spaceId, id]);
+}
+
 export function MoneyScreen(): ReactNode {
+  useLinkedBudget();
   return (
     <CurrentBudget>
       {(budget, budgetCount) => <MonthView key={budget.spaceId} budget={budget} budgetCount={budgetCount} />}

@@ -67,6 +67,7 @@ function TransactionFields({
 }
 
 function NewTransactionForm({ budget }: { budget: Budget }): ReactNode {
+  const today = useToday();
   const context = useCommandContext();
   const { transact } = useMutations();
   const form = useValidatedForm({
@@ -75,7 +76,7 @@ function NewTransactionForm({ budget }: { budget: Budget }): ReactNode {
       kind: 'spending',
       amount: null,
       categoryId: useValidParam('categoryId', recordIdType) ?? null,
-      date: useToday(),
+      date: useValidParam('date', dateType) ?? today,
       note: useValidParam('note', noteType) ?? '',
     },
     onSubmit: (values) => transact(addTransaction(context, budget, values)),

@@ -27,6 +27,7 @@ import {
   useSharingLabel,
   type Action,
 } from '../../ui';
+import { useVisibleModules } from '../../ui/modules';
 import { sendText } from '../../ui/send-text';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 import { AddItemBar } from './add-item-bar';
@@ -43,6 +44,7 @@ function ListView({ list, target, positions }: ListViewProps): ReactNode {
   const { transact, deleteWithUndo, showMessage } = useMutations();
   const sharingLabel = useSharingLabel(list.spaceId);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const isMoneyVisible = useVisibleModules()?.includes('money');
   const [hasCleared, setHasCleared] = useState(false);
   const { items } = target;
   const checkedItems = items.filter(({ checked }) => checked);
@@ -102,7 +104,7 @@ function ListView({ list, target, positions }: ListViewProps): ReactNode {
       }
       footer={
         <>
-          {hasCleared && checkedCount === 0 && (
+          {hasCleared && isMoneyVisible && checkedCount === 0 && (
             <Notice message="Shop done?" action={{ label: 'Record spending', onPress: recordSpending }} />
           )}
           <AddItemBar target={target} inputRef={inputRef} onAdded={() => setHasCleared(false)} />

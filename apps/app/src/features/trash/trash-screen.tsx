@@ -7,12 +7,14 @@ import { useLocalTime, useObservable, useSession } from '../../services';
 import { Button, ConfirmSheet, ItemList, Screen, SectionHeader, useFormatter, useMutations } from '../../ui';
 import { getRecordKey, RecordRow } from '../../ui/record-row';
 
-type TrashItem = { readonly id: string } & ({ readonly date: string } | { readonly entry: TrashEntry });
+type TrashItem = { readonly id: string } & (
+  { readonly date: string; readonly entries: readonly TrashEntry[] } | { readonly entry: TrashEntry }
+);
 
 function listItemsByDate(entries: readonly TrashEntry[], timeZone: string): TrashItem[] {
   const entriesByDate = groupBy(entries, ({ deletedAt }) => getLocalTime(deletedAt, timeZone).date);
   return [...entriesByDate].flatMap(([date, dayEntries]) => [
-    { id: date, date },
+    { id: date, date, entries: dayEntries },
     ...dayEntries.map((entry) => ({ id: getRecordKey(entry), entry })),
   ]);
 }
@@ -52,6 +54,13 @@ export function TrashScreen(): ReactNode {
   const deletedRecords = useObservable(deletedQuery);
   const items = deletedRecords && listItemsByDate(listTrashEntries(deletedRecords), timeZone);
 
+  async function restoreAll(entries: readonly TrashEntry[]): Promise<void> {
+    const outcomes = await Promise.all(
+      entries.map((entry) => transact(restoreEntry(entry, deletedRecords ?? []))),
+    );
+    if (outcomes.every(Boolean)) showMessage(`${entries.length} restored`);
+  }
+
   async function restoreAndReport(entry: TrashEntry): Promise<void> {
     const { label, entity } = entry.kind;
     if (await transact(restoreEntry(entry, deletedRecords ?? [])))
@@ -70,7 +79,15 @@ export function TrashScreen(): ReactNode {
         items={items}
         renderItem={(item) =>
           'date' in item ? (
-            <SectionHeader title={formatRelativeDate(item.date, today)} />
+            <SectionHeader title={formatRelativeDate(item.date, today)}>
+              {item.entries.length > 1 && (
+                <Button
+                  compact
+                  label={`Restore all ${item.entries.length}`}
+                  onPress={() => restoreAll(item.entries)}
+                />
+              )}
+            </SectionHeader>
           ) : (
             <RecordRow
               record={item.entry}

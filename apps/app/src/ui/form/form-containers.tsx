@@ -1,12 +1,11 @@
-import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../buttons';
 import { navigateBack } from '../navigation';
 import { Screen, ScrollBody } from '../screen';
-import { ConfirmSheet } from '../sheet/action-sheet';
 import { Sheet } from '../sheet/sheet';
+import { DiscardSheet, useDiscardGuard } from './discard-guard';
 import { SubmitContext } from './text-fields';
 import type { Form } from './use-validated-form';
 
@@ -27,18 +26,6 @@ interface FormScreenProps extends FormContainerProps {
   readonly headerActions?: ReactNode;
 }
 
-function DiscardSheet({ onDiscard, onDismiss }: { onDiscard: () => void; onDismiss: () => void }): ReactNode {
-  return (
-    <ConfirmSheet
-      title="Discard changes?"
-      message="What you entered here hasn't been saved."
-      cancelLabel="Keep editing"
-      actions={[{ label: 'Discard', isDestructive: true, onPress: onDiscard }]}
-      onDismiss={onDismiss}
-    />
-  );
-}
-
 /** A full-screen form, for a route in `(modal)`. It asks before unsaved changes are discarded. */
 export function FormScreen({
   title,
@@ -51,24 +38,15 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
-  const [isClosing, setIsClosing] = useState(false);
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const allowRemoval = usePreventRemove(isDirty && !isClosing, setBlockedNavigation);
-
-  function closeForm(navigate: () => void): void {
-    Keyboard.dismiss();
-    setIsClosing(true);
-    allowRemoval();
-    navigate();
-  }
+  const { isClosing, closeScreen, discardSheet } = useDiscardGuard(isDirty);
 
   async function submitForm(): Promise<void> {
-    if (!isClosing && (await form.submit())) closeForm(onSaved);
+    if (!isClosing && (await form.submit())) closeScreen(onSaved);
   }
 
   async function deleteAndClose(): Promise<void> {
     if (onRequestDelete && !(await onRequestDelete())) return;
-    closeForm(navigateBack);
+    closeScreen(navigateBack);
     onDelete?.();
   }
 
@@ -89,12 +67,7 @@ export function FormScreen({
       <SubmitContext value={submitForm}>
         <ScrollBody padded>{children}</ScrollBody>
       </SubmitContext>
-      {blockedNavigation && (
-        <DiscardSheet
-          onDiscard={() => closeForm(blockedNavigation.repeat)}
-          onDismiss={() => setBlockedNavigation(null)}
-        />
-      )}
+      {discardSheet}
     </Screen>
   );
 }
@@ -120,8 +93,7 @@ export function FormSheet({
       padded
       title={title}
       hasUnsavedInput={isDirty}
-      onSystemBack={isDirty ? () => setIsConfirmingDiscard(true) : onDismiss}
-      onDismiss={onDismiss}
+      onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : onDismiss}
       footer={
         <Button
           mode="contained"
