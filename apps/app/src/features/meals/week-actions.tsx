@@ -37,7 +37,7 @@ function RepeatWeekSheet({ week, entries, onDismiss }: WeekProps & { onDismiss: 
         label:
           weekCount === 1
             ? 'Next week'
-            : `The next ${formatCount(weekCount, 'week', showsAllPlans ? undefined : plan?.spaceId)}`,
+            : `The next ${formatCount(weekCount, 'week')}`,
         onPress: () => storeCopies(repeatWeek(context, entries, weekCount, laterEntries)),
       }))}
     />
@@ -65,7 +65,7 @@ export function WeekActions({
   const shoppingAction = {
     icon: 'cart-plus',
     label: 'Add to shopping list',
-    onPress: () => openIngredients(week.from, 'week'),
+    onPress: () => openIngredients(week.from, 'week', showsAllPlans ? undefined : plan?.spaceId),
   } satisfies Action;
   const shareAction = {
     icon: 'account-multiple-plus-outline',

@@ -41,7 +41,7 @@ interface ListViewProps {
 
 function ListView({ list, target, positions }: ListViewProps): ReactNode {
   const context = useCommandContext();
-  const { transact, deleteWithUndo, showMessage } = useMutations();
+  const { transactInChunks, deleteWithUndo, showMessage } = useMutations();
   const sharingLabel = useSharingLabel(list.spaceId);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const isMoneyVisible = useVisibleModules()?.includes('money');
@@ -60,10 +60,10 @@ function ListView({ list, target, positions }: ListViewProps): ReactNode {
   }
 
   async function uncheckAll(): Promise<void> {
-    if (!(await transact(setItemsChecked(checkedItems, false)))) return;
+    if (!(await transactInChunks(setItemsChecked(checkedItems, false)))) return;
     showMessage(`${formatCount(checkedCount, 'item')} unticked`, {
       label: 'Undo',
-      onPress: () => transact(setItemsChecked(checkedItems, true)),
+      onPress: () => transactInChunks(setItemsChecked(checkedItems, true)),
     });
   }
 
