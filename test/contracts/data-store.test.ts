@@ -168,6 +168,13 @@ describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
     expect(await readNotes()).toEqual(expected);
   });
 
+  test('one transaction can delete a parent and create it again with its child', async () => {
+    const budget = await addBudget();
+    const spending = await addSpending({ note: 'Child' }, { parent: budget });
+    await store.transact([deleteRecord(budgetEntity, budget), budget, spending]);
+    expect(await readNotes()).toEqual(['Child']);
+  });
+
   test('a transaction with one invalid operation applies none', async () => {
     const operations = [buildSpending(context), buildSpending(context, { amount: buildPounds(0) })];
     await expect(store.transact(operations)).rejects.toMatchObject({ reason: 'invalid' });

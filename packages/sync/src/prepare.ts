@@ -8,12 +8,17 @@ export function isCreateOperation(operation: Operation): operation is CreateOper
 /** Flags each create of an id that is deleted in `view`, or earlier in `operations`, as a revival. */
 export function markRevivals(operations: readonly Operation[], view: RecordReader): Operation[] {
   const deletedKeys = new Set<string>();
+  // Records that `operations` delete and create again. The delete took their children too.
+  const replacedIds = new Set<string>();
   return operations.map((operation) => {
     if (operation.type === 'delete') deletedKeys.add(serializeKey(operation));
     if (!isCreateOperation(operation) || operation.automatic) return operation;
-    const isDeleted =
-      Boolean(view.getRecord(operation)?.deletionMark) || deletedKeys.has(serializeKey(operation));
-    return isDeleted ? { ...operation, revive: true } : operation;
+    const existing = view.getRecord(operation);
+    const isReplaced =
+      deletedKeys.has(serializeKey(operation)) ||
+      (existing !== undefined && replacedIds.has(`${existing.spaceId}/${existing.parentId}`));
+    if (isReplaced) replacedIds.add(`${operation.spaceId}/${operation.id}`);
+    return isReplaced || existing?.deletionMark ? { ...operation, revive: true } : operation;
   });
 }
 

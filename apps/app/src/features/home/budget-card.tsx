@@ -3,11 +3,10 @@ import { budgetEntity, getBudgetMonth, type Budget } from '@all-one/domain/money
 import { selectAll } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useQuery, useToday } from '../../services';
-import { HStack, ListRow, Text, useFormatter } from '../../ui';
+import { HStack, ListRow, openRecord, Text, useFormatter } from '../../ui';
 import { LimitBar } from '../../ui/money/limit-bar';
 import { openTransaction, SignedAmount } from '../../ui/money/transaction-row';
 import { useBudgetMonth, useLedger } from '../../ui/money/use-ledger';
-import { useOpenBudget } from '../../ui/money/use-open-budget';
 import { ModuleCard } from '../../ui/module-card';
 import { MAX_CARD_ROWS } from './card-rows';
 
@@ -60,7 +59,6 @@ function DueBills({ budget }: { budget: Budget }): ReactNode {
 }
 
 export function BudgetCards(): ReactNode {
-  const openBudget = useOpenBudget();
   const budgets = useQuery(selectAll(budgetEntity)) ?? [];
   return budgets.map((budget) => (
     <ModuleCard
@@ -68,7 +66,7 @@ export function BudgetCards(): ReactNode {
       module="money"
       title={budgets.length > 1 ? `Spent this month · ${budget.name}` : 'Spent this month'}
       summary={<BudgetSummary budget={budget} />}
-      onOpen={() => openBudget(budget)}
+      onOpen={() => openRecord('/money', budget)}
     >
       <DueBills budget={budget} />
     </ModuleCard>

@@ -3,7 +3,7 @@ import { budgetEntity, getBudgetMonth, type Budget, type MoneyTransaction } from
 import type { RecordRef } from '@all-one/sync';
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useCommandContext, useToday } from '../../services';
+import { useCommandContext, useCurrentItem, useToday } from '../../services';
 import {
   Button,
   IconButton,
@@ -109,13 +109,14 @@ function useLinkedBudget(): void {
   const { transact } = useMutations();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const { spaceId, id } = useRecordParams() ?? {};
+  const currentSpaceId = useCurrentItem(budgetEntity)?.currentItem?.spaceId;
   const switchBudget = useEffectEvent((budget: RecordRef) => {
-    void transact(setLastUsed(context, budgetEntity, budget));
+    if (budget.spaceId !== currentSpaceId) void transact(setLastUsed(context, budgetEntity, budget));
     navigation.setParams({ spaceId: undefined, id: undefined });
   });
   useEffect(() => {
-    if (spaceId && id) switchBudget({ spaceId, id });
-  }, [spaceId, id]);
+    if (spaceId && id && currentSpaceId) switchBudget({ spaceId, id });
+  }, [spaceId, id, currentSpaceId]);
 }
 
 export function MoneyScreen(): ReactNode {

@@ -7,7 +7,7 @@ import {
 import { addDays } from '@all-one/domain/common';
 import { exerciseEntity, templateEntity, workoutEntity } from '@all-one/domain/fitness';
 import { mealEntryEntity, mealPlanEntity, savedMealEntity } from '@all-one/domain/meals';
-import { billEntity, categoryEntity, transactionEntity } from '@all-one/domain/money';
+import { billEntity, budgetEntity, categoryEntity, transactionEntity } from '@all-one/domain/money';
 import { planItemEntity, planStepEntity } from '@all-one/domain/plan';
 import { findNextOccurrence } from '@all-one/domain/recurrence';
 import { shoppingItemEntity, shoppingListEntity } from '@all-one/domain/shopping';
@@ -30,7 +30,7 @@ function defineRoute<E extends Entity>(
   ];
 }
 
-/** The screen that a search result opens. A budget has no address: see `useOpenBudget`. */
+/** The screen that a search result opens. */
 export const RESULT_ROUTES = new Map([
   defineRoute(planItemEntity, '/plan/item'),
   defineRoute(planStepEntity, ({ parentId }) => ({ pathname: '/plan/item', params: { id: parentId! } })),
@@ -44,6 +44,7 @@ export const RESULT_ROUTES = new Map([
     pathname: '/calendar/event',
     params: { id: parentId!, date },
   })),
+  defineRoute(budgetEntity, '/money'),
   defineRoute(categoryEntity, '/money/category'),
   defineRoute(billEntity, '/money/bill'),
   defineRoute(transactionEntity, '/money/transaction'),

@@ -1,12 +1,10 @@
 import { MODULE_NAMES, type ModuleName } from '@all-one/domain/modules';
-import { budgetEntity } from '@all-one/domain/money';
 import { searchModule, type DescribedRecord } from '@all-one/domain/search';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useToday } from '../../services';
 import { Button, ItemList, openRecord, Screen, SearchBar, SectionHeader, Text, useFormatter } from '../../ui';
 import { MODULE_APPEARANCES } from '../../ui/modules';
-import { useOpenBudget } from '../../ui/money/use-open-budget';
 import { RecordRow } from '../../ui/record-row';
 import { RESULT_ROUTES } from './result-route';
 import { useSearchIndex } from './use-search-index';
@@ -40,7 +38,6 @@ function listGroupItems(group: ResultGroup, rowCount: number): ResultItem[] {
 function SearchResults({ query }: { query: string }): ReactNode {
   const index = useSearchIndex();
   const today = useToday();
-  const openBudget = useOpenBudget();
   const { formatNumber } = useFormatter();
   // One entry for each press of a "More" button.
   const [expansions, setExpansions] = useState<readonly { query: string; module: ModuleName }[]>([]);
@@ -62,7 +59,6 @@ function SearchResults({ query }: { query: string }): ReactNode {
 
   function openResult({ kind: { entity }, row }: DescribedRecord): void {
     Keyboard.dismiss();
-    if (entity === budgetEntity) return openBudget(row);
     const { pathname, params } = RESULT_ROUTES.get(entity)!(row, today);
     openRecord(pathname, row, params);
   }

@@ -3,11 +3,10 @@ import { computeWeekUsage, expandToBudgetMonths, sumWeekSpend } from '@all-one/d
 import { selectAll } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useQuery } from '../../services';
-import { Text, useFormatter } from '../../ui';
+import { openRecord, Text, useFormatter } from '../../ui';
 import { ModuleCard } from '../../ui/module-card';
 import { LimitBar } from '../../ui/money/limit-bar';
 import { useLedger } from '../../ui/money/use-ledger';
-import { useOpenBudget } from '../../ui/money/use-open-budget';
 import { WeekFigure, type WeekCardProps } from './week-figure';
 
 function SpendSummary({ budget, week, previousWeek }: WeekCardProps & { budget: Budget }): ReactNode {
@@ -37,7 +36,6 @@ function SpendSummary({ budget, week, previousWeek }: WeekCardProps & { budget: 
 }
 
 export function SpendCards(props: WeekCardProps): ReactNode {
-  const openBudget = useOpenBudget();
   const budgets = useQuery(selectAll(budgetEntity)) ?? [];
   return budgets.map((budget) => (
     <ModuleCard
@@ -45,7 +43,7 @@ export function SpendCards(props: WeekCardProps): ReactNode {
       module="money"
       title={budgets.length > 1 ? `Spending · ${budget.name}` : 'Spending'}
       summary={<SpendSummary budget={budget} {...props} />}
-      onOpen={() => openBudget(budget)}
+      onOpen={() => openRecord('/money', budget)}
     />
   ));
 }
