@@ -32,7 +32,6 @@ test("write the README's screenshots", async ({ page, device }) => {
 
   await showScreen(page, '/fitness');
   await page.getByRole('button', { name: 'Start Push' }).last().tap();
-  for (const setNumber of [1, 2])
-    await page.getByRole('checkbox', { name: `Log Bench Press set ${setNumber}` }).tap();
+  for (const setIndex of [0, 1, 2]) await page.getByRole('checkbox', { name: /^Log / }).nth(setIndex).tap();
   await saveScreenshot('workout');
 });

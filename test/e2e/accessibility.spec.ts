@@ -34,7 +34,7 @@ test('every screen of the app opens with no serious axe violation and a clean co
   await page.goto('/');
   await expect(page.getByRole('tablist')).toBeVisible();
 
-  for (const path of listScreenPaths('(app)')) {
+  for (const path of [...listScreenPaths('(app)'), '/calendar?view=day']) {
     await showScreen(page, await buildScreenUrl(device, path));
     expect.soft(await page.getByRole('heading', { level: 1 }).textContent(), path).not.toBe('Not here');
     expect.soft(await listSeriousViolations(page), path).toEqual([]);

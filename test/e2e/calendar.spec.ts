@@ -38,7 +38,9 @@ async function openFromMenu(page, label) {
 
 /** The point in the week grid where a day's column meets an hour's line. */
 async function getGridPoint(page, weekday, hourLabel) {
-  const { x } = await getCenter(page.getByRole('button', { name: new RegExp(`^${weekday}`) }));
+  const { x } = await getCenter(
+    page.getByRole('button', { name: new RegExp(`^${weekday.slice(0, 3)} \\d`) }),
+  );
   const { y, height } = await getVisibleText(page, hourLabel).boundingBox();
   return { x, y: y + height / 2 };
 }
@@ -104,9 +106,9 @@ test('holding and dragging moves an event, and Undo moves it back', async ({ pag
   await page.goto('/calendar?view=week');
   const from = await getCenter(getRow(page, 'Class'));
   await dragTouch(page, from, await getGridPoint(page, 'Friday', '15:00'), { holdMs: 900 });
-  await expect(getRow(page, 'Class')).toHaveAccessibleName(/Friday.*14:30 – 15:30/);
+  await expect(getRow(page, 'Class')).toHaveAccessibleName(/14:30 – 15:30, Friday/);
   await tapButton(page, 'Undo');
-  await expect(getRow(page, 'Class')).toHaveAccessibleName(/Wednesday.*10:30 – 11:30/);
+  await expect(getRow(page, 'Class')).toHaveAccessibleName(/10:30 – 11:30, Wednesday/);
 });
 
 test('swiping a grid changes the period, and Today returns', async ({ page }) => {
@@ -116,9 +118,9 @@ test('swiping a grid changes the period, and Today returns', async ({ page }) =>
   await swipeLeft();
   await expect(getHeading(page, 'February 2027')).toBeVisible();
   await chooseOption(page, 'Week');
-  await getCenter(page.getByRole('button', { name: /^Monday,? 1 February$/ }));
+  await getCenter(page.getByRole('button', { name: 'Mon 1 February 2027' }));
   await swipeLeft();
-  await expect(page.getByRole('button', { name: /^Monday,? 8 February$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mon 8 February 2027' })).toBeVisible();
   await tapButton(page, 'Today');
   await expect(page.getByRole('img', { name: 'Now' })).toBeVisible();
 });

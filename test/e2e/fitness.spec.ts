@@ -72,7 +72,7 @@ test('acceptance 3: a workout edited during its session is done with 3 exercises
 test('acceptance 4: finishing is blocked until a rating from 1 to 5 is given', async ({ page, driver }) => {
   const workout = await driver.startWorkout();
   await page.goto('/');
-  await tapButton(page, `Resume ${workout.name}`);
+  await page.getByRole('button', { name: `Resume ${workout.name}` }).tap();
   await tapButton(page, 'Finish');
   await tapButton(page, 'Finish workout');
   await expect(getVisibleText(page, 'Choose a rating from 1 to 5')).toBeVisible();
@@ -141,7 +141,7 @@ test('the rest timer follows the clock and alerts once', async ({ page, driver }
   await page.clock.setFixedTime(`${TODAY}T18:02:00Z`);
   await tapButton(page, 'Back');
   await openTab(page, 'Money');
-  await tapButton(page, 'Resume Full body');
+  await page.getByRole('button', { name: 'Resume Full body' }).tap();
   await expect(getVisibleText(page, 'Rest finished')).toBeVisible();
   expect(await page.evaluate(() => window.alertCount)).toBe(1);
 });

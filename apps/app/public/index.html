@@ -30,6 +30,10 @@
       #root {
         display: flex;
       }
+      /* A browser scrolls only a focused field's caret into view, which leaves the field half hidden. */
+      div {
+        scroll-padding-block: 16px;
+      }
       /* Inside the control, because rows run edge to edge and rounded parents clip their children. */
       :focus-visible:not(input, textarea) {
         outline: 2px solid CanvasText;

@@ -4,7 +4,7 @@ import { AppState, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useSession } from '../../services';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { SnackbarController, type SnackbarMessage } from './snackbar-controller';
 
 const SnackbarContext = createContext<SnackbarController | null>(null);
@@ -78,7 +78,7 @@ export function SnackbarHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { position: 'relative', paddingBottom: 0, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  bar: { borderRadius: radius.md },
+  wrapper: { position: 'relative', paddingBottom: 0 },
+  bar: { borderRadius: radius.md, marginHorizontal: spacing.lg },
   action: { minHeight: MIN_TOUCH_SIZE },
 });

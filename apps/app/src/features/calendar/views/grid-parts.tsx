@@ -103,7 +103,9 @@ export function getBarStyle(
 
 /** What a screen reader says for an item whose time and date are shown by its position. */
 export function describeItem(item: CalendarItem, date: string, formatter: Formatter): string {
-  return `${item.title}, ${formatter.formatDate(date, 'long')}, ${formatSpanTimes(item, date, formatter)}`;
+  return [item.title, formatSpanTimes(item, date, formatter), item.detail, formatter.formatDate(date, 'long')]
+    .filter(Boolean)
+    .join(', ');
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,8 @@ export function WeekStrip({ date, marksDate }: { date: string; marksDate: boolea
           key={day}
           borderless
           role="button"
-          aria-label={formatDate(day, 'long')}
+          // Voice control finds a button by its visible text.
+          aria-label={`${formatDate(day, 'shortWeekday')} ${Number(day.slice(8))} ${formatDate(day, 'monthYear')}`}
           onPress={() => showDate(day, 'day')}
           style={[styles.day, marksDate && day === date && { backgroundColor: palette.accentContainer }]}
         >

@@ -27,10 +27,11 @@ function ActiveWorkoutBar({ workout }: { workout: Workout }): ReactNode {
   const palette = usePalette();
   const elapsedSec = useElapsedSec(workout);
   const restSec = useClockValue((now) => getRemainingRestSec(workout, now));
+  const clockText = restSec > 0 ? `Rest ${formatClockDuration(restSec)}` : formatClockDuration(elapsedSec);
   return (
     <TouchableRipple
       role="button"
-      aria-label={`Resume ${workout.name}`}
+      aria-label={`Resume ${workout.name}, ${clockText}`}
       onPress={() => openRecord('/fitness/session', workout)}
       style={{ backgroundColor: palette.accentContainer }}
     >
@@ -41,9 +42,7 @@ function ActiveWorkoutBar({ workout }: { workout: Workout }): ReactNode {
             {workout.name}
           </Text>
         </VStack>
-        <Text variant="titleSmall">
-          {restSec > 0 ? `Rest ${formatClockDuration(restSec)}` : formatClockDuration(elapsedSec)}
-        </Text>
+        <Text variant="titleSmall">{clockText}</Text>
         <Icon name="chevron-up" color={palette.text} />
       </HStack>
     </TouchableRipple>
