@@ -2,7 +2,7 @@ import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://allone:allone@127.0.0.1:5432/allone_dev';
 
-export class DatabaseUnavailableError extends Error {}
+class DatabaseUnavailableError extends Error {}
 
 /** Returns the configured address, with its database name replaced by `name` if one is given. */
 export function getDatabaseUrl(name?: string): string {

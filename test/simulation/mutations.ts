@@ -1,7 +1,7 @@
 import { registerHooks } from 'node:module';
 
 /** Faults that the simulation must notice. They are patched in as a module loads; no file changes. */
-export const MUTATIONS = {
+const MUTATIONS = {
   'retry-counter': {
     file: 'apps/server/src/sync/push.ts',
     replacements: [['number > outbox.lastNumber', 'number >= outbox.lastNumber']],

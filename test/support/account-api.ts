@@ -4,7 +4,7 @@ export function generateEmail() {
   return `${generateHandle()}@example.com`;
 }
 
-export function buildRegistration(fields) {
+function buildRegistration(fields) {
   return {
     displayName: 'User A',
     handle: generateHandle(),

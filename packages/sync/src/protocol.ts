@@ -118,7 +118,6 @@ export type SyncConflictCode = (typeof syncConflictType.infer)['code'];
 export type SyncRequest = typeof syncRequestType.infer;
 export type SyncResponse = typeof syncResponseType.infer;
 export type Rejection = typeof rejectionType.infer;
-export type WireRecord = typeof wireRecordType.infer;
 
 export const clientMessageType = type.or(
   { type: "'authenticate'", token: 'string <= 500' },

@@ -19,7 +19,7 @@ function readShownMonthIndex(page) {
 }
 
 /** Chooses `date` (YYYY-MM-DD) in the date picker that is open. */
-export async function selectDate(page, date) {
+async function selectDate(page, date) {
   const [year, month, day] = date.split('-').map(Number);
   const targetIndex = year * 12 + month - 1;
   await expect.poll(() => readShownMonthIndex(page)).not.toBeNull();
@@ -32,7 +32,7 @@ export async function selectDate(page, date) {
 }
 
 /** Types `time` (HH:MM) into the time picker that is open. The locale must use the 24-hour clock. */
-export async function selectTime(page, time) {
+async function selectTime(page, time) {
   await tapButton(page, 'toggle keyboard');
   const inputs = page.locator('input[maxlength="2"]');
   for (const [index, digits] of time.split(':').entries()) {

@@ -55,7 +55,7 @@ export function listScreenPaths(group) {
     .sort();
 }
 
-export function isRecordScreen(path) {
+function isRecordScreen(path) {
   return path in RECORD_ENTITIES;
 }
 

@@ -7,7 +7,7 @@ import { createSettings, distanceUnitType, weightUnitType } from '../settings/in
 import { handleType, profileType } from '../social/index.ts';
 import { newPasswordType } from './credentials.ts';
 
-export const displayNameType = createNameType('Enter your name', 60).narrow(
+const displayNameType = createNameType('Enter your name', 60).narrow(
   (name, context) =>
     !/[\p{Cc}\p{Cs}]/u.test(name) || context.reject({ message: 'Use only printable characters' }),
 );

@@ -96,7 +96,7 @@ export const calendarPreferenceEntity = defineEntity({
   fields: type({ isHidden: 'boolean = false' }),
 });
 
-export const CALENDAR_VIEWS = ['month', 'week', 'day', 'agenda'] as const;
+const CALENDAR_VIEWS = ['month', 'week', 'day', 'agenda'] as const;
 export const calendarViewType = type.enumerated(...CALENDAR_VIEWS);
 
 /** One record per user. */

@@ -17,7 +17,7 @@ export const MAX_REPS = 10_000;
 export const MAX_SET_DURATION_SEC = 100 * 3600;
 
 const referenceType = recordIdType.or('null').default(null);
-export const exerciseKindType = type("'strength' | 'cardio' | 'other'");
+const exerciseKindType = type("'strength' | 'cardio' | 'other'");
 export const workoutNameType = createNameType('Enter a name');
 export const caloriesType = createIntegerType(0, 5000);
 export const ratingType = type('1 <= number.integer <= 5').configure({

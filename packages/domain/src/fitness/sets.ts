@@ -9,7 +9,7 @@ import {
   type SetFigures,
 } from './entities.ts';
 
-export const EMPTY_FIGURES: SetFigures = { reps: null, weight: null, durationSec: null, distance: null };
+const EMPTY_FIGURES: SetFigures = { reps: null, weight: null, durationSec: null, distance: null };
 
 export type SetChanges = Partial<SetFigures & Pick<SetEntry, 'kind' | 'rpe'>>;
 

@@ -3,7 +3,7 @@ import { normalizeText } from '../common/index.ts';
 const LEADING_ARTICLES = new Set(['the', 'a', 'an']);
 
 /** Lower-case words without accents or punctuation. "&" counts as "and". */
-export function splitTitleWords(text: string): string[] {
+function splitTitleWords(text: string): string[] {
   return normalizeText(text.replace(/&/g, ' and ')).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }
 

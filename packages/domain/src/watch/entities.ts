@@ -12,7 +12,7 @@ import { externalIdType, posterUrlType, titleKindType } from '../titles/catalog.
 
 export const MAX_STARS = 5;
 /** Also bounds seasons, which some series number by year. */
-export const MAX_EPISODE_NUMBER = 99_999;
+const MAX_EPISODE_NUMBER = 99_999;
 
 const yearTextType: Type<string> = type(/^\d{0,4}$/);
 
@@ -63,5 +63,4 @@ export const watchEntities = [watchListEntity, watchItemEntity, watchRatingEntit
 
 export type WatchList = Row<typeof watchListEntity>;
 export type WatchItem = Row<typeof watchItemEntity>;
-export type WatchRating = Row<typeof watchRatingEntity>;
 export type Episode = typeof episodeType.infer;

@@ -20,7 +20,7 @@ export function DatePicker(props: PickerProps): ReactNode {
 }
 
 /** A clock dialog, open for as long as it is rendered. `value` is HH:MM. */
-export function TimePicker(props: PickerProps): ReactNode {
+function TimePicker(props: PickerProps): ReactNode {
   return (
     <Suspense>
       <LazyTimePicker {...props} />

@@ -9,7 +9,7 @@ import {
 } from '@all-one/sync';
 import { createStore } from 'zustand/vanilla';
 
-export const UNDO_PERIOD_MS = 5000;
+const UNDO_PERIOD_MS = 5000;
 const MESSAGE_DURATION_MS = 5000;
 
 const REJECTION_MESSAGES: Readonly<Record<string, string>> = {

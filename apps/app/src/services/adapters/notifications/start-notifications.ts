@@ -27,7 +27,7 @@ function waitInForeground(delayMs: number): Promise<void> {
 }
 
 /** Keeps the signed-in user's reminders scheduled. Needs no server. */
-export function startReminders(
+function startReminders(
   session: Observable<SessionState>,
   clock: Clock,
 ): { system: NotificationSystem; reconciler: ReminderReconciler } {
