@@ -72,6 +72,7 @@ export function createMemoryStore(schema: Schema, userId: string, getTime = Date
     },
     subscribeToRejections: () => () => {},
     query: (query) => queries.createLiveQuery(query),
+    scanRows: (query) => queries.scanRows(query),
     queryDeleted: (entities) => queries.createDeletedQuery({ entities, userId, getTime }),
     async transact(operations) {
       committed.putRecords(applyTransaction(schema, committed, actor, prepareTransaction(operations)));

@@ -73,6 +73,25 @@ describe.each(Object.keys(IMPLEMENTATIONS))('DataStore: %s', (name) => {
   const readTransactions = () => readQuery(selectAll(transactionEntity));
   const readNotes = async () => (await readTransactions()).map(({ note }) => note);
 
+  test('a scan gives the matching rows in id order', async () => {
+    const [first, second, third] = ['2027-01-06', '2026-12-31', '2027-01-05'].map((date) =>
+      buildSpending(context, { date }),
+    );
+    await store.transact([third, second, first]);
+    const rows = await (
+      await getReader()
+    ).scanRows(selectRange(transactionEntity, 'date', { from: '2027-01-01' }));
+    expect([...rows].map(({ id }) => id)).toEqual([first.id, third.id]);
+  });
+
+  test('a scan does not see an edit made while it is iterated', async () => {
+    const spending = buildSpending(context, { note: 'Before' });
+    await store.transact([spending]);
+    const rows = await store.scanRows(selectAll(transactionEntity));
+    await store.transact([editRecord(transactionEntity, spending, { note: 'After' })]);
+    expect([...rows]).toMatchObject([{ note: 'Before' }]);
+  });
+
   async function addSpending(fields, options) {
     const creation = buildSpending(context, fields, options);
     await store.transact([creation]);

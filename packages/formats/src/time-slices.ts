@@ -1,3 +1,5 @@
+import type { DataStore, Entity, Query, Row } from '@all-one/sync';
+
 /** Shorter than a frame, so that input and drawing are never delayed by more than one. */
 const TIME_SLICE_MS = 12;
 
@@ -36,4 +38,13 @@ export async function mapInSlices<Item, Result>(
     if (result !== undefined) results.push(result);
   });
   return results;
+}
+
+/** `readRows` for a query that can match years of history. */
+export async function readRowsInSlices<E extends Entity>(
+  store: DataStore,
+  query: Query<E>,
+): Promise<Row<E>[]> {
+  await yieldIfDue();
+  return mapInSlices(await store.scanRows(query), (row) => row);
 }

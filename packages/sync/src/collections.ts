@@ -30,3 +30,19 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Binary search for the last of `sortedItems` whose key is at most `maxKey`. */
+export function findLastUpTo<Item>(
+  sortedItems: readonly Item[],
+  maxKey: string,
+  getKey: (item: Item) => string,
+): Item | undefined {
+  let low = 0;
+  let high = sortedItems.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (getKey(sortedItems[middle]!) <= maxKey) low = middle + 1;
+    else high = middle;
+  }
+  return sortedItems[low - 1];
+}

@@ -59,6 +59,12 @@ export interface DataStore {
   query<E extends Entity>(query: Query<E>): LiveQuery<E>;
 
   /**
+   * The rows that `query` has now, in id order, to be iterated once. Each is built on demand, so a
+   * caller that reads years of history can give way to input between them.
+   */
+  scanRows<E extends Entity>(query: Query<E>): Promise<Iterable<Row<E>>>;
+
+  /**
    * The user's own records of `entities` that can be restored, most recently deleted first, or
    * undefined while they load. What was deleted with its parent comes back with it, and is not listed.
    */

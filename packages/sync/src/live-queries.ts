@@ -1,11 +1,12 @@
 import { getOrInsert, groupBy } from './collections.ts';
 import type { LiveQuery, Observable } from './data-store.ts';
 import { DeletedQueryResult, type DeletedQuery, type DeletedRecord } from './deleted-query.ts';
-import type { Entity } from './entity.ts';
+import type { Entity, Row } from './entity.ts';
 import type { LazyResult } from './lazy-result.ts';
 import { QueryResult, type QuerySource } from './query-result.ts';
 import type { Query } from './query.ts';
 import type { RecordKey } from './record.ts';
+import { scanRows } from './scan-rows.ts';
 
 /** Keeps subscribed queries current, and notifies only those whose rows changed. */
 export class LiveQueryRegistry {
@@ -22,6 +23,10 @@ export class LiveQueryRegistry {
   createLiveQuery<E extends Entity>(query: Query<E>): LiveQuery<E> {
     const subscribed = getOrInsert(this.subscribedByEntity, query.entity.name, () => new Set());
     return this.observeResult(new QueryResult(query, this.source), subscribed) as LiveQuery<E>;
+  }
+
+  scanRows<E extends Entity>(query: Query<E>): Promise<Iterable<Row<E>>> {
+    return scanRows(this.source, query);
   }
 
   createDeletedQuery(query: DeletedQuery): Observable<readonly DeletedRecord[] | undefined> {

@@ -3,12 +3,22 @@ import { compareStrings } from './collections.ts';
 import { convertToRow, type Row } from './entity.ts';
 import { LazyResult } from './lazy-result.ts';
 import { createMatcher, type Query } from './query.ts';
-import { serializeKey, type LiveRecord, type RecordKey, type StoredRecord } from './record.ts';
+import {
+  serializeKey,
+  type LiveRecord,
+  type RecordKey,
+  type RecordRef,
+  type StoredRecord,
+} from './record.ts';
 
 export interface QuerySource {
   getRecord(key: RecordKey): StoredRecord | undefined;
   /** Returns a superset of the records that match, or a promise if they must be loaded first. */
   findCandidates(query: Query): readonly StoredRecord[] | Promise<void>;
+}
+
+export function compareRows(left: RecordRef, right: RecordRef): number {
+  return compareStrings(left.id, right.id) || compareStrings(left.spaceId, right.spaceId);
 }
 
 /** The rows of one query, maintained incrementally. */
@@ -28,9 +38,7 @@ export class QueryResult extends LazyResult<Row> {
 
   protected getComputedItems(): readonly Row[] | undefined {
     if (!this.rowsByKey) return undefined;
-    this.sortedRows ??= [...this.rowsByKey.values()].sort(
-      (left, right) => compareStrings(left.id, right.id) || compareStrings(left.spaceId, right.spaceId),
-    );
+    this.sortedRows ??= [...this.rowsByKey.values()].sort(compareRows);
     return this.sortedRows;
   }
 

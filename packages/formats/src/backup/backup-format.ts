@@ -1,6 +1,7 @@
 import { lastImportEntity } from '@all-one/domain/imports';
 import { schema } from '@all-one/domain/schema';
-import { readRows, selectAll, type Entity, type Row } from '@all-one/sync';
+import { selectAll, type Entity, type Row } from '@all-one/sync';
+import { readRowsInSlices } from '../time-slices.ts';
 import { type } from 'arktype';
 import type { TransferEnvironment } from '../import/import-plan.ts';
 
@@ -37,7 +38,7 @@ export function splitCompoundId(id: string): string[] {
 
 /** Leaves out a record keyed by the friend who added it, such as their rating, which would come back as the user's. */
 export async function readOwnedRows({ store, context }: TransferEnvironment, entity: Entity): Promise<Row[]> {
-  return (await readRows(store, selectAll(entity))).filter(
+  return (await readRowsInSlices(store, selectAll(entity))).filter(
     ({ id, ownerId, addedBy }) =>
       ownerId === context.userId && (addedBy === ownerId || !splitCompoundId(id).includes(addedBy ?? '')),
   );

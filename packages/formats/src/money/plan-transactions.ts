@@ -9,7 +9,8 @@ import {
   type MoneyTransaction,
   type TransactionKind,
 } from '@all-one/domain/money';
-import { createRecord, readRows } from '@all-one/sync';
+import { createRecord } from '@all-one/sync';
+import { readRowsInSlices } from '../time-slices.ts';
 import { ImportError, quoteValue } from '../import-error.ts';
 import { createIdDeriver } from '../import/derived-ids.ts';
 import type { PlanBuilder } from '../import/plan-builder.ts';
@@ -72,7 +73,7 @@ export async function planTransactions(
 
   const dates = [...new Set(payments.map(({ date }) => date))].sort();
   const range = { from: addDays(dates[0]!, -MAX_MATCH_DAYS), to: addDays(dates.at(-1)!, MAX_MATCH_DAYS) };
-  const history = await readRows(store, selectTransactions(budget, {}));
+  const history = await readRowsInSlices(store, selectTransactions(budget, {}));
   const storedIds = new Set(history.map(({ id }) => id));
   const fileIds = new Set(payments.map(({ id }) => id));
   const matches = await matchTransactions(

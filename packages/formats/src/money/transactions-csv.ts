@@ -14,7 +14,7 @@ import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
 import { escapeFormula, getCell, unescapeFormula, writeCsv, type CsvRow } from '../text/csv.ts';
 import { findNamedTable, type NamedTable } from '../text/named-columns.ts';
 import { getSignedValue } from '../text/numbers.ts';
-import { mapInSlices } from '../time-slices.ts';
+import { mapInSlices, readRowsInSlices } from '../time-slices.ts';
 import { getSignedAmount, readBillOccurrences } from './ledger.ts';
 import { planTransactions } from './plan-transactions.ts';
 import { chooseBudget, readMoney } from './statement.ts';
@@ -42,7 +42,7 @@ export async function exportTransactions(
   const categories = await readRows(store, selectAll(categoryEntity, budget.spaceId));
   const namesById = new Map(categories.map(({ id, name }) => [id, name]));
   const entries = [
-    ...(await readRows(store, selectTransactions(budget, {}))),
+    ...(await readRowsInSlices(store, selectTransactions(budget, {}))),
     ...(await readBillOccurrences(store, budget, { from: '1900-01-01', to: now.date })),
   ].sort((left, right) => compareStrings(left.date, right.date));
 

@@ -12,12 +12,12 @@ import {
 import {
   createRecord,
   groupBy,
-  readRows,
   selectAll,
   type CommandContext,
   type Operation,
   type RecordRef,
 } from '@all-one/sync';
+import { readRowsInSlices } from '../time-slices.ts';
 import { ImportError } from '../import-error.ts';
 import type { ItemSummary } from '../import/import-plan.ts';
 import { undoCreation, type PlanBuilder } from '../import/plan-builder.ts';
@@ -74,9 +74,9 @@ function createSteps(
 export async function planTasks(plan: PlanBuilder, tasks: readonly SourceTask[]): Promise<void> {
   const { store, context } = plan.environment;
   const itemsById = new Map(
-    (await readRows(store, selectAll(planItemEntity))).map((item) => [item.id, item]),
+    (await readRowsInSlices(store, selectAll(planItemEntity))).map((item) => [item.id, item]),
   );
-  const storedSteps = await readRows(store, selectAll(planStepEntity));
+  const storedSteps = await readRowsInSlices(store, selectAll(planStepEntity));
   const stepsByItemId = groupBy(storedSteps, ({ parentId }) => parentId);
   const storedIds = new Set([
     ...itemsById.keys(),

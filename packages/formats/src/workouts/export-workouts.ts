@@ -16,7 +16,7 @@ import { buildExportFile } from '../export-file.ts';
 import type { ExportFile, TransferEnvironment } from '../import/import-plan.ts';
 import { formatDateTime } from '../import/instants.ts';
 import { escapeFormula, writeCsv, type CsvValue } from '../text/csv.ts';
-import { mapInSlices } from '../time-slices.ts';
+import { mapInSlices, readRowsInSlices } from '../time-slices.ts';
 
 const HEADER = [
   ...['Workout #', 'Date', 'Workout Name', 'Duration (sec)', 'Rating', 'Calories', 'Workout Notes'],
@@ -68,10 +68,13 @@ export async function exportWorkouts({ store, now }: TransferEnvironment): Promi
   const exercises = await readRows(store, selectAll(exerciseEntity));
   const workouts = [...(await readRows(store, selectDoneWorkouts()))].sort(compareWorkouts);
   const entriesByWorkout = groupBy(
-    await readRows(store, selectAll(workoutExerciseEntity)),
+    await readRowsInSlices(store, selectAll(workoutExerciseEntity)),
     ({ parentId }) => parentId,
   );
-  const setsByEntry = groupBy(await readRows(store, selectAll(workoutSetEntity)), ({ parentId }) => parentId);
+  const setsByEntry = groupBy(
+    await readRowsInSlices(store, selectAll(workoutSetEntity)),
+    ({ parentId }) => parentId,
+  );
 
   const rows = await mapInSlices(workouts, (workout, index) => {
     const entries = entriesByWorkout.get(workout.id) ?? [];

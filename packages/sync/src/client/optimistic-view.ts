@@ -50,10 +50,12 @@ export class OptimisticView implements QuerySource, RecordReader {
   findCandidates({ entity, spaceId, filter }: Query): readonly StoredRecord[] | Promise<void> {
     const selector = { entity: entity.name, spaceId, filter };
     if (!this.database.isLoaded(selector)) return this.database.ensureLoaded([selector]);
-    return this.database.replica
-      .listRecords(selector)
+    const confirmedRecords = this.database.replica.listRecords(selector);
+    const pendingRecords = this.overlay.listOwnRecords().filter((record) => record.entity === entity.name);
+    if (pendingRecords.length === 0 && this.leftSpaceIds.size === 0) return confirmedRecords;
+    return confirmedRecords
       .filter((record) => !this.overlay.hasOwnRecord(record))
-      .concat(this.overlay.listOwnRecords())
+      .concat(pendingRecords)
       .filter((record) => !this.leftSpaceIds.has(record.spaceId));
   }
 

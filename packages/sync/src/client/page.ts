@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { compareStrings } from '../collections.ts';
+import { compareStrings, findLastUpTo } from '../collections.ts';
 import type { Entity } from '../entity.ts';
 import { generateId } from '../ids.ts';
 import { BUILT_IN_INDEXES, DELETED_AT_INDEX, getIndexKey, type KeyFilter } from '../query.ts';
@@ -8,6 +8,8 @@ import { parseStoredValue } from './stored-values.ts';
 
 // IndexedDB costs about the same per value whatever its size, so records are stored in pages.
 const MAX_PAGE_SIZE = 256;
+/** With more keys than this, a filter is searched instead of scanned. */
+const MAX_SCANNED_KEY_COUNT = 16;
 
 type KeyRange = readonly [min: string, max: string];
 
@@ -41,6 +43,17 @@ export function createEmptyPage(spaceId: string, entity: string): Page {
   };
 }
 
+// A query for years of sets has thousands of keys, and is checked against each of hundreds of pages.
+const sortedKeysCache = new WeakMap<readonly string[], readonly string[]>();
+
+function hasKeyInRange(keys: readonly string[], [min, max]: KeyRange): boolean {
+  if (keys.length <= MAX_SCANNED_KEY_COUNT) return keys.some((key) => key >= min && key <= max);
+  const sortedKeys = sortedKeysCache.get(keys) ?? [...keys].sort();
+  sortedKeysCache.set(keys, sortedKeys);
+  const key = findLastUpTo(sortedKeys, max, (candidate) => candidate);
+  return key !== undefined && key >= min;
+}
+
 /** False only if no record of the page can match `filter`. */
 export function mayMatch({ keyRanges }: PageHeader, filter: KeyFilter | undefined): boolean {
   const range = filter && keyRanges[filter.index];
@@ -48,9 +61,7 @@ export function mayMatch({ keyRanges }: PageHeader, filter: KeyFilter | undefine
   if (!filter || range === undefined) return true;
   if (range === null) return false;
   const [min, max] = range;
-  return 'keys' in filter
-    ? filter.keys.some((key) => key >= min && key <= max)
-    : filter.from <= max && filter.to >= min;
+  return 'keys' in filter ? hasKeyInRange(filter.keys, range) : filter.from <= max && filter.to >= min;
 }
 
 function computeKeyRange(

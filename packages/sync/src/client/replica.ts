@@ -1,5 +1,5 @@
 import { getParentKey } from '../apply.ts';
-import { compareStrings, getOrInsert, groupBy, splitIntoChunks } from '../collections.ts';
+import { compareStrings, findLastUpTo, getOrInsert, groupBy, splitIntoChunks } from '../collections.ts';
 import type { KeyFilter } from '../query.ts';
 import type { RecordKey, RecordReader, RecordRef, StoredRecord } from '../record.ts';
 import type { Schema } from '../schema.ts';
@@ -32,16 +32,9 @@ function requireRecords({ header, records }: Page): Map<string, StoredRecord> {
   return records;
 }
 
-/** Binary search for the page of `table`, sorted by `firstId`, whose id range covers `id`. */
+/** Returns the page of `table`, sorted by `firstId`, whose id range covers `id`. */
 function findCoveringPage(table: readonly Page[], id: string): Page | undefined {
-  let low = 0;
-  let high = table.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (table[middle]!.header.firstId <= id) low = middle;
-    else high = middle - 1;
-  }
-  return table[low];
+  return findLastUpTo(table, id, (page) => page.header.firstId) ?? table[0];
 }
 
 /**

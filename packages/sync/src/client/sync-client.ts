@@ -11,7 +11,7 @@ import type {
   Unsubscribe,
 } from '../data-store.ts';
 import type { DeletedRecord } from '../deleted-query.ts';
-import type { Entity } from '../entity.ts';
+import type { Entity, Row } from '../entity.ts';
 import type { Operation, Rejection } from '../protocol.ts';
 import type { Query } from '../query.ts';
 import { SyncExchange } from './exchange.ts';
@@ -85,6 +85,10 @@ export class SyncClient implements DataStore {
 
   query<E extends Entity>(query: Query<E>): LiveQuery<E> {
     return this.store.view.queries.createLiveQuery(query);
+  }
+
+  scanRows<E extends Entity>(query: Query<E>): Promise<Iterable<Row<E>>> {
+    return this.store.view.queries.scanRows(query);
   }
 
   queryDeleted(entities: readonly Entity[]): Observable<readonly DeletedRecord[] | undefined> {
