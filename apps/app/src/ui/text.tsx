@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text as PaperText, type TextProps } from 'react-native-paper';
-import { usePalette } from './theme/theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { fonts, usePalette } from './theme/theme';
 
 export type TextTone = 'text' | 'mutedText' | 'accent' | 'warning' | 'error';
 
-/** Paper's text with tabular figures and a colour from the palette. */
+/** Text in one of the theme's variants, with tabular figures and a colour from the palette. */
 export function Text({
   tone = 'text',
   variant = 'bodyMedium',
   style,
   ...props
-}: Omit<TextProps<never>, 'ref'> & { tone?: TextTone }): ReactNode {
+}: TextProps & { tone?: TextTone; variant?: `${keyof typeof fonts}` }): ReactNode {
   const palette = usePalette();
-  return <PaperText variant={variant} style={[styles.text, { color: palette[tone] }, style]} {...props} />;
+  return (
+    <NativeText style={[variantStyles[variant], styles.text, { color: palette[tone] }, style]} {...props} />
+  );
 }
 
-const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'], writingDirection: 'auto' } });
+// Copies, so that the theme's own objects stay inline styles for Paper's components.
+const variantStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(fonts).map(([variant, font]) => [variant, { ...font }])),
+);
+const styles = StyleSheet.create({
+  text: { textAlign: 'left', fontVariant: ['tabular-nums'], writingDirection: 'auto' },
+});

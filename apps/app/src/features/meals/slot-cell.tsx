@@ -34,7 +34,7 @@ function MealTile({ entry, cellLabel, isEaten }: MealTileProps): ReactNode {
       aria-label={[entry.name, cellLabel, eatersLabel].filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
       onAccessibilityAction={swipe?.onDelete}
-      onPress={() => !swipe?.isSwiping() && openMeal(entry)}
+      onPress={() => !swipe?.isSwiping && openMeal(entry)}
       style={[styles.tile, { backgroundColor: isEaten ? palette.accentContainer : palette.panel }]}
     >
       <VStack>

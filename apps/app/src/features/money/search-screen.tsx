@@ -44,7 +44,8 @@ function SearchResults({ budget, query }: { budget: Budget; query: string }): Re
       separators,
     );
   }, [transactions, categories, billRecords, today, separators]);
-  const entries = searchEntries?.(query);
+  // The prompt does not wait for years of history to load.
+  const entries = query === '' ? [] : searchEntries?.(query);
   return (
     <LedgerList
       spaceId={budget.spaceId}

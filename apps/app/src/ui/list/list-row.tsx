@@ -73,7 +73,7 @@ export function ListRow({
 
   function handlePress(): void {
     // Releasing a mouse swipe also fires a press.
-    if (!swipe?.isSwiping()) onPress?.();
+    if (!swipe?.isSwiping) onPress?.();
   }
 
   return (

@@ -1,6 +1,13 @@
-import { createContext, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createContext, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { playSelectionHaptic } from '../haptics';
 import { Icon, type IconName } from '../icon';
 import { HStack } from '../layout';
@@ -8,7 +15,13 @@ import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
+const ACTIVATION_DISTANCE = 10;
 const DELETE_THRESHOLD = 96;
+/** A flick counts for the distance that it would cover in this time. */
+const FLICK_SECONDS = 0.05;
+/** More than the width of any row. */
+const EXIT_DISTANCE = 800;
+const SLIDE_TIMING = { duration: 220 };
 
 interface SwipeRowProps {
   /** "Delete" unless the swipe does something else, such as "Leave". */
@@ -24,10 +37,27 @@ interface SwipeRowProps {
 export const SwipeContext = createContext<{
   label: string;
   onDelete: () => void;
-  isSwiping: () => boolean;
+  isSwiping: boolean;
 } | null>(null);
 
-/** Swiping left calls `onDelete`. If the row is still rendered after that, it slides back. */
+function SwipeAction({ icon, label }: { icon: IconName; label: string | undefined }): ReactNode {
+  const palette = usePalette();
+  return (
+    <HStack aria-hidden gap="sm" style={[styles.action, { backgroundColor: palette.error }]}>
+      <Icon name={icon} color={palette.background} />
+      {label !== undefined && (
+        <Text variant="labelLarge" style={{ color: palette.background }}>
+          {label}
+        </Text>
+      )}
+    </HStack>
+  );
+}
+
+/**
+ * Swiping left calls `onDelete`. If the row is still rendered after that, it slides back.
+ * Gesture Handler's `Swipeable` would mount two gestures and six animated views for every row.
+ */
 export function SwipeRow({
   label = 'Delete',
   icon = 'trash-can-outline',
@@ -36,44 +66,50 @@ export function SwipeRow({
   children,
 }: SwipeRowProps): ReactNode {
   const palette = usePalette();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipingRef = useRef(false);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function handleRelease(): void {
     playSelectionHaptic();
     onDelete();
   }
 
-  function renderAction(): ReactNode {
-    return (
-      <HStack aria-hidden fill gap="sm" style={[styles.action, { backgroundColor: palette.error }]}>
-        <Icon name={icon} color={palette.background} />
-        {!isCompact && (
-          <Text variant="labelLarge" style={{ color: palette.background }}>
-            {label}
-          </Text>
-        )}
-      </HStack>
-    );
-  }
+  const gesture = usePanGesture({
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setIsSwiping, true);
+    },
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      offset.set(Math.min(0, translationX));
+    },
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
+      'worklet';
+      const isDeleting = !canceled && translationX + velocityX * FLICK_SECONDS < -DELETE_THRESHOLD;
+      if (isDeleting) scheduleOnRN(handleRelease);
+      const slideBack = withTiming(0, SLIDE_TIMING, (isFinished) => {
+        'worklet';
+        if (isFinished) scheduleOnRN(setIsSwiping, false);
+      });
+      offset.set(isDeleting ? withSequence(withTiming(-EXIT_DISTANCE, SLIDE_TIMING), slideBack) : slideBack);
+    },
+  });
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      rightThreshold={DELETE_THRESHOLD}
-      overshootRight={false}
-      renderRightActions={renderAction}
-      childrenContainerStyle={{ backgroundColor: palette.background }}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableWillOpen={handleRelease}
-      onSwipeableOpen={() => swipeableRef.current?.close()}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
-    >
-      <SwipeContext value={{ label, onDelete, isSwiping: () => isSwipingRef.current }}>
-        {children}
-      </SwipeContext>
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.clip}>
+        {isSwiping && <SwipeAction icon={icon} label={isCompact ? undefined : label} />}
+        <Animated.View style={[{ backgroundColor: palette.background }, slideStyle]}>
+          <SwipeContext value={{ label, onDelete, isSwiping }}>{children}</SwipeContext>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ action: { justifyContent: 'flex-end', paddingHorizontal: spacing.xl } });
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  action: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', paddingHorizontal: spacing.xl },
+});

@@ -15,7 +15,7 @@ export interface AppTheme extends MD3Theme {
   readonly palette: Palette;
 }
 
-const fonts = configureFonts({
+export const fonts = configureFonts({
   config: {
     displaySmall: { fontWeight: '700', letterSpacing: -0.8 },
     headlineMedium: { fontWeight: '700', letterSpacing: -0.5 },
