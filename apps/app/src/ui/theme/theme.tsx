@@ -1,6 +1,5 @@
 import { getOrInsert } from '@all-one/sync';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -10,6 +9,7 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import { ACCENTS, buildPalette, type AccentName, type ColorScheme, type Palette } from './palette';
+import { useColorScheme } from './use-color-scheme';
 
 export interface AppTheme extends MD3Theme {
   readonly palette: Palette;
@@ -84,7 +84,7 @@ const themeCache = new Map<string, AppTheme>();
 
 /** The theme for a module's accent, in the system's colour scheme. */
 export function useAccentTheme(accentName: AccentName): AppTheme {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useColorScheme();
   return getOrInsert(themeCache, `${scheme}/${accentName}`, () => buildTheme(scheme, accentName));
 }
 
