@@ -2,6 +2,13 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fonts, usePalette } from './theme/theme';
 
+/** Text that is large already grows less, as in the systems' own type scales, so that a figure keeps to one line. */
+const MAX_FONT_SCALES: Readonly<Record<string, number>> = {
+  displaySmall: 1.4,
+  headlineMedium: 1.5,
+  headlineSmall: 1.6,
+};
+
 export type TextTone = 'text' | 'mutedText' | 'accent' | 'warning' | 'error';
 
 /** Text in one of the theme's variants, with tabular figures and a colour from the palette. */
@@ -13,7 +20,11 @@ export function Text({
 }: TextProps & { tone?: TextTone; variant?: `${keyof typeof fonts}` }): ReactNode {
   const palette = usePalette();
   return (
-    <NativeText style={[variantStyles[variant], styles.text, { color: palette[tone] }, style]} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[variantStyles[variant], styles.text, { color: palette[tone] }, style]}
+      {...props}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useIsLargeText } from '../font-scale';
 import { HStack, VStack } from '../layout';
 import { CheckIcon } from '../selection-controls';
 import { Text, type TextTone } from '../text';
@@ -44,6 +45,20 @@ export function ListRow({
     accessibilityActions: swipe ? [{ name: 'delete', label: swipe.label }] : undefined,
     onAccessibilityAction: swipe?.onDelete,
   };
+  // With large text, an amount moves under the title instead of breaking its words.
+  const wrapsTrailing = useIsLargeText() && Boolean(trailing);
+  const texts = (
+    <VStack fill={!wrapsTrailing} style={wrapsTrailing && styles.wideTexts}>
+      <Text
+        variant="bodyLarge"
+        tone={isCompleted ? 'mutedText' : tone}
+        style={isCompleted && styles.completed}
+      >
+        {title}
+      </Text>
+      {typeof subtitle === 'string' ? subtitle !== '' && <Text tone="mutedText">{subtitle}</Text> : subtitle}
+    </VStack>
+  );
   const content = (
     <HStack
       gap="md"
@@ -54,19 +69,17 @@ export function ListRow({
       ]}
     >
       {leading}
-      <VStack fill>
-        <Text
-          variant="bodyLarge"
-          tone={isCompleted ? 'mutedText' : tone}
-          style={isCompleted && styles.completed}
-        >
-          {title}
-        </Text>
-        {typeof subtitle === 'string'
-          ? subtitle !== '' && <Text tone="mutedText">{subtitle}</Text>
-          : subtitle}
-      </VStack>
-      {trailing}
+      {wrapsTrailing ? (
+        <HStack fill wrap style={styles.wrapped}>
+          {texts}
+          {trailing}
+        </HStack>
+      ) : (
+        <>
+          {texts}
+          {trailing}
+        </>
+      )}
       {selection && <CheckIcon isChecked={selection.isSelected} />}
     </HStack>
   );
@@ -102,6 +115,8 @@ export function ListRow({
 const styles = StyleSheet.create({
   main: { flex: 1, minWidth: 0 },
   content: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  wrapped: { columnGap: spacing.md },
+  wideTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   afterControl: { paddingLeft: spacing.xs },
   beforeControl: { paddingRight: spacing.xs },
   startControl: { paddingLeft: spacing.sm },
