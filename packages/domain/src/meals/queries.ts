@@ -29,7 +29,7 @@ export function selectMeals(range: Partial<DateRange>): Query<typeof mealEntryEn
 }
 
 /** Empty values count as 0. */
-export function sumNutrition(entries: readonly MealEntry[]): NutritionTotals {
+function sumNutrition(entries: readonly MealEntry[]): NutritionTotals {
   return {
     kcal: entries.reduce((total, { kcal }) => total + (kcal ?? 0), 0),
     proteinG: entries.reduce((total, { proteinG }) => total + (proteinG ?? 0), 0),
