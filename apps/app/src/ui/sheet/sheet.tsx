@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { IconButton } from '../buttons';
 import { useBottomInset } from '../keyboard';
@@ -8,6 +8,8 @@ import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 import { FocusScope } from './focus-scope';
+
+const MAX_WIDTH = 560;
 
 export interface SheetProps {
   readonly title: string;
@@ -34,6 +36,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const palette = usePalette();
   const bottomInset = useBottomInset();
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH);
   // On a phone, pressing the button that opens a sheet leaves the focus in the field behind it.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -50,7 +53,7 @@ export function Sheet({
           style={styles.overlay}
           contentContainerStyle={[
             styles.sheet,
-            { backgroundColor: palette.sheet, paddingBottom: bottomInset + spacing.md },
+            { width, backgroundColor: palette.sheet, paddingBottom: bottomInset + spacing.md },
           ]}
         >
           <HStack style={styles.header}>
@@ -80,11 +83,11 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'flex-end', marginBottom: 0 },
+  overlay: { top: '8%', justifyContent: 'flex-end', marginBottom: 0 },
+  // On iOS, Paper gives `width` and `flexShrink` to an outer view, and maximum sizes to an inner one.
   sheet: {
-    width: '100%',
-    maxWidth: 560,
-    maxHeight: '92%',
+    flexShrink: 1,
+    maxHeight: '100%',
     alignSelf: 'center',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
