@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { AccessibilityInfo, AppState, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useSession } from '../../services';
@@ -40,6 +40,10 @@ export function useMutations(): Pick<
 }
 
 function MessageBar({ text, action, onDismiss }: SnackbarMessage & { onDismiss: () => void }): ReactNode {
+  // Paper relies on a live region, which iOS does not have.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
   return (
     <Snackbar
       visible
