@@ -52,7 +52,11 @@ function EditEventForm({ series, choices }: { series: StoredSeries; choices: Cal
   });
 
   return (
-    <FormScreen title="Event" form={form} onRequestDelete={() => deleteOccurrence({ event, occurrenceDate })}>
+    <FormScreen
+      title="Edit event"
+      form={form}
+      onRequestDelete={() => deleteOccurrence({ event, occurrenceDate })}
+    >
       <TextField form={form} name="title" label="Title" />
       <EventFields
         form={form}
