@@ -1,7 +1,6 @@
-import { addDays, listDates } from '@all-one/domain/common';
+import { addDays, listDates, getWeekRange } from '@all-one/domain/common';
 import {
   createDefaultPlan,
-  getMealWeek,
   MEAL_SLOTS,
   mealEntryEntity,
   savedMealEntity,
@@ -61,7 +60,7 @@ const FILL_PERCENTAGES: Readonly<Record<MealSlot, number>> = {
 
 export const buildMealsSample: SampleBuilder = ({ context, today, dayCount, random }) => {
   const plan = createDefaultPlan(context);
-  const entries = listDates({ from: addDays(today, -dayCount), to: getMealWeek(today).to }).flatMap((date) =>
+  const entries = listDates({ from: addDays(today, -dayCount), to: getWeekRange(today).to }).flatMap((date) =>
     MEAL_SLOTS.filter((slot) => date === today || random.pickInteger(1, 100) <= FILL_PERCENTAGES[slot]).map(
       (slot) =>
         createRecord(

@@ -19,8 +19,11 @@ function buildStorageState(origin, { id, displayName, handle, email, token }) {
 
 /** Cuts or restores the page's TCP connections, and tells the browser that its radio did the same. */
 export async function setOffline(page, isOffline) {
-  // Like a user's, this browser has been online long enough to cache the app.
-  if (isOffline) await page.waitForFunction(() => navigator.serviceWorker.controller);
+  if (isOffline) {
+    // Like a user's, this browser has been online long enough to download the account and cache the app.
+    await page.getByRole('main').first().waitFor();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
   setServerReachable(page, !isOffline);
   await page.context().setOffline(isOffline);
 }

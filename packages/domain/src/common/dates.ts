@@ -57,6 +57,12 @@ export function getWeekStart(date: string): string {
   return addDays(date, -getWeekdayIndex(date));
 }
 
+/** Monday to Sunday of the week that contains `date`. */
+export function getWeekRange(date: string): DateRange {
+  const from = getWeekStart(date);
+  return { from, to: addDays(from, 6) };
+}
+
 export function listDates({ from, to }: DateRange): string[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 }

@@ -1,3 +1,4 @@
+import { getWeekRange } from '../common/index.ts';
 import { deleteRecord } from '@all-one/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { MONDAY, planMeal } from '../../../../test/support/meal-records.ts';
@@ -8,7 +9,6 @@ import {
   applySuggestion,
   copyMeals,
   findLink,
-  getMealWeek,
   listKnownMeals,
   mealEntryEntity,
   mealPlanEntity,
@@ -27,7 +27,7 @@ beforeEach(async () => void (account = await createMemoryAccount()));
 const readEntries = () => account.readAll(mealEntryEntity);
 
 function readWeek(date = MONDAY) {
-  const week = getMealWeek(date);
+  const week = getWeekRange(date);
   return summarizeMealDays(account.readQuery(selectMeals(week)), week, account.context.userId);
 }
 
@@ -60,8 +60,8 @@ describe('totals', () => {
     await planMeal(account, { date: '2026-12-31', kcal: 500 });
     await planMeal(account, { date: '2027-01-03', kcal: 700 });
     expect(readWeek('2027-01-03').map(({ totals }) => totals.kcal)).toEqual([0, 0, 0, 500, 0, 0, 700]);
-    expect(getMealWeek('2027-01-03').from).toBe('2026-12-28');
-    expect(getMealWeek('2027-01-04').from).toBe('2027-01-04');
+    expect(getWeekRange('2027-01-03').from).toBe('2026-12-28');
+    expect(getWeekRange('2027-01-04').from).toBe('2027-01-04');
   });
 });
 

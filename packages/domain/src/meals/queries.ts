@@ -1,5 +1,5 @@
 import { groupBy, selectRange, type Query } from '@all-one/sync';
-import { addDays, getWeekStart, listDates, type DateRange } from '../common/index.ts';
+import { listDates, type DateRange } from '../common/index.ts';
 import { MEAL_SLOTS, mealEntryEntity, type MealEntry, type MealSlot } from './entities.ts';
 
 export interface NutritionTotals {
@@ -15,12 +15,6 @@ export interface MealDay {
   readonly eatenEntries: readonly MealEntry[];
   /** The sum over `eatenEntries`. */
   readonly totals: NutritionTotals;
-}
-
-/** Monday to Sunday of the week that contains `date`. */
-export function getMealWeek(date: string): DateRange {
-  const from = getWeekStart(date);
-  return { from, to: addDays(from, 6) };
 }
 
 /** Entries in every plan that the user can see. */

@@ -66,7 +66,7 @@ export class OptimisticView implements QuerySource, RecordReader {
 
   /** Lays one more transaction on top, or throws a `RejectionError`. */
   pushTransaction(draft: DraftTransaction): void {
-    for (const operation of draft.operations) this.assertRoomForMember(operation);
+    for (const operation of draft.operations) this.assertMemberLimit(operation);
     const leftSpaceCount = this.leftSpaceIds.size;
     const changedRecords = this.applyDraft(draft);
     if (this.leftSpaceIds.size === leftSpaceCount) this.queries.publishChanges(changedRecords);
@@ -114,7 +114,7 @@ export class OptimisticView implements QuerySource, RecordReader {
     return true;
   }
 
-  private assertRoomForMember(operation: Operation): void {
+  private assertMemberLimit(operation: Operation): void {
     if (operation.entity !== memberEntity.name || !isCreateOperation(operation)) return;
     const { entity, spaceId } = operation;
     const pendingChange = this.listPendingRecords()

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { AccentProvider, Chip, HStack, Text, VStack } from '../../ui';
 import { MODULE_APPEARANCES } from '../../ui/modules';
 
-const INVITATIONS: Readonly<Record<ModuleName, string>> = {
+const SHORTCUT_LABELS: Partial<Record<ModuleName, string>> = {
   plan: 'Add a task',
   calendar: 'Open the calendar',
-  money: 'Record spending',
   fitness: 'Log a workout',
   meals: 'Plan meals',
   shopping: 'Make a list',
@@ -37,7 +36,7 @@ export function FirstSteps({
         {modules.map((module) => (
           <AccentProvider key={module} accent={module}>
             <Chip
-              label={INVITATIONS[module]}
+              label={SHORTCUT_LABELS[module] ?? MODULE_APPEARANCES[module].label}
               icon={MODULE_APPEARANCES[module].icon}
               onPress={() => router.navigate(`/${module}`)}
             />

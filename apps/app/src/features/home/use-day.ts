@@ -44,13 +44,13 @@ export function useDay(): Day | undefined {
 
 /** A module with nothing for today has a shortcut instead of an empty card. */
 export function hasCard(day: Day, module: ModuleName): boolean {
-  return {
+  const cardsByModule: Partial<Record<ModuleName, boolean>> = {
     calendar: day.occurrences.length > 0,
     plan: day.dueEntries.length > 0,
     meals: day.meals.eatenEntries.length > 0,
     fitness: day.plannedWorkouts.length > 0 || day.lastWorkout !== null,
     shopping: Boolean(day.shopping?.items.length),
     money: true,
-    watch: false,
-  }[module];
+  };
+  return cardsByModule[module] ?? false;
 }

@@ -1,5 +1,5 @@
-import { formatCount } from '@all-one/domain/common';
-import { gatherIngredients, getMealWeek, listDatesToShopFor, type MealDay } from '@all-one/domain/meals';
+import { formatCount, getWeekRange } from '@all-one/domain/common';
+import { gatherIngredients, listDatesToShopFor, type MealDay } from '@all-one/domain/meals';
 import {
   addIngredients,
   DEFAULT_LIST_NAME,
@@ -155,7 +155,7 @@ export function IngredientsScreen(): ReactNode {
   const today = useToday();
   const date = useDateParam();
   const { scope, spaceId } = useLocalSearchParams();
-  const days = useMealDays(getMealWeek(date))?.map((day) => ({
+  const days = useMealDays(getWeekRange(date))?.map((day) => ({
     ...day,
     entries: day.entries.filter((entry) => !spaceId || entry.spaceId === spaceId),
   }));

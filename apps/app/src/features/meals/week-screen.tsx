@@ -1,7 +1,6 @@
-import { addDays, setLastUsed, type DateRange } from '@all-one/domain/common';
+import { addDays, setLastUsed, type DateRange, getWeekRange } from '@all-one/domain/common';
 import {
   findFreeSlot,
-  getMealWeek,
   mealPlanEntity,
   repeatWeek,
   selectMeals,
@@ -29,7 +28,7 @@ function EmptyWeekNotice({
 }): ReactNode {
   const context = useCommandContext();
   const storeCopies = useStoreCopies();
-  const previousEntries = useQuery(selectMeals(getMealWeek(addDays(week.from, -7))))?.filter(isShown);
+  const previousEntries = useQuery(selectMeals(getWeekRange(addDays(week.from, -7))))?.filter(isShown);
   if (!previousEntries) return null;
   const repeatAction = {
     label: 'Repeat last week',
@@ -50,7 +49,7 @@ function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan 
   const context = useCommandContext();
   const { transact } = useMutations();
   const today = useToday();
-  const week = getMealWeek(useDateParam());
+  const week = getWeekRange(useDateParam());
   const sharingLabel = useSharingLabel(plan?.spaceId);
   const planOptions = useShareableItemOptions(plans);
   const [showsAllPlans, setShowsAllPlans] = useState(true);

@@ -1,5 +1,4 @@
-import { dateType } from '@all-one/domain/common';
-import { getMealWeek } from '@all-one/domain/meals';
+import { dateType, getWeekRange } from '@all-one/domain/common';
 import type { ModuleName } from '@all-one/domain/modules';
 import { shiftWeek } from '@all-one/domain/week';
 import type { ComponentType, ReactNode } from 'react';
@@ -23,7 +22,7 @@ const CARDS: readonly [ModuleName, ComponentType<WeekCardProps>][] = [
 
 export function YourWeekScreen(): ReactNode {
   const today = useToday();
-  const week = getMealWeek(useValidParam('date', dateType) ?? today);
+  const week = getWeekRange(useValidParam('date', dateType) ?? today);
   const previousWeek = shiftWeek(week, -1);
   const modules = useVisibleModules();
   const cards = modules && CARDS.filter(([module]) => modules.includes(module));

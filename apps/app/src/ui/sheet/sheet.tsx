@@ -18,8 +18,6 @@ export interface SheetProps {
   readonly padded?: boolean;
   /** Stops a stray tap outside the sheet from dismissing it. */
   readonly hasUnsavedInput?: boolean;
-  /** Handles Android's Back and VoiceOver's escape gesture. Defaults to `onDismiss`. */
-  readonly onSystemBack?: () => void;
   readonly footer?: ReactNode;
   readonly children?: ReactNode;
 }
@@ -30,7 +28,6 @@ export function Sheet({
   onDismiss,
   padded,
   hasUnsavedInput,
-  onSystemBack,
   footer,
   children,
 }: SheetProps): ReactNode {
@@ -48,7 +45,7 @@ export function Sheet({
           visible
           dismissable={!hasUnsavedInput}
           dismissableBackButton
-          onDismiss={onSystemBack ?? onDismiss}
+          onDismiss={onDismiss}
           overlayAccessibilityLabel="Dismiss"
           style={styles.overlay}
           contentContainerStyle={[
