@@ -75,7 +75,7 @@ function buildRows(context) {
       createNamed(buildPath('/plan/item', project[2]), 'Pack books', planStepEntity, { order }, project[2]),
       calendar,
       createNamed(
-        '/calendar',
+        '/calendar?view=agenda',
         'Dentist',
         eventEntity,
         { timing: { startDate: TODAY, endDate: TODAY, time: null } },

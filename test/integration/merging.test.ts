@@ -61,6 +61,18 @@ test('a clock a year fast does not block later edits', async () => {
   await expectOnBothDevices([{ note: '3' }]);
 });
 
+test('a clock that goes from a year fast to a year slow needs no reset', async () => {
+  deviceB.clockOffsetMs = MS_PER_YEAR;
+  await setNote(deviceB, '2');
+  await syncInOrder(deviceB, deviceA);
+  await setNote(deviceA, '3');
+  await syncInOrder(deviceA, deviceB);
+  deviceB.clockOffsetMs = -MS_PER_YEAR;
+  await setNote(deviceB, '4');
+  await syncInOrder(deviceB, deviceA);
+  await expectOnBothDevices([{ note: '4' }]);
+});
+
 test('an edit made on a clock a year slow beats the value that it replaced', async () => {
   await setNote(deviceA, '3');
   await syncInOrder(deviceA, deviceB);

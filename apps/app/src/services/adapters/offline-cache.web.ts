@@ -20,7 +20,11 @@ export function enableOfflineStart(): void {
   // The service worker is generated from the production export.
   if (__DEV__ || !navigator.serviceWorker) return;
   void navigator.locks.request(OPEN_TAB_LOCK_NAME, { mode: 'shared' }, () => new Promise(() => {}));
-  void navigator.serviceWorker.register('/service-worker.js').then(activateWaitingRelease);
+  // Registration fails on a lost connection or by the browser's policy. The next launch repeats it.
+  navigator.serviceWorker
+    .register('/service-worker.js')
+    .then(activateWaitingRelease)
+    .catch(() => {});
   document.addEventListener('visibilitychange', checkForRelease);
   setInterval(checkForRelease, UPDATE_CHECK_INTERVAL_MS);
 }
