@@ -81,7 +81,7 @@ test('reloading during the undo period commits the delete', async ({ page, devic
   await seedSpending(device, { note: 'Lunch' });
   await page.goto('/money');
   await swipeRow(getRow(page, 'Lunch'));
-  await getButton(page, 'Undo').tap({ trial: true });
+  await getButton(page, 'Undo').hover({ trial: true });
   await page.reload();
   await expect.poll(() => device.readAll(transactionEntity)).toEqual([]);
 });

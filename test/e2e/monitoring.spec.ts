@@ -100,7 +100,7 @@ test('crashes and slow screens are reported with the user id and no typed text',
 
   await openTab(page, 'Money');
   const moneyScreen = page.getByRole('main').filter({ hasText: 'Add transaction' });
-  await getButton(moneyScreen, 'Previous month').tap({ trial: true });
+  await getButton(moneyScreen, 'Previous month').hover({ trial: true });
   await breakNumberFormatting(page, `Cannot format ${user.email}\n    at ${MARKER} (${MARKER}.js:1:1)`);
   await tapButton(moneyScreen, 'Previous month');
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();

@@ -106,7 +106,7 @@ test('pasted lines become items, in aisles that can be corrected and reordered',
 
 test('ticked items stay in place until the ticking pauses', async ({ page, device, startTime }) => {
   await openList(page, (await addItems(device, 'apples, pears, plums')).list);
-  await getCheckbox(page, 'Plums').tap({ trial: true });
+  await getCheckbox(page, 'Plums').hover({ trial: true });
   await page.clock.pauseAt(Date.parse(startTime) + 120_000);
   const initialTop = await getTop(getCheckbox(page, 'Plums'));
   for (const name of ['Apples', 'Pears']) {

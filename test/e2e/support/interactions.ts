@@ -61,7 +61,8 @@ export async function dragTouch(page, from, to, { holdMs = 0, framesPerStep = 0 
 
 /** Waits until the element is stable and on top, then returns its centre. */
 export async function getCenter(locator) {
-  await locator.tap({ trial: true });
+  // Not a trial tap: that sends a real touch, whose click can arrive after Playwright stops blocking it.
+  await locator.hover({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
