@@ -1,21 +1,30 @@
+import type { Profile } from '@all-one/domain/social';
 import { createProfile } from '@all-one/server/accounts/create-profile';
+import type { Services } from '@all-one/server/services';
 import { generateId } from '@all-one/sync';
 import { makeSignature } from 'better-auth/crypto';
 
-export const REGIONAL_DEFAULTS = { currency: 'GBP', weightUnit: 'kg', distanceUnit: 'km' };
+export const REGIONAL_DEFAULTS = { currency: 'GBP', weightUnit: 'kg', distanceUnit: 'km' } as const;
 
-export async function insertAccount(services, { id, email, handle, displayName }) {
-  await services.database.insertInto('user').values({ id, email, name: '', emailVerified: true }).execute();
+export async function insertAccount(
+  services: Services,
+  { id, email, handle, displayName }: Profile & { email: string },
+) {
+  const userRow = { id, email, name: '', emailVerified: true, createdAt: new Date() };
+  await services.database.insertInto('user').values(userRow).execute();
   await createProfile(services, id, { handle, displayName, ...REGIONAL_DEFAULTS });
 }
 
-export async function insertSession({ auth, settings }, userId) {
+export async function insertSession({ auth, settings }: Services, userId: string) {
   const { token } = await (await auth.$context).internalAdapter.createSession(userId);
   return `${token}.${await makeSignature(token, settings.authSecret)}`;
 }
 
 /** `signUpUser` without the mail and the password, which take most of its time. */
-export async function insertUser({ services, url }, displayName = 'User A') {
+export async function insertUser(
+  { services, url }: { services: Services; url: string },
+  displayName = 'User A',
+) {
   const id = generateId();
   const user = { id, displayName, handle: `user_${id}`, email: `${id}@example.com` };
   await insertAccount(services, user);
