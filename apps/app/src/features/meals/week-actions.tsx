@@ -34,10 +34,7 @@ function RepeatWeekSheet({ week, entries, onDismiss }: WeekProps & { onDismiss: 
       title="Repeat this week"
       onDismiss={onDismiss}
       actions={REPEAT_WEEK_COUNTS.map((weekCount) => ({
-        label:
-          weekCount === 1
-            ? 'Next week'
-            : `The next ${formatCount(weekCount, 'week')}`,
+        label: weekCount === 1 ? 'Next week' : `The next ${formatCount(weekCount, 'week')}`,
         onPress: () => storeCopies(repeatWeek(context, entries, weekCount, laterEntries)),
       }))}
     />
