@@ -1,3 +1,4 @@
+import { addPlanItem } from '@all-one/domain/plan';
 import { buildAllDayTiming, savedEventEntity } from '@all-one/domain/calendar';
 import { PRESET_RULES } from '@all-one/domain/recurrence';
 import { createRecord } from '@all-one/sync';
@@ -210,5 +211,14 @@ test('a change of zone moves timed events and keeps all-day ones, without a rest
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(getRow(page, 'Class')).toContainText(times);
     await expect(getRow(page, 'Birthday')).toContainText('All day');
+  }
+});
+
+test("every view shows a layer's item", async ({ page, device }) => {
+  await device.transact(addPlanItem(device.context, { title: 'Essay', date: '2027-01-13' }, '2027-01-13'));
+  await device.sync();
+  for (const view of ['month', 'week', 'day', 'agenda']) {
+    await page.goto(`/calendar?view=${view}`);
+    await expect(page.getByText('Essay').filter({ visible: true }).first(), view).toBeVisible();
   }
 });

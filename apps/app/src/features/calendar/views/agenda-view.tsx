@@ -16,16 +16,18 @@ function AgendaList({ date, addAction }: ViewProps): ReactNode {
   const range = { from: date, to: addDays(date, dayCount) };
   const loadedItems = useCalendarItems(range);
   // The earlier rows stay while a longer range loads, so that the list keeps its scroll position.
-  const [items, setItems] = useState(loadedItems);
-  if (loadedItems && loadedItems !== items) setItems(loadedItems);
+  const [earlierItems, setEarlierItems] = useState<typeof loadedItems>();
+  const items = loadedItems ?? earlierItems;
+
+  function extendRange(): void {
+    setEarlierItems(items);
+    setDayCount(dayCount + Math.min(2 * dayCount, MAX_EXTENSION_DAYS));
+  }
 
   const footer = (
     <VStack style={styles.footer}>
       <Text tone="mutedText">{`Shown up to ${formatDate(range.to, 'medium')}`}</Text>
-      <Button
-        label="Show more"
-        onPress={() => setDayCount(dayCount + Math.min(2 * dayCount, MAX_EXTENSION_DAYS))}
-      />
+      <Button label="Show more" onPress={extendRange} />
     </VStack>
   );
   return (
