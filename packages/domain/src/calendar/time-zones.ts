@@ -1,6 +1,7 @@
+import { MS_PER_DAY } from '../common/dates.ts';
 import { getOrInsert } from '@all-one/sync';
 import { readZoneOffsetMs } from '../common/zone-offset.ts';
-import { MS_PER_DAY, MS_PER_MINUTE } from './wall-time.ts';
+import { MS_PER_MINUTE } from './wall-time.ts';
 
 // Asking Intl for an offset is too slow to do for each occurrence without a JIT.
 // These conversions ask once for each zone and day.

@@ -16,7 +16,7 @@ export interface LocalTime {
   readonly time: string;
 }
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 // Day arithmetic uses UTC instants: it is exact there, and far cheaper than the Temporal polyfill.
 export function convertDateToUtcMs(date: string): number {

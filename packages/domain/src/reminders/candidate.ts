@@ -1,5 +1,6 @@
+import { MS_PER_DAY } from '../common/dates.ts';
 import { convertWallToEpochMs } from '../calendar/time-zones.ts';
-import { convertToWallMs, MS_PER_DAY } from '../calendar/wall-time.ts';
+import { convertToWallMs } from '../calendar/wall-time.ts';
 import { ALL_DAY_REMINDER_TIME, countLeadDays } from './leads.ts';
 
 /** An event's or a deadline's reminder, before the soonest are chosen and given their text. */

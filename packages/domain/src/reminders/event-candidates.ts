@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../common/dates.ts';
 import { groupBy } from '@all-one/sync';
 import { dequal } from 'dequal/lite';
 import {
@@ -5,7 +6,6 @@ import {
   convertToWallTime,
   isCalendarHidden,
   listOccurrences,
-  MS_PER_DAY,
   MS_PER_MINUTE,
   type Calendar,
   type CalendarEvent,

@@ -1,7 +1,7 @@
 import { compareStrings } from '@all-one/sync';
 import { convertEpochToWallMs } from '../calendar/time-zones.ts';
-import { convertToWallTime, MS_PER_DAY } from '../calendar/wall-time.ts';
-import { countDaysBetween } from '../common/index.ts';
+import { convertToWallTime } from '../calendar/wall-time.ts';
+import { countDaysBetween, MS_PER_DAY } from '../common/index.ts';
 import type { Workout } from '../fitness/entities.ts';
 import { getRestAlert } from '../fitness/rest.ts';
 import { buildRecordPath } from '../notifications/index.ts';

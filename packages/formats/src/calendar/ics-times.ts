@@ -3,11 +3,10 @@ import {
   convertToWallMs,
   convertToWallTime,
   convertWallToEpochMs,
-  MS_PER_DAY,
   MS_PER_MINUTE,
   type EventTiming,
 } from '@all-one/domain/calendar';
-import { isValidDate } from '@all-one/domain/common';
+import { isValidDate, MS_PER_DAY } from '@all-one/domain/common';
 import ICAL from 'ical.js';
 import { ImportError, quoteValue } from '../import-error.ts';
 import type { ZoneResolver } from './ics-zones.ts';

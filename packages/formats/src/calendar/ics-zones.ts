@@ -1,9 +1,5 @@
-import {
-  convertWallToEpochMs,
-  isSupportedTimeZone,
-  MS_PER_DAY,
-  timeZoneType,
-} from '@all-one/domain/calendar';
+import { MS_PER_DAY } from '@all-one/domain/common';
+import { convertWallToEpochMs, isSupportedTimeZone, timeZoneType } from '@all-one/domain/calendar';
 import { getOrInsert } from '@all-one/sync';
 import ICAL from 'ical.js';
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';

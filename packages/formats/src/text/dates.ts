@@ -1,5 +1,5 @@
-import { convertToWallTime, MS_PER_DAY } from '@all-one/domain/calendar';
-import { normalizeText } from '@all-one/domain/common';
+import { convertToWallTime } from '@all-one/domain/calendar';
+import { normalizeText, MS_PER_DAY } from '@all-one/domain/common';
 import { createTermPattern } from './words.ts';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;

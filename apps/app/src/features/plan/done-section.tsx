@@ -1,11 +1,10 @@
+import { MS_PER_DAY } from '@all-one/domain/common';
 import { sortByCompletion, type PlanEntry } from '@all-one/domain/plan';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Button, HStack, Icon, MIN_TOUCH_SIZE, spacing, Text } from '../../ui';
 import { useItemEntries } from '../../ui/plan/use-plan-entries';
-
-const MS_PER_DAY = 86_400_000;
 
 interface DonePeriod {
   readonly dayCount: number;
