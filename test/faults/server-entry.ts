@@ -1,8 +1,10 @@
 // The program that `ServerProcess` runs.
+import { reportProcessFailures } from '@all-one/server/monitoring/report-failures';
 import { startLocalServer } from '../../dev/local-server.ts';
 import { insertUser } from '../support/insert-user.ts';
 
 const server = await startLocalServer({ environment: JSON.parse(process.env.SERVER_ENVIRONMENT) });
+reportProcessFailures(server.services);
 
 function measureMemory() {
   globalThis.gc();

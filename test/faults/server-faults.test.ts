@@ -1,6 +1,7 @@
 import { budgetEntity } from '@all-one/domain/money';
 import { createRecord } from '@all-one/sync';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import pg from 'pg';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database.ts';
 import { startNetworkLink } from '../e2e/support/network-link.ts';
 import { generateDatabaseUrl, runSqlScript } from '../support/database-dumps.ts';
@@ -79,14 +80,29 @@ test('on SIGTERM a server exits with code 0, and no edit is lost', async () => {
   await load.expectEveryEditOnEveryDevice();
 });
 
-test('both servers outlive the loss of every database connection, and no edit is lost', async () => {
+async function interruptDatabase() {
   databaseLink.setCut(true);
   await waitUntil(
     () => devices.every((device) => device.getStatus().connection === 'offline'),
     'every device is offline',
   );
   databaseLink.setCut(false);
+}
+
+test('no edit is lost with the loss of every database connection', async () => {
+  await interruptDatabase();
   await load.expectEveryEditOnEveryDevice();
+});
+
+test('both servers outlive the loss of the database in the middle of a job', async () => {
+  const lockHolder = new pg.Client(databaseUrl);
+  await lockHolder.connect();
+  onTestFinished(() => lockHolder.end());
+  // Only push jobs read this table.
+  await lockHolder.query('begin; lock table push_tokens');
+  const selectWaiters = "select from pg_locks where relation = 'push_tokens'::regclass and not granted";
+  await waitUntil(async () => (await lockHolder.query(selectWaiters)).rowCount > 0, 'a job is running');
+  await interruptDatabase();
   expect(servers.map((server) => server.isRunning)).toEqual([true, true]);
 });
 

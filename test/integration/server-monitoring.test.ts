@@ -57,9 +57,22 @@ test('an error that is logged without a text does not show its message', () => {
   expect(logLines.at(-1)).not.toContain(MARKER);
 });
 
-test('an unhandled rejection is reported, and ends the process without printing its message', async () => {
-  const script = fileURLToPath(new URL('../support/crashing-process.ts', import.meta.url));
-  const run = promisify(execFile)(process.execPath, [script, server.sentryReceiver.dsn, MARKER]);
-  await expect(run).rejects.toMatchObject({ code: 1, stderr: expect.not.stringContaining(MARKER) });
+function runFailingProcess(failureKind) {
+  const script = fileURLToPath(new URL('../support/failing-process.ts', import.meta.url));
+  return promisify(execFile)(process.execPath, [script, server.sentryReceiver.dsn, failureKind, MARKER]);
+}
+
+test('an uncaught exception is reported, and ends the process without printing its message', async () => {
+  await expect(runFailingProcess('exception')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.not.stringContaining(MARKER),
+  });
   expect(server.sentryReceiver.listEvents().at(-1).exception.values).toMatchObject([{ type: 'SyntaxError' }]);
+});
+
+test('an unhandled rejection is reported, and does not end the process', async () => {
+  await expect(runFailingProcess('rejection')).resolves.toMatchObject({
+    stderr: expect.not.stringContaining(MARKER),
+  });
+  expect(server.sentryReceiver.listEvents().at(-1).exception.values).toMatchObject([{ type: 'RangeError' }]);
 });

@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 import { createDatabase, createPool } from '@all-one/server/db/database';
 import { migrateDatabase } from '@all-one/server/db/migrate';
-import { runMigrations } from 'graphile-worker';
+
 import { createDatabaseIfMissing, dropDatabase, exitUnlessDatabaseAvailable } from '../../dev/database.ts';
 import { generateDatabaseUrl } from '../support/database-dumps.ts';
 import { installMutation } from './mutations.ts';
@@ -47,12 +47,11 @@ const databaseUrl = new URL(generateDatabaseUrl());
 // No database crash is simulated, so waiting for the disk would only cost time.
 databaseUrl.searchParams.set('options', '-c synchronous_commit=off');
 await createDatabaseIfMissing(databaseUrl.href);
-const database = createDatabase(createPool(databaseUrl.href, console.error));
+const pool = createPool(databaseUrl.href, console.error);
 try {
-  await migrateDatabase(database);
-  await runMigrations({ connectionString: databaseUrl.href });
-  await runSeeds(database);
+  await migrateDatabase(pool);
+  await runSeeds(createDatabase(pool));
 } finally {
-  await database.destroy();
+  await pool.end();
   await dropDatabase(databaseUrl.href);
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createSmtpMailSender } from './mail/mail-sender.ts';
-import { reportProcessCrashes } from './monitoring/report-failures.ts';
+import { reportProcessFailures } from './monitoring/report-failures.ts';
 import { stopOnSignal } from './operations/stop-on-signal.ts';
 import { createPushClient } from './push/push-client.ts';
 import { startServer } from './server.ts';
@@ -19,7 +19,7 @@ try {
     { mailSender: createSmtpMailSender(settings), pushClient: createPushClient(settings), getTime: Date.now },
     WEB_DIRECTORY,
   );
-  reportProcessCrashes(server.services);
+  reportProcessFailures(server.services);
   stopOnSignal(server);
   if (!(await hasTitles(server.services.database)))
     server.services.logger.warn('The title catalogue is empty. Run `npm run titles` to load it.');

@@ -51,8 +51,8 @@ export async function startServer(
     app.log.warn({ err: error }, 'Database connection lost'),
   );
   resources.defer(() => pool.end());
+  await migrateDatabase(pool);
   const database = createDatabase(pool);
-  await migrateDatabase(database);
 
   const bus = new NotificationBus(pool, app.log);
   resources.defer(() => bus.close());

@@ -17,7 +17,7 @@ type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name], helpers: JobHelpers) => Promise<void>;
 };
 
-/** Migrates the queue's own schema, then runs jobs until the runner is stopped. */
+/** Runs jobs until the runner is stopped. */
 export async function startRunner(
   services: CoreServices,
   tasks: Pick<RunnerOptions, 'taskList' | 'crontab'>,

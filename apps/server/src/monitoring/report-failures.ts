@@ -16,8 +16,14 @@ export function reportFailedRequests(app: FastifyInstance, { auth, errorReporter
   });
 }
 
-/** Replaces Node's own handler, which prints the error's message. */
-export function reportProcessCrashes({ errorReporter, logger }: Services): void {
+/** Replaces Node's own handlers, which print the error's message. */
+export function reportProcessFailures({ errorReporter, logger }: Services): void {
+  // graphile-worker does not await the statement that records a job's outcome. By default, losing the
+  // database during a job would therefore end the process.
+  process.on('unhandledRejection', (error) => {
+    logger.error({ err: error }, 'Unhandled rejection');
+    errorReporter.reportError(error, {});
+  });
   process.once('uncaughtException', (error) => {
     logger.fatal({ err: error }, 'Uncaught exception');
     errorReporter.reportError(error, {});

@@ -20,9 +20,8 @@ async function runLoader(directory: string | undefined): Promise<void> {
     console.error(`Database connection lost: ${error.message}`),
   );
   try {
-    const database = createDatabase(pool);
-    await migrateDatabase(database);
-    await loadTitles(database, reader, console.log);
+    await migrateDatabase(pool);
+    await loadTitles(createDatabase(pool), reader, console.log);
     console.log('The title catalogue is up to date.');
   } finally {
     await pool.end();
