@@ -5,6 +5,7 @@ import {
   exerciseEntity,
   listOwnExercises,
   mergeExercise,
+  scheduleTemplate,
   WORKOUT_CONTENT,
   workoutEntity,
 } from '@all-one/domain/fitness';
@@ -40,6 +41,20 @@ test('workouts started offline on two devices are both kept', async () => {
   await driverB.startWorkout();
   await syncDevices();
   expect(await deviceA.readAll(workoutEntity)).toMatchObject([{ status: 'active' }, { status: 'active' }]);
+});
+
+test('a planned workout started offline on two devices has each exercise and set once', async () => {
+  const template = await driverA.createTemplate([[SQUAT, buildLift(60, 5), buildLift(70, 3)]]);
+  const date = '2027-01-13';
+  await deviceA.transact(
+    scheduleTemplate(deviceA.context, template, { scheduledFor: date, repeatRule: null }),
+  );
+  await syncDevices();
+  const [plan] = await deviceA.readAll(workoutEntity);
+  for (const driver of [driverA, driverB])
+    await driver.startWorkout({ type: 'planned', occurrence: { plan, date } });
+  await syncDevices();
+  expect(await driverB.readBlocks(plan)).toMatchObject([{ sets: [buildLift(60, 5), buildLift(70, 3)] }]);
 });
 
 test('a stale discard does not delete a workout that was finished elsewhere', async () => {

@@ -17,6 +17,9 @@ export type WorkoutSource =
   | { readonly type: 'repeat'; readonly workout: Workout }
   | { readonly type: 'planned'; readonly occurrence: WorkoutOccurrence };
 
+/** Leaves room in a record id for the workout's id and two indexes. */
+const MAX_EXERCISE_KEY_LENGTH = 100;
+
 /** `time` is HH:MM. */
 export function getDefaultWorkoutName(time: string): string {
   if (time < '12:00') return 'Morning workout';
@@ -71,5 +74,14 @@ export function startWorkout(
   localTime: LocalTime,
 ): [Operation, ...Operation[]] {
   const operations = activateWorkout(context, source, localTime);
-  return [...operations, ...createBlocks(context, WORKOUT_CONTENT, operations[0], drafts)];
+  const [workout] = operations;
+  // Two offline devices can start the same planned workout. Derived ids give it each exercise once.
+  const identifiedDrafts = drafts.map((draft, index) => ({
+    ...draft,
+    id: `${workout.id}~${index}~${draft.exerciseId.slice(0, MAX_EXERCISE_KEY_LENGTH)}`,
+  }));
+  return [
+    ...operations,
+    ...createBlocks(context, WORKOUT_CONTENT, workout, source.type === 'planned' ? identifiedDrafts : drafts),
+  ];
 }

@@ -91,16 +91,15 @@ function createWorkout(
   { fields, blocksByKey }: LoggedWorkout,
   resolve: ExerciseResolver,
 ): Operation[] {
-  const drafts = [...blocksByKey.values()].map((block) => {
+  const drafts = [...blocksByKey.values()].map((block, index) => {
     const { id: exerciseId, name, kind } = resolve(block);
     const supersetId = block.supersetNumber === null ? null : `superset-${block.supersetNumber}`;
-    return { exerciseId, name, kind, supersetId, note: [...block.notes].join('\n'), sets: block.sets };
+    const note = [...block.notes].join('\n');
+    // Derived ids stop two devices that import one file from doubling every set.
+    return { id: `${id}~${index}`, exerciseId, name, kind, supersetId, note, sets: block.sets };
   });
   const workout = createRecord(context, workoutEntity, { ...fields, status: 'done' }, { id });
-  // Derived ids stop two devices that import one file from doubling every set.
-  let childCount = 0;
-  const derivingContext = { ...context, generateId: () => `${id}~${childCount++}` };
-  return [workout, ...createBlocks(derivingContext, WORKOUT_CONTENT, workout, drafts)];
+  return [workout, ...createBlocks(context, WORKOUT_CONTENT, workout, drafts)];
 }
 
 function getStartKey({ date, startedAt }: Pick<Workout, 'date' | 'startedAt'>): string {
