@@ -1,7 +1,7 @@
 import { deleteEntry, isDone, planStepEntity, storeCompletion } from '@all-one/domain/plan';
 import { PRESET_RULES } from '@all-one/domain/recurrence';
 import { getLocalTime } from '@all-one/domain/common';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildPlanSample } from '../../dev/sample/plan.ts';
 import { createRandom } from '../../dev/sample/sample-options.ts';
 import { storeSample } from '../../dev/sample/store-sample.ts';
@@ -29,6 +29,12 @@ async function addRoutineAndDisconnect(values) {
   await planA.addItem({ title: 'Routine', ...values }, ['First', 'Second']);
   await syncDevices();
   deviceA.isOnline = deviceB.isOnline = false;
+}
+
+/** Waits until the next edit is stamped later than every edit so far. */
+async function waitForLaterStamp() {
+  const startTime = Date.now();
+  await vi.waitUntil(() => Date.now() > startTime + STAMP_MARGIN_MS);
 }
 
 async function expectOpenOnBothDevices(expectedEntries) {
@@ -91,23 +97,52 @@ test('both devices storing that merged completion bring one next occurrence', as
   await expectOpenOnBothDevices([{ deadline: { date: '2027-02-02' }, steps: [{}, {}] }]);
 });
 
-test.each(['untick', 'tick'])(
-  'a tick after a concurrent untick brings the next occurrence when the %s syncs first',
-  async (firstToSync) => {
-    await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
-    await planA.toggleDone('Routine');
-    await planA.toggleDone('Routine', { index: 0 });
-    const untickedAt = Date.now();
-    await vi.waitUntil(() => Date.now() > untickedAt + STAMP_MARGIN_MS);
-    await planB.toggleDone('Routine');
-    await (firstToSync === 'untick' ? deviceA : deviceB).sync();
-    await syncDevices();
-    await planA.storeMergedCompletions();
-    await planB.storeMergedCompletions();
-    await syncDevices();
-    await expectOpenOnBothDevices([{ deadline: { date: '2027-02-02' }, steps: [{}, {}] }]);
+describe.each(['untick', 'tick'])(
+  'a tick after a concurrent untick, when the %s syncs first',
+  (firstToSync) => {
+    async function tickAndUntick() {
+      await planA.toggleDone('Routine');
+      await planA.toggleDone('Routine', { index: 0 });
+    }
+
+    async function raceTickAgainstUntick() {
+      deviceA.isOnline = deviceB.isOnline = false;
+      await tickAndUntick();
+      await waitForLaterStamp();
+      await planB.toggleDone('Routine');
+      await (firstToSync === 'untick' ? deviceA : deviceB).sync();
+      await syncDevices();
+      await planA.storeMergedCompletions();
+      await planB.storeMergedCompletions();
+      await syncDevices();
+    }
+
+    test('brings the next occurrence', async () => {
+      await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
+      await raceTickAgainstUntick();
+      await expectOpenOnBothDevices([{ deadline: { date: '2027-02-02' }, steps: [{}, {}] }]);
+    });
+
+    test('brings the next occurrence of an item that was reopened before', async () => {
+      await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
+      await tickAndUntick();
+      await syncDevices();
+      await raceTickAgainstUntick();
+      await expectOpenOnBothDevices([{ deadline: { date: '2027-02-02' }, steps: [{}, {}] }]);
+    });
   },
 );
+
+test('an untick after two concurrent ticks removes the next occurrence', async () => {
+  await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
+  await planA.toggleDone('Routine');
+  await waitForLaterStamp();
+  await planB.toggleDone('Routine');
+  await syncDevices();
+  await planA.toggleDone('Routine', { index: 0 });
+  await syncDevices();
+  await expectOpenOnBothDevices([{ deadline: { date: MONDAY } }]);
+});
 
 test('a late tick does not revive a next occurrence that the other device deleted', async () => {
   await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });

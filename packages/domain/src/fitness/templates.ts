@@ -39,7 +39,7 @@ export function replaceTemplateContent(
   workoutBlocks: readonly ExerciseBlock[],
 ): Operation[] {
   return [
-    ...templateBlocks.map(({ entry }) => deleteRecord(templateExerciseEntity, entry)),
+    ...templateBlocks.map(({ entry }) => deleteRecord(templateExerciseEntity, entry, { purge: true })),
     ...createBlocks(context, TEMPLATE_CONTENT, template, workoutBlocks.map(copyBlock)),
   ];
 }

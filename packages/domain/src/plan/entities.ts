@@ -51,6 +51,8 @@ export const planItemEntity = defineEntity({
      * outlasts a concurrent tick, which cannot revive a record whose deletion it has not seen.
      */
     isReopened: 'boolean = false',
+    /** The `completedAt` of the tick that brought this occurrence. Only undoing that tick deletes it. */
+    previousCompletedAt: timestampType.or('null').default(null),
   }),
   indexes: { completion: (item) => (item.isReopened ? OPEN_COMPLETION_KEY : getCompletionKey(item)) },
 });

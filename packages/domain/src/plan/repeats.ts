@@ -1,4 +1,4 @@
-import { createRecord, deleteRecord, type CommandContext, type Operation } from '@all-one/sync';
+import { createRecord, deleteRecord, editRecord, type CommandContext, type Operation } from '@all-one/sync';
 import { addDays, countDaysBetween, formatCount } from '../common/index.ts';
 import {
   buildRule,
@@ -47,7 +47,7 @@ export function findNextRepeat({ repeat, deadline }: PlanItem, today: string): N
 /** Steps come back open, with their deadlines moved as far as the item's. */
 export function createNextOccurrence(
   context: CommandContext,
-  { item, steps }: PlanEntry,
+  { item, steps, completedAt }: PlanEntry,
   today: string,
 ): Operation[] {
   const next = findNextRepeat(item, today);
@@ -74,14 +74,22 @@ export function createNextOccurrence(
       { parent: nextItem, id: buildStepId(nextItem.id, getStepKey(item.id, step.id)) },
     ),
   );
-  return [nextItem, ...nextSteps];
+  // An edit, so that of two concurrent ticks the same one wins here as in `item.completedAt`.
+  return [nextItem, editRecord(planItemEntity, nextItem, { previousCompletedAt: completedAt }), ...nextSteps];
 }
 
-/** Keeps an occurrence that has since been finished or reworded. */
-export function deleteNextOccurrence({ id, spaceId, title, notes, repeat }: PlanItem): Operation[] {
+/** Keeps an occurrence that has since been finished or reworded, or that another device's tick brought. */
+export function deleteNextOccurrence({
+  id,
+  spaceId,
+  title,
+  notes,
+  repeat,
+  completedAt,
+}: PlanItem): Operation[] {
   if (!repeat) return [];
-  const condition = { completedAt: null, title, notes };
-  return [deleteRecord(planItemEntity, { spaceId, id: getNextOccurrenceId(id) }, { condition })];
+  const condition = { completedAt: null, title, notes, previousCompletedAt: completedAt };
+  return [deleteRecord(planItemEntity, { spaceId, id: getNextOccurrenceId(id) }, { condition, purge: true })];
 }
 
 /** "Weekly on Monday" or "3 days after it's done". */

@@ -1,10 +1,19 @@
 import { createRecord, deleteRecord } from '@all-one/sync';
 import { beforeEach, expect, test } from 'vitest';
+import { BENCH_PRESS, createFitnessDriver, SQUAT } from '../../../../test/support/fitness-records.ts';
 import { createMemoryAccount } from '../../../../test/support/memory-account.ts';
 import { buildSpending, getPersonalBudget } from '../../../../test/support/money-records.ts';
+import { createPlanDriver } from '../../../../test/support/plan-records.ts';
 import { addItems } from '../../../../test/support/shopping-records.ts';
-import { deleteExercise, exerciseEntity } from '../fitness/index.ts';
+import {
+  deleteExercise,
+  exerciseEntity,
+  readBlocks,
+  replaceTemplateContent,
+  TEMPLATE_CONTENT,
+} from '../fitness/index.ts';
 import { categoryEntity, summarizeMonth, transactionEntity } from '../money/index.ts';
+import { PRESET_RULES } from '../recurrence/index.ts';
 import { schema } from '../schema.ts';
 import { productEntity, shoppingItemEntity, shoppingListEntity } from '../shopping/index.ts';
 import { emptyTrash, listTrashEntries, restoreEntry } from './index.ts';
@@ -67,6 +76,24 @@ test('an exercise is restored with those that were merged into it', async () => 
 test('internal records are not listed', async () => {
   await deleteInternalRecord();
   expect(readDeleted()).toHaveLength(1);
+  expect(listTrashEntries(readDeleted())).toEqual([]);
+});
+
+test('the occurrence that an untick removes is not listed', async () => {
+  const plan = createPlanDriver(account, '2027-01-13');
+  await plan.addItem({ title: 'Chore', rule: PRESET_RULES.weekly });
+  await plan.toggleDone('Chore');
+  await plan.toggleDone('Chore', { index: 0 });
+  expect(await plan.readEntries()).toHaveLength(1);
+  expect(listTrashEntries(readDeleted())).toEqual([]);
+});
+
+test('the exercises that a template update replaces are not listed', async () => {
+  const fitness = createFitnessDriver(account);
+  const template = await fitness.createTemplate([[SQUAT]]);
+  const templateBlocks = await readBlocks(account.store, TEMPLATE_CONTENT, template);
+  const workoutBlocks = await fitness.readBlocks(await fitness.logWorkout('2027-01-13', [[BENCH_PRESS]]));
+  await account.transact(replaceTemplateContent(account.context, template, templateBlocks, workoutBlocks));
   expect(listTrashEntries(readDeleted())).toEqual([]);
 });
 
