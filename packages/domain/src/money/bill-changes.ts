@@ -9,8 +9,8 @@ import {
   parseRule,
   type RepeatFrequency,
 } from '../recurrence/index.ts';
-import { setBillTerms, type BillFormValues, type StoredBill } from './bill-commands.ts';
-import { buildOccurrenceId } from './bill-occurrences.ts';
+import { setBillTerms, type BillFormValues } from './bill-commands.ts';
+import { buildOccurrenceId, type StoredBill } from './bill-occurrences.ts';
 import { billEntity, billExceptionEntity, billTermsEntity, type BillTerms } from './entities.ts';
 
 type BillSchedule = Pick<BillTerms, 'startDate' | 'rule'>;

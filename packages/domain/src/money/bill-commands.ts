@@ -11,28 +11,18 @@ import {
   type RecordRef,
 } from '@all-one/sync';
 import { createNameType } from '../common/index.ts';
-import type { BillOccurrence } from './bill-occurrences.ts';
+import type { BillOccurrence, StoredBill } from './bill-occurrences.ts';
 import {
   billEntity,
   billExceptionEntity,
   billScheduleType,
   billTermsEntity,
   transactionEntity,
-  type Bill,
-  type BillException,
-  type BillTerms,
   type MoneyTransaction,
 } from './entities.ts';
 
 export const billFormType = billScheduleType.merge({ name: createNameType('Enter a name') });
 export type BillFormValues = typeof billFormType.infer;
-
-/** One bill with its child records. */
-export interface StoredBill {
-  readonly bill: Bill;
-  readonly latestTerms: BillTerms;
-  readonly exceptions: readonly BillException[];
-}
 
 export function setBillTerms(
   context: CommandContext,

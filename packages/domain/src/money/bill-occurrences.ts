@@ -10,6 +10,13 @@ export interface BillRecords {
   readonly exceptions: readonly BillException[];
 }
 
+/** One bill with its child records. */
+export interface StoredBill {
+  readonly bill: Bill;
+  readonly latestTerms: BillTerms;
+  readonly exceptions: readonly BillException[];
+}
+
 /** A computed occurrence, in the shape of the transaction that would replace it. */
 export interface BillOccurrence extends MoneyTransaction {
   readonly billId: string;
@@ -83,13 +90,36 @@ export function listBillOccurrences(
     .filter(({ id }) => !exceptionIds.has(id));
 }
 
-/** Returns the bill's first date from `today` on, or null if it has ended. */
+function findNextComputedDate({ latestTerms, exceptions }: StoredBill, today: string): string | null {
+  const { rule, startDate } = latestTerms;
+  const exceptionDates = new Set(exceptions.map(({ date }) => date));
+  let date = findNextOccurrence(rule, startDate, addDays(today, -1));
+  while (date && exceptionDates.has(date)) date = findNextOccurrence(rule, startDate, date);
+  return date;
+}
+
+/**
+ * Returns the date of the bill's first payment from `today` on, or null if it has ended. `transactions` must
+ * include those from `today` on that replace its occurrences.
+ */
 export function findNextBillDate(
-  { endDate }: Bill,
-  { rule, startDate }: BillTerms,
+  stored: StoredBill,
+  transactions: readonly MoneyTransaction[],
   today: string,
 ): string | null {
-  return endDate === null ? findNextOccurrence(rule, startDate, addDays(today, -1)) : null;
+  const { bill } = stored;
+  if (bill.endDate !== null) return null;
+  const replacements = transactions.filter(({ billId, date }) => billId === bill.id && date >= today);
+  const dates = [findNextComputedDate(stored, today), ...replacements.map(({ date }) => date)];
+  return dates.filter((date) => date !== null).sort()[0] ?? null;
+}
+
+/** Whether the bill's schedule still has dates from `today` on, so that it can be ended. */
+export function isBillRunning(
+  { bill, latestTerms: { rule, startDate } }: StoredBill,
+  today: string,
+): boolean {
+  return bill.endDate === null && findNextOccurrence(rule, startDate, addDays(today, -1)) !== null;
 }
 
 export interface Ledger {

@@ -12,6 +12,7 @@ import {
   changeOccurrence,
   deleteBill,
   endBill,
+  findNextBillDate,
   selectReplacements,
   skipOccurrence,
   transactionEntity,
@@ -47,6 +48,8 @@ const applyChanges = (changes, today = TODAY) =>
   account.transact(changeBill(account.context, readStoredBill(), changes, today));
 const changeAmount = (occurrence, minorUnits) =>
   account.transact(changeOccurrence(account.context, occurrence, { amount: buildPounds(minorUnits) }));
+
+const readNextDate = () => findNextBillDate(readStoredBill(), account.readAll(transactionEntity), TODAY);
 
 function readLedger() {
   const { readAll } = account;
@@ -156,4 +159,14 @@ test('a bill ended and resumed on a due date counts that date once', async () =>
   await account.transact(endBill(stored, [], '2027-02-01'));
   await applyChanges({ amount: buildPounds(900) }, '2027-02-01');
   expect(readAmounts()).toEqual(['2027-01-01 800', '2027-02-01 800', '2027-03-01 900']);
+});
+
+test('the next date passes over a skipped occurrence', async () => {
+  await account.transact(skipOccurrence(account.context, readLedger().upcoming[0]));
+  expect(readNextDate()).toBe('2027-04-01');
+});
+
+test('the next date follows a moved occurrence', async () => {
+  await account.transact(changeOccurrence(account.context, readLedger().upcoming[0], { date: '2027-03-03' }));
+  expect(readNextDate()).toBe('2027-03-03');
 });

@@ -1,7 +1,7 @@
 import {
   deleteBill,
   endBill,
-  findNextBillDate,
+  isBillRunning,
   selectReplacements,
   type StoredBill,
 } from '@all-one/domain/money';
@@ -32,7 +32,7 @@ interface BillRemovalSheetProps {
 
 export function BillRemovalSheet({ stored, onRemove, onDismiss }: BillRemovalSheetProps): ReactNode {
   const removeBill = useRemoveBill(stored);
-  const nextDate = findNextBillDate(stored.bill, stored.latestTerms, useToday());
+  const isRunning = isBillRunning(stored, useToday());
 
   function selectRemoval(removal: BillRemoval): void {
     onRemove?.();
@@ -43,7 +43,7 @@ export function BillRemovalSheet({ stored, onRemove, onDismiss }: BillRemovalShe
     <ActionSheet
       title={stored.bill.name}
       actions={[
-        nextDate !== null && {
+        isRunning && {
           label: 'End, keeping past payments',
           icon: 'calendar-end-outline',
           onPress: () => selectRemoval('end'),

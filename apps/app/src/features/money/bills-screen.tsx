@@ -2,6 +2,7 @@ import {
   categoryEntity,
   findNextBillDate,
   listTermsOfBill,
+  selectTransactions,
   type Budget,
   type StoredBill,
 } from '@all-one/domain/money';
@@ -70,18 +71,14 @@ function BillList({ budget }: { budget: Budget }): ReactNode {
   const today = useToday();
   const records = useBillRecords(budget.spaceId);
   const categories = useQuery(selectAll(categoryEntity, budget.spaceId)) ?? [];
+  const upcoming = useQuery(selectTransactions(budget, { from: today })) ?? [];
   const items = records?.bills
     .flatMap((bill) => {
       const latestTerms = listTermsOfBill(bill, records.terms).at(-1);
       if (!latestTerms) return [];
       const exceptions = records.exceptions.filter(({ parentId }) => parentId === bill.id);
-      return {
-        id: bill.id,
-        bill,
-        latestTerms,
-        exceptions,
-        nextDate: findNextBillDate(bill, latestTerms, today),
-      };
+      const stored = { bill, latestTerms, exceptions };
+      return { ...stored, id: bill.id, nextDate: findNextBillDate(stored, upcoming, today) };
     })
     .sort(
       (left, right) =>
