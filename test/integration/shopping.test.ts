@@ -9,7 +9,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { openNewUserDevice, setUpServer } from '../support/backend.ts';
 import { makeFriends, shareItem, waitUntil } from '../support/device.ts';
 import { PASSWORD, sendRequest } from '../support/server.ts';
-import { addItems, readShoppingTarget } from '../support/shopping-records.ts';
+import { addItems, mergeDuplicates, readShoppingTarget } from '../support/shopping-records.ts';
 
 const server = setUpServer();
 let deviceA, deviceB, list, items;
@@ -46,6 +46,16 @@ test('a retry after a lost response adds one item', async () => {
     'the item is committed',
   );
   await expectAfterSync([deviceA, deviceB], [{ name: 'Milk' }, { name: 'Eggs' }, { name: 'Bread' }]);
+});
+
+test('an item that both members add offline, and both merge offline, ends as one row', async () => {
+  const devices = [deviceA, deviceB];
+  deviceA.isOnline = deviceB.isOnline = false;
+  for (const device of devices) await addItems(device, 'bread');
+  for (const device of [...devices, deviceA]) await device.sync();
+  deviceA.isOnline = deviceB.isOnline = false;
+  for (const device of devices) await mergeDuplicates(device);
+  await expectAfterSync(devices, [{ name: 'Milk' }, { name: 'Eggs' }, { name: 'Bread' }]);
 });
 
 test('an offline clear spares an item that a friend has added again', async () => {

@@ -1,5 +1,7 @@
 import {
   addShoppingItems,
+  listDuplicatePairs,
+  mergeDuplicatePair,
   parseItemPhrase,
   productEntity,
   selectListItems,
@@ -21,4 +23,10 @@ export async function addItems(client, phrase) {
   const target = await readShoppingTarget(client);
   await client.transact(addShoppingItems(client.context, target, parseItemPhrase(phrase)));
   return readShoppingTarget(client);
+}
+
+/** Does what the list's screen does on seeing duplicates. */
+export async function mergeDuplicates(client) {
+  const { items } = await readShoppingTarget(client);
+  await client.transact(listDuplicatePairs(items).flatMap(mergeDuplicatePair));
 }

@@ -1,5 +1,6 @@
 export * from './aisles.ts';
 export * from './commands.ts';
+export * from './duplicates.ts';
 export * from './entities.ts';
 export * from './ingredients.ts';
 export * from './parse-item.ts';

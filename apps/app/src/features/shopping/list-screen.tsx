@@ -32,6 +32,7 @@ import { sendText } from '../../ui/send-text';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 import { AddItemBar } from './add-item-bar';
 import { ListBody } from './list-body';
+import { useDuplicateMerging } from './use-duplicate-merging';
 
 interface ListViewProps {
   readonly list: ShoppingList;
@@ -49,6 +50,7 @@ function ListView({ list, target, positions }: ListViewProps): ReactNode {
   const { items } = target;
   const checkedItems = items.filter(({ checked }) => checked);
   const checkedCount = checkedItems.length;
+  useDuplicateMerging(items);
 
   function clearChecked(): void {
     deleteWithUndo(
