@@ -25,6 +25,14 @@ async function syncBoth(firstDevice, secondDevice) {
   for (const device of [firstDevice, secondDevice, firstDevice]) await device.sync();
 }
 
+async function storeClassOnTwoOfflineDevices() {
+  await storeEvent(deviceA, WEEKLY_CLASS);
+  await deviceA.sync();
+  const secondDevice = await openDevice(deviceA.user);
+  deviceA.isOnline = secondDevice.isOnline = false;
+  return secondDevice;
+}
+
 test('an occurrence deleted before its series has synced stays deleted', async () => {
   deviceA.isOnline = false;
   await storeEvent(deviceA, WEEKLY_CLASS);
@@ -48,15 +56,21 @@ test('the first events of two offline devices share one calendar', async () => {
 });
 
 test('two offline devices that change the same occurrence and later ones do not double them', async () => {
-  await storeEvent(deviceA, WEEKLY_CLASS);
-  await deviceA.sync();
-  const secondDevice = await openDevice(deviceA.user);
-  deviceA.isOnline = secondDevice.isOnline = false;
+  const secondDevice = await storeClassOnTwoOfflineDevices();
   await editShownOn(deviceA, '2027-02-17', 'following', { title: 'Lab' });
   await editShownOn(secondDevice, '2027-02-17', 'following', { place: 'Room 2' });
   await syncBoth(deviceA, secondDevice);
   const merged = { title: 'Lab', place: 'Room 2' };
   expect(await readOccurrences(deviceA)).toMatchObject([{ place: '' }, { place: '' }, merged, merged]);
+});
+
+test('two offline devices that change a series from different dates on both keep their change', async () => {
+  const secondDevice = await storeClassOnTwoOfflineDevices();
+  await editShownOn(deviceA, '2027-02-10', 'following', { title: 'Lab' });
+  await editShownOn(secondDevice, '2027-02-17', 'following', { title: 'Seminar' });
+  await syncBoth(deviceA, secondDevice);
+  const occurrences = await readOccurrences(deviceA, { from: '2027-02-24', to: '2027-02-24' });
+  expect(occurrences.map(({ title }) => title).sort()).toEqual(['Lab', 'Seminar']);
 });
 
 describe('a shared calendar', () => {
