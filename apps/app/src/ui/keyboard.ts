@@ -16,3 +16,11 @@ export function useBottomInset(): number {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return isKeyboardVisible ? 0 : bottom;
 }
+
+/**
+ * A `KeyboardAwareScrollView`'s `extraKeyboardSpace`. The root layout already ends every screen above
+ * the keyboard, so this cancels the scroll view's own inset, and leaves it to scroll to the focused field.
+ */
+export function useExtraKeyboardSpace(): number {
+  return -useKeyboardState((state) => state.height);
+}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { IconButton } from './buttons';
 import { MaxFontScaleContext } from './font-scale';
-import { KEYBOARD_SCROLL_PROPS } from './keyboard';
+import { KEYBOARD_SCROLL_PROPS, useExtraKeyboardSpace } from './keyboard';
 import { HStack, VStack } from './layout';
 import { navigateBack } from './navigation';
 import { useScreenFocus } from './screen-focus';
@@ -76,6 +76,7 @@ export function ScrollBody({ padded, children }: { padded?: boolean; children: R
   return (
     <KeyboardAwareScrollView
       bottomOffset={FAB_CLEARANCE}
+      extraKeyboardSpace={useExtraKeyboardSpace()}
       {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={padded ? styles.paddedBody : styles.body}
     >
