@@ -1,4 +1,5 @@
 import { pickCurrentItem, selectLastUsed } from '@all-one/domain/common';
+import { listVisibleModules, modulePreferenceEntity, type ModuleName } from '@all-one/domain/modules';
 import { DEFAULT_SETTINGS, settingsEntity, type Settings } from '@all-one/domain/settings';
 import {
   generateId,
@@ -53,6 +54,12 @@ export function useRecord<E extends Entity>(entity: E, ref: RecordRef | null): R
 export function useSettings(): Settings | undefined {
   const rows = useQuery(selectAll(settingsEntity));
   return rows && (rows[0] ?? DEFAULT_SETTINGS);
+}
+
+/** The modules that the user has not hidden in Settings. Undefined while loading. */
+export function useVisibleModules(): readonly ModuleName[] | undefined {
+  const preferences = useQuery(selectAll(modulePreferenceEntity));
+  return preferences && listVisibleModules(preferences);
 }
 
 /** The budget, calendar, plan or list used last, among all that the user can see. Undefined while loading. */

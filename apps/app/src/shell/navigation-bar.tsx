@@ -3,8 +3,8 @@ import { router, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useVisibleModules } from '../services';
 import { AccentProvider, Icon, radius, spacing, Text, usePalette, type IconName } from '../ui';
-import { useVisibleModules } from '../ui/modules';
 import { getModuleName } from './route-accent';
 
 interface Tab {

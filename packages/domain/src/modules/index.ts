@@ -1,8 +1,26 @@
 import { defineEntity, upsertRecord, type CommandContext, type Operation, type Row } from '@all-one/sync';
 import { type } from 'arktype';
+import { calendarEntities } from '../calendar/entities.ts';
+import { fitnessEntities } from '../fitness/entities.ts';
+import { mealEntities } from '../meals/entities.ts';
+import { moneyEntities } from '../money/entities.ts';
+import { planEntities } from '../plan/entities.ts';
+import { shoppingEntities } from '../shopping/entities.ts';
+import { watchEntities } from '../watch/entities.ts';
 
-export const MODULE_NAMES = ['plan', 'calendar', 'money', 'fitness', 'meals', 'shopping', 'watch'] as const;
-export type ModuleName = (typeof MODULE_NAMES)[number];
+/** Every module, in display order. */
+export const MODULE_ENTITIES = {
+  plan: planEntities,
+  calendar: calendarEntities,
+  money: moneyEntities,
+  fitness: fitnessEntities,
+  meals: mealEntities,
+  shopping: shoppingEntities,
+  watch: watchEntities,
+};
+
+export type ModuleName = keyof typeof MODULE_ENTITIES;
+export const MODULE_NAMES = Object.keys(MODULE_ENTITIES) as readonly ModuleName[];
 
 /** Its id is the module's name. */
 export const modulePreferenceEntity = defineEntity({

@@ -11,7 +11,7 @@ import { MAX_NAME_LENGTH } from '@all-one/domain/common';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCommandContext, useServices, useToday } from '../../services';
+import { useCommandContext, useServices, useToday, useVisibleModules } from '../../services';
 import {
   AccentProvider,
   AddBar,
@@ -27,7 +27,7 @@ import {
   useMutations,
 } from '../../ui';
 import { useDiscardGuard } from '../../ui/form/discard-guard';
-import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
+import { MODULE_APPEARANCES } from '../../ui/modules';
 import { useDatedLineParser } from '../../ui/plan/use-dated-line-parser';
 import { LINE_KIND_DETAILS } from './line-kinds';
 import { LinePreview } from './line-preview';

@@ -13,11 +13,10 @@ import {
 import { selectMeals, summarizeMealDays } from '@all-one/domain/meals';
 import { buildLedger, transactionEntity } from '@all-one/domain/money';
 import { selectAll, selectRange } from '@all-one/sync';
-import { useQuery, useSession } from '../../services';
+import { useQuery, useSession, useVisibleModules } from '../../services';
 import { openRecord, useFormatter } from '../../ui';
 import { usePlannedWorkouts } from '../../ui/fitness/workout-hooks';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
-import { useVisibleModules } from '../../ui/modules';
 import { openTransaction } from '../../ui/money/transaction-row';
 import { useBillRecords } from '../../ui/money/use-ledger';
 import { useDueEntries } from '../../ui/plan/use-plan-entries';

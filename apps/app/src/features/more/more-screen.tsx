@@ -3,7 +3,7 @@ import { friendshipEntity } from '@all-one/domain/social';
 import { selectByKeys } from '@all-one/sync';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useQuery } from '../../services';
+import { useQuery, useVisibleModules } from '../../services';
 import {
   AccentProvider,
   Icon,
@@ -15,7 +15,7 @@ import {
   type AccentName,
   type IconName,
 } from '../../ui';
-import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
+import { MODULE_APPEARANCES } from '../../ui/modules';
 
 const TAB_MODULE_NAMES = ['plan', 'money', 'fitness'];
 

@@ -1,8 +1,7 @@
 import { startIndexing, type SearchIndex } from '@all-one/domain/search';
 import { startTransition, useEffect, useState } from 'react';
-import { useSession, useToday } from '../../services';
+import { useSession, useToday, useVisibleModules } from '../../services';
 import { useFormatter } from '../../ui';
-import { useVisibleModules } from '../../ui/modules';
 
 /** The index of the visible modules, which grows while their records load. Throws if loading failed. */
 export function useSearchIndex(): SearchIndex {

@@ -1,8 +1,8 @@
 import { MODULE_NAMES, setModuleHidden } from '@all-one/domain/modules';
 import type { ReactNode } from 'react';
-import { useCommandContext } from '../../services';
+import { useCommandContext, useVisibleModules } from '../../services';
 import { AccentProvider, IconTile, ListRow, Screen, ScrollBody, useMutations } from '../../ui';
-import { MODULE_APPEARANCES, useVisibleModules } from '../../ui/modules';
+import { MODULE_APPEARANCES } from '../../ui/modules';
 
 export function ModulesScreen(): ReactNode {
   const context = useCommandContext();

@@ -14,7 +14,7 @@ import { selectAll } from '@all-one/sync';
 import { router } from 'expo-router';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { useCommandContext, useQuery } from '../../services';
+import { useCommandContext, useQuery, useVisibleModules } from '../../services';
 import {
   navigateBack,
   Notice,
@@ -27,7 +27,6 @@ import {
   useSharingLabel,
   type Action,
 } from '../../ui';
-import { useVisibleModules } from '../../ui/modules';
 import { sendText } from '../../ui/send-text';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 import { AddItemBar } from './add-item-bar';

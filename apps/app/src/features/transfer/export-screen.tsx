@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { useQuery } from '../../services';
 import { Icon, ListRow, Screen, ScrollBody, SectionHeader, usePalette } from '../../ui';
 import { useFileExport, type FileBuilder } from '../../ui/transfer/use-file-export';
-import { ModuleIcon, type ModuleProps } from './modules';
+import { ModuleIcon, type ModuleProps } from './module-icon';
 
 interface ExportRowProps extends ModuleProps {
   readonly title: string;

@@ -15,7 +15,7 @@ import {
   useFormatter,
   VStack,
 } from '../../ui';
-import { MODULES, useItemCountFormatter } from './modules';
+import { getDestination, useItemCountFormatter } from './import-kinds';
 import { OptionRows, QuestionPanel, type AnswerListener } from './option-rows';
 import { listPreviewGroups, type PreviewEntry } from './preview-groups';
 import type { ImportDraft } from './use-import-draft';
@@ -136,7 +136,7 @@ export function ImportPreview({
           renderItem={({ entry }) => <EntryRow entry={entry} onAnswer={onAnswer} />}
           header={header}
           empty={{
-            icon: MODULES[source.module].icon,
+            icon: getDestination(source.module).icon,
             message: 'Nothing was found in this file. Choose another.',
           }}
         />

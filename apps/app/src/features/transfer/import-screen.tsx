@@ -15,9 +15,10 @@ import {
   Text,
   VStack,
 } from '../../ui';
+import { getDestination, IMPORT_KINDS } from './import-kinds';
 import { ImportPreview } from './import-preview';
 import { LastImportPanel } from './last-import-panel';
-import { ModuleIcon, MODULES } from './modules';
+import { ModuleIcon } from './module-icon';
 import { useImportDraft } from './use-import-draft';
 import { useImportJob, type JobProgress } from './use-import-job';
 
@@ -31,6 +32,11 @@ function ProgressPanel({ label, fraction }: JobProgress): ReactNode {
   );
 }
 
+function ImportKindRow({ module }: { module: ImportModule }): ReactNode {
+  const { title, sources } = IMPORT_KINDS[module];
+  return <ListRow title={title} subtitle={sources} leading={<ModuleIcon module={module} />} />;
+}
+
 export function ImportScreen(): ReactNode {
   const { draft, isPlanning, errorMessage, pickFile, setAnswer, discardDraft } = useImportDraft();
   const { progress, startImport, startUndo } = useImportJob();
@@ -42,7 +48,7 @@ export function ImportScreen(): ReactNode {
       discardDraft();
     };
     return (
-      <AccentProvider accent={MODULES[draft.source.module].accent}>
+      <AccentProvider accent={getDestination(draft.source.module).accent}>
         <ImportPreview
           draft={draft}
           isPlanning={isPlanning}
@@ -75,13 +81,8 @@ export function ImportScreen(): ReactNode {
           <LastImportPanel lastImport={lastImport} onUndo={() => startUndo(lastImport)} />
         )}
         <SectionHeader title="What you can bring in" />
-        {(Object.keys(MODULES) as ImportModule[]).map((module) => (
-          <ListRow
-            key={module}
-            title={MODULES[module].title}
-            subtitle={MODULES[module].sources}
-            leading={<ModuleIcon module={module} />}
-          />
+        {(Object.keys(IMPORT_KINDS) as ImportModule[]).map((module) => (
+          <ImportKindRow key={module} module={module} />
         ))}
         <ListRow
           tone="mutedText"

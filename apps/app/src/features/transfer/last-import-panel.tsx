@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../services';
 import { Button, ConfirmSheet, HStack, SummaryPanel, Text, useFormatter, VStack } from '../../ui';
-import { MODULES, useItemCountFormatter } from './modules';
+import { getDestination, useItemCountFormatter } from './import-kinds';
 
 export function LastImportPanel({
   lastImport,
@@ -17,6 +17,7 @@ export function LastImportPanel({
   const { formatRelativeDate } = useFormatter();
   const formatItemCount = useItemCountFormatter(module);
   const [isConfirming, setIsConfirming] = useState(false);
+  const destination = getDestination(module);
   return (
     <SummaryPanel>
       <VStack gap="xs">
@@ -29,8 +30,8 @@ export function LastImportPanel({
       <HStack wrap gap="sm">
         <Button
           mode="outlined"
-          label={`Open ${MODULES[module].name}`}
-          onPress={() => router.dismissTo(MODULES[module].path)}
+          label={`Open ${destination.label}`}
+          onPress={() => router.dismissTo(destination.path)}
         />
         <Button label="Undo import" onPress={() => setIsConfirming(true)} />
       </HStack>

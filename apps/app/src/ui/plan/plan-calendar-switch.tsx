@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useVisibleModules } from '../modules';
+import { useVisibleModules } from '../../services';
 import { SegmentedControl, type Option } from '../selection-controls';
 import { spacing } from '../theme/tokens';
 

@@ -1,22 +1,17 @@
 import type { ColorName } from '@all-one/domain/common';
+import type { ModuleName } from '@all-one/domain/modules';
 import { colord } from 'colord';
+import { MODULE_APPEARANCES } from '../modules';
 
 export type ColorScheme = 'light' | 'dark';
-type ColorPair = Readonly<Record<ColorScheme, string>>;
+export type ColorPair = Readonly<Record<ColorScheme, string>>;
+export type AccentName = ModuleName | 'home' | 'friends';
 
 export const ACCENTS = {
   home: { light: '#2C4A6E', dark: '#A9C6EA' },
-  plan: { light: '#4549B8', dark: '#B4B8FF' },
-  calendar: { light: '#0A5FAE', dark: '#8FC3FF' },
-  money: { light: '#146C43', dark: '#72D6A0' },
-  fitness: { light: '#AE3C12', dark: '#FFAB88' },
-  meals: { light: '#7F5700', dark: '#F0C25E' },
-  shopping: { light: '#00696E', dark: '#6AD5DB' },
-  watch: { light: '#A1286B', dark: '#FFA3D0' },
   friends: { light: '#7440A8', dark: '#D5B2FA' },
-} as const satisfies Record<string, ColorPair>;
-
-export type AccentName = keyof typeof ACCENTS;
+  ...Object.fromEntries(Object.entries(MODULE_APPEARANCES).map(([name, { accent }]) => [name, accent])),
+} as Readonly<Record<AccentName, ColorPair>>;
 
 /** The colours that users give to categories and calendars. */
 const NAMED_COLORS: Readonly<Record<ColorName, ColorPair>> = {
