@@ -20,13 +20,14 @@ import {
   Text,
   useFormatter,
 } from '../../ui';
+import { useNutritionLabel } from '../../ui/meals/nutrients';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
 import { useMealDays } from '../../ui/meals/use-meal-days';
 import { CopyDaySheet } from './copy-day-sheet';
 import { useDateParam, useDeleteMeal, useEatersLabel, usePlanLabel } from './meal-hooks';
 import { MealMenu } from './meal-menu';
 import { openIngredients, openMeal, openNewMeal, openTargets } from './meal-navigation';
-import { NutrientTotal, useNutritionLabel } from './nutrient-total';
+import { NutrientTotal } from './nutrient-total';
 
 function MealRow({ entry }: { entry: MealEntry }): ReactNode {
   const subtitle = [useNutritionLabel(entry), useEatersLabel(entry), usePlanLabel(entry)]

@@ -1,12 +1,8 @@
-import type { MealDetails, NutritionTotals } from '@all-one/domain/meals';
+import type { NutritionTotals } from '@all-one/domain/meals';
 import type { ReactNode } from 'react';
 import { useSettings } from '../../services';
 import { ProgressBar, Text, useFormatter, usePalette, VStack } from '../../ui';
-
-const NUTRIENTS = {
-  kcal: { label: 'Calories', unit: 'kcal', targetName: 'kcalTarget' },
-  proteinG: { label: 'Protein', unit: 'g protein', targetName: 'proteinTarget' },
-} as const;
+import { NUTRIENTS } from '../../ui/meals/nutrients';
 
 interface NutrientTotalProps {
   readonly nutrient: keyof NutritionTotals;
@@ -45,15 +41,4 @@ export function NutrientTotal({ nutrient, totals, isProminent }: NutrientTotalPr
       )}
     </VStack>
   );
-}
-
-/** "500 kcal · 30 g protein", without the figures that the meal lacks. */
-export function useNutritionLabel({ kcal, proteinG }: MealDetails): string {
-  const { formatNumber } = useFormatter();
-  return [
-    kcal !== null && `${formatNumber(kcal)} kcal`,
-    proteinG !== null && `${formatNumber(proteinG)} g protein`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
 }

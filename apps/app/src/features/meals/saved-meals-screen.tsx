@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useQuery } from '../../services';
 import { IconButton, IconTile, ItemList, ListRow, openRecord, Screen, SwipeRow } from '../../ui';
-import { useNutritionLabel } from './nutrient-total';
+import { useNutritionLabel } from '../../ui/meals/nutrients';
 import { useDeleteSavedMeal } from './saved-meal-form';
 
 function SavedMealRow({ savedMeal }: { savedMeal: SavedMeal }): ReactNode {

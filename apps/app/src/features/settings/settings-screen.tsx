@@ -13,10 +13,10 @@ import {
   SectionHeader,
   SegmentedControl,
   spacing,
-  useFormatter,
   useMutations,
   type IconName,
 } from '../../ui';
+import { useNutritionLabel } from '../../ui/meals/nutrients';
 import { usePersonalBudget } from './use-personal-budget';
 
 interface UnitRowProps<Name extends 'weightUnit' | 'distanceUnit'> {
@@ -56,15 +56,11 @@ function UnitRow<Name extends 'weightUnit' | 'distanceUnit'>({
 }
 
 function TargetsRow({ settings: { kcalTarget, proteinTarget } }: { settings: Settings }): ReactNode {
-  const { formatNumber } = useFormatter();
-  const targets = [
-    kcalTarget && `${formatNumber(kcalTarget)} kcal`,
-    proteinTarget && `${formatNumber(proteinTarget)} g protein`,
-  ].filter(Boolean);
+  const targetsLabel = useNutritionLabel({ kcal: kcalTarget, proteinG: proteinTarget });
   return (
     <ListRow
       title="Nutrition targets"
-      subtitle={targets.join(' · ') || 'Not set'}
+      subtitle={targetsLabel || 'Not set'}
       leading={<IconTile name="target" />}
       trailing={<Icon name="chevron-right" />}
       onPress={() => router.navigate('/settings/targets')}

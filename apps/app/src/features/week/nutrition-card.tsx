@@ -2,14 +2,10 @@ import { computeDailyAverage } from '@all-one/domain/week';
 import type { ReactNode } from 'react';
 import { useSettings, useToday } from '../../services';
 import { ProgressBar, Text, useFormatter, VStack } from '../../ui';
+import { NUTRIENT_NAMES, NUTRIENTS } from '../../ui/meals/nutrients';
 import { useMealDays } from '../../ui/meals/use-meal-days';
 import { ModuleCard } from '../../ui/module-card';
 import { WeekFigure, type WeekCardProps } from './week-figure';
-
-const NUTRIENTS = [
-  { name: 'kcal', targetName: 'kcalTarget', label: 'Calorie', unit: 'kcal' },
-  { name: 'proteinG', targetName: 'proteinTarget', label: 'Protein', unit: 'g protein' },
-] as const;
 
 function NutritionSummary({ week, previousWeek }: WeekCardProps): ReactNode {
   const { formatNumber } = useFormatter();
@@ -19,11 +15,12 @@ function NutritionSummary({ week, previousWeek }: WeekCardProps): ReactNode {
   const previousDays = useMealDays(previousWeek);
   if (!days || !previousDays || !settings) return null;
 
-  const figures = NUTRIENTS.map((nutrient) => ({
-    ...nutrient,
-    average: computeDailyAverage(days, nutrient.name, today),
-    previousAverage: computeDailyAverage(previousDays, nutrient.name, today),
-    target: settings[nutrient.targetName],
+  const figures = NUTRIENT_NAMES.map((name) => ({
+    ...NUTRIENTS[name],
+    name,
+    average: computeDailyAverage(days, name, today),
+    previousAverage: computeDailyAverage(previousDays, name, today),
+    target: settings[NUTRIENTS[name].targetName],
   })).filter(({ average, previousAverage }) => average !== null || previousAverage !== null);
   if (figures.length === 0)
     return <Text tone="mutedText">Add calories or protein to your meals to see this.</Text>;
@@ -37,7 +34,7 @@ function NutritionSummary({ week, previousWeek }: WeekCardProps): ReactNode {
       />
       {target ? (
         <>
-          <ProgressBar label={`${label} target`} fraction={(average ?? 0) / target} />
+          <ProgressBar label={label} fraction={(average ?? 0) / target} />
           <Text variant="bodySmall" tone="mutedText">{`Target ${formatNumber(target)} ${unit}`}</Text>
         </>
       ) : null}

@@ -46,3 +46,11 @@ export async function sendApiRequest<ResponseType extends Type>(
     clearTimeout(timeout);
   }
 }
+
+/** Returns a function that sends a request as the signed-in user, and resolves with the validated body. */
+export function createAuthenticatedSender(
+  serverUrl: string,
+  getToken: () => string,
+): <ResponseType extends Type>(request: ApiRequest<ResponseType>) => Promise<ResponseType['infer']> {
+  return async (request) => (await sendApiRequest(serverUrl, { ...request, token: getToken() })).body;
+}

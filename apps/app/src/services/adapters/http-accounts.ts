@@ -3,7 +3,7 @@ import { profileType } from '@all-one/domain/social';
 import type { Observable } from '@all-one/sync';
 import { type, type Type } from 'arktype';
 import { ApiError, type Accounts } from '../accounts';
-import { sendApiRequest, type ApiRequest } from './api-client';
+import { createAuthenticatedSender, type ApiRequest } from './api-client';
 import { createSignInMethods } from './http-sign-in';
 import { startRevocationQueue } from './revocation-queue';
 import { runOnEveryConnection } from './run-on-every-connection';
@@ -17,11 +17,7 @@ export function createHttpAccounts(
   sessions: SessionManager,
   config: Observable<ServerConfig>,
 ): Accounts {
-  async function sendAsUser<ResponseType extends Type>(
-    request: ApiRequest<ResponseType>,
-  ): Promise<ResponseType['infer']> {
-    return (await sendApiRequest(serverUrl, { ...request, token: sessions.getToken() })).body;
-  }
+  const sendAsUser = createAuthenticatedSender(serverUrl, sessions.getToken);
 
   /** Sends a request whose response is the account, and caches that. */
   async function sendAccountRequest(
