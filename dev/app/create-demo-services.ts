@@ -21,6 +21,7 @@ export function createDemoServices(): AppServices {
     monitoring: { setRoute() {}, reportError: console.error },
     notifications: {
       permission: createConstant('unsupported'),
+      hasBlockedReminders: createConstant(false),
       canReceivePush: false,
       requestPermission: async () => {},
       openSettings: null,

@@ -7,6 +7,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { buildHour, storeEvent } from '../support/calendar-records.ts';
 import { buildLift, createFitnessDriver, SQUAT } from '../support/fitness-records.ts';
 import { advanceTime, fillField, pressButton, pressControl, settleScreen } from './support/interactions';
 import { createPhone } from './support/launch-app';
@@ -56,6 +57,31 @@ test('opening a sheet closes the keyboard', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await pressButton('More actions');
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+describe('on a phone that was never asked for notification permission', () => {
+  const NOTICE_TEXT = /reminders are off/;
+
+  async function openHomeWithReminder() {
+    await storeEvent(phone, { timing: buildHour('2027-01-15') });
+    // An edit this old counts as synced from another device, and triggers no prompt.
+    jest.setSystemTime(Date.now() + 60_000);
+    await phone.openUrl('/');
+    await advanceTime(2000);
+  }
+
+  test('Home says nothing while there are no reminders', async () => {
+    await phone.openUrl('/');
+    await advanceTime(2000);
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
+
+  test('Home says that reminders are off until they are allowed', async () => {
+    await openHomeWithReminder();
+    expect(screen.getByText(NOTICE_TEXT)).toBeOnTheScreen();
+    await pressButton('Allow');
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
 });
 
 describe('during a workout', () => {

@@ -12,6 +12,8 @@ export type NotificationPermission =
 /** What screens need of notifications. Scheduling and push registration follow the session by themselves. */
 export interface Notifications {
   readonly permission: Observable<NotificationPermission>;
+  /** True while the account has reminders, and this device has not been asked for permission to show them. */
+  readonly hasBlockedReminders: Observable<boolean>;
   /** False in a browser, and in a build without an EAS project. */
   readonly canReceivePush: boolean;
   /** Shows the system's prompt. */

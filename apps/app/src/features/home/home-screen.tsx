@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday, useVisibleModules } from '../../services';
 import { FloatingButton, IconButton, Screen, ScrollBody, spacing, useFormatter, VStack } from '../../ui';
+import { BlockedRemindersNotice } from './blocked-reminders-notice';
 import { BudgetCards } from './budget-card';
 import { EventsCard, MealsCard, TasksCard } from './day-cards';
 import { FirstSteps } from './first-steps';
@@ -28,6 +29,7 @@ function DayOverview({ day, modules }: { day: Day; modules: readonly ModuleName[
   const isClearDay = cards.every(([module]) => module === 'money');
   return (
     <VStack gap="md" style={styles.cards}>
+      <BlockedRemindersNotice />
       <FriendRequestsCard />
       {isClearDay && <FirstSteps isLeading modules={idleModules} />}
       {cards.map(([module, Card]) => (

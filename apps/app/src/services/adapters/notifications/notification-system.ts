@@ -5,7 +5,7 @@ import type { Notifications } from '../../notifications';
 export const MAX_LATENESS_MS = 3_600_000;
 
 /** The phone's or the browser's notification facilities. */
-export interface NotificationSystem extends Notifications {
+export interface NotificationSystem extends Omit<Notifications, 'hasBlockedReminders'> {
   /** Reads the permission again, since the user can change it outside the app. */
   refreshPermission(): Promise<void>;
   listScheduledIds(): Promise<string[]>;

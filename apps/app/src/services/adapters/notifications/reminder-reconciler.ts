@@ -5,6 +5,7 @@ import {
   type ReminderSources,
 } from '@all-one/domain/reminders';
 import type { DataStore, Observable } from '@all-one/sync';
+import { createStore } from 'zustand/vanilla';
 import type { SessionState } from '../../accounts';
 import type { Clock } from '../../app-services';
 import type { NotificationSystem } from './notification-system';
@@ -41,6 +42,12 @@ export class ReminderReconciler {
   private currentRun: Promise<void> | undefined;
   /** Set while a run waits for its queries to load. */
   private resumeRun: (() => void) | undefined;
+  private readonly blockedState = createStore(() => false);
+
+  readonly hasBlockedReminders: Observable<boolean> = {
+    getSnapshot: this.blockedState.getState,
+    subscribe: this.blockedState.subscribe,
+  };
 
   constructor(options: ReconcilerOptions) {
     const { session, clock, system } = options;
@@ -94,6 +101,7 @@ export class ReminderReconciler {
     } else {
       await this.reconcileStore(session.store);
     }
+    this.blockedState.setState(permission === 'undetermined' && this.plan.length > 0 && !this.hasPrompted);
   }
 
   private async reconcileStore(store: DataStore): Promise<void> {

@@ -54,5 +54,5 @@ export function startNotifications(serverUrl: string, sessions: SessionManager, 
     await sessions.syncNow();
     await reconciler.requestRun();
   });
-  return system;
+  return { ...system, hasBlockedReminders: reconciler.hasBlockedReminders };
 }
