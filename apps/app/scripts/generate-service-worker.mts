@@ -12,6 +12,8 @@ const { warnings } = await generateSW({
   // The default ignores `node_modules`, which is part of the icon font's exported path.
   // Sentry's SDK is fetched only where the server names a DSN.
   globIgnores: ['**/sentry-client-*.js'],
+  // A file with a content hash can come from the HTTP cache, so the first visit downloads it only once.
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api\/|\.well-known\/|health$)/],
