@@ -1,7 +1,6 @@
 import { Stack, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { FirstSyncScreen } from '../features/account/first-sync-screen';
 import { ActiveWorkoutHost } from '../features/fitness/session/active-workout-host';
@@ -9,6 +8,7 @@ import { NotificationTapHandler } from '../features/notifications/notification-t
 import { MergedItemCompleter } from '../features/plan/merged-item-completer';
 import { SessionContext, useObservable, useObservableProperty, useServices, useSession } from '../services';
 import { SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
+import { useIsKeyboardVisible } from '../ui/keyboard-avoidance';
 import { ConnectionBanner } from './connection-banner';
 import { ErrorScreen } from './error-screen';
 import { NavigationBar } from './navigation-bar';
@@ -34,7 +34,7 @@ function AppStack(): ReactNode {
 function AppFrame(): ReactNode {
   const isInitialized = useObservableProperty(useSession().store.status, 'isInitialized');
   const isWide = useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const segments: readonly string[] = useSegments();
   const showsTabs = isInitialized && !segments.includes(MODAL_GROUP);
   const showsBottomBars = showsTabs && !isKeyboardVisible;

@@ -2,13 +2,12 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { useObservableProperty, useServices } from '../services';
 import { EmptyState, FormatterProvider, Icon, useAccentTheme } from '../ui';
+import { KeyboardAvoidingFrame } from '../ui/keyboard-avoidance';
 import { useControlKeys } from './control-keys';
+import { InputRoot } from './input-root';
 import { LinkAfterSignIn } from './link-after-sign-in';
 import { RouteReporter } from './route-reporter';
 
@@ -56,21 +55,17 @@ export function RootLayout(): ReactNode {
   const { background } = theme.palette;
   const navigationTheme = theme.dark ? DarkTheme : DefaultTheme;
   return (
-    <GestureHandlerRootView style={[styles.fill, { backgroundColor: background }]}>
-      <KeyboardProvider>
-        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-          <ThemeProvider value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}>
-            <FormatterProvider>
-              <StatusBar />
-              <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                <SessionNavigator />
-              </KeyboardAvoidingView>
-            </FormatterProvider>
-          </ThemeProvider>
-        </PaperProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <InputRoot style={{ flex: 1, backgroundColor: background }}>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <ThemeProvider value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}>
+          <FormatterProvider>
+            <StatusBar />
+            <KeyboardAvoidingFrame>
+              <SessionNavigator />
+            </KeyboardAvoidingFrame>
+          </FormatterProvider>
+        </ThemeProvider>
+      </PaperProvider>
+    </InputRoot>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,3 +1,4 @@
+// All of this is in the web's entry bundle. Import a part that needs Gesture Handler or Reanimated by its path.
 export * from './buttons';
 export * from './donut-chart';
 export * from './empty-state';
@@ -17,8 +18,6 @@ export * from './input-bars';
 export * from './layout';
 export * from './list/item-list';
 export * from './list/list-row';
-export * from './list/reorderable-list';
-export * from './list/swipe-row';
 export * from './navigation';
 export * from './notice';
 export * from './period-switcher';
@@ -29,7 +28,6 @@ export * from './selection-controls';
 export * from './sharing/avatar';
 export * from './sharing/members';
 export * from './sharing/share-sheet';
-export * from './sharing/shareable-item-row';
 export * from './sheet/action-sheet';
 export * from './sheet/sheet';
 export * from './snackbar/snackbar';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { IconButton } from './buttons';
 import { MaxFontScaleContext } from './font-scale';
-import { KEYBOARD_SCROLL_PROPS, useExtraKeyboardSpace } from './keyboard';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
+import { KeyboardScrollView } from './keyboard-avoidance';
 import { HStack, VStack } from './layout';
 import { navigateBack } from './navigation';
 import { useScreenFocus } from './screen-focus';
@@ -74,14 +74,12 @@ export function Screen({
 /** A screen's scrolling body when it is not a long list. `padded` insets and spaces the children. */
 export function ScrollBody({ padded, children }: { padded?: boolean; children: ReactNode }): ReactNode {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FAB_CLEARANCE}
-      extraKeyboardSpace={useExtraKeyboardSpace()}
+    <KeyboardScrollView
       {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={padded ? styles.paddedBody : styles.body}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </KeyboardScrollView>
   );
 }
 

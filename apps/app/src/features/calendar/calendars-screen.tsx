@@ -16,11 +16,11 @@ import {
   IMPORT_ACTION,
   ItemList,
   Screen,
-  ShareableItemRow,
   TextField,
   useMutations,
   useValidatedForm,
 } from '../../ui';
+import { ShareableItemRow } from '../../ui/sharing/shareable-item-row';
 import { LayerSection } from './layer-section';
 import { useFileExport } from '../../ui/transfer/use-file-export';
 

@@ -10,11 +10,11 @@ import {
   MenuButton,
   openRecord,
   Screen,
-  SwipeRow,
   useFormatter,
   useValidParam,
   type Formatter,
 } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { useDeleteSavedEvent, useSavedEvents } from './use-saved-events';
 
 function describeLength(saved: SavedEvent): string {

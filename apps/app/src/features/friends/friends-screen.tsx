@@ -15,9 +15,9 @@ import {
   ProfileRow,
   Screen,
   SectionHeader,
-  SwipeRow,
   useMutations,
 } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { InviteLinkRow } from '../../ui/sharing/invite-link-row';
 import { PushOptInNotice } from './push-opt-in-notice';
 import { AddFriendSheet } from './add-friend-sheet';

@@ -16,10 +16,10 @@ import {
   ScrollBody,
   spacing,
   SummaryPanel,
-  SwipeRow,
   Text,
   useFormatter,
 } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { useNutritionLabel } from '../../ui/meals/nutrients';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
 import { useMealDays } from '../../ui/meals/use-meal-days';

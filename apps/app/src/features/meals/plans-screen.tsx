@@ -2,7 +2,8 @@ import { setLastUsed } from '@all-one/domain/common';
 import { addMealPlan, mealPlanEntity } from '@all-one/domain/meals';
 import { useState, type ReactNode } from 'react';
 import { useCommandContext, useCurrentItem } from '../../services';
-import { IconTile, ItemList, NameSheet, Screen, ShareableItemRow, useMutations } from '../../ui';
+import { IconTile, ItemList, NameSheet, Screen, useMutations } from '../../ui';
+import { ShareableItemRow } from '../../ui/sharing/shareable-item-row';
 
 export function MealPlansScreen(): ReactNode {
   const context = useCommandContext();

@@ -5,7 +5,8 @@ import { selectAll } from '@all-one/sync';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useQuery } from '../../services';
-import { IconButton, IconTile, ItemList, ListRow, openRecord, Screen, SwipeRow } from '../../ui';
+import { IconButton, IconTile, ItemList, ListRow, openRecord, Screen } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { useNutritionLabel } from '../../ui/meals/nutrients';
 import { useDeleteSavedMeal } from './saved-meal-form';
 

@@ -2,17 +2,9 @@ import type { MealDay, MealEntry, MealSlot } from '@all-one/domain/meals';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import {
-  Icon,
-  radius,
-  spacing,
-  SwipeContext,
-  SwipeRow,
-  Text,
-  useFormatter,
-  usePalette,
-  VStack,
-} from '../../ui';
+import { Icon, radius, spacing, Text, useFormatter, usePalette, VStack } from '../../ui';
+import { SwipeContext } from '../../ui/list/swipe-context';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { useDeleteMeal, useEatersLabel } from './meal-hooks';
 import { openMeal, openNewMeal } from './meal-navigation';
 

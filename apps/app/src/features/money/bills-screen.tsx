@@ -11,16 +11,8 @@ import { compareStrings, selectAll } from '@all-one/sync';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useQuery, useToday } from '../../services';
-import {
-  IconButton,
-  IconTile,
-  ItemList,
-  ListRow,
-  openRecord,
-  Screen,
-  SwipeRow,
-  useFormatter,
-} from '../../ui';
+import { IconButton, IconTile, ItemList, ListRow, openRecord, Screen, useFormatter } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { getCategoryLabel, type CategoryLabel } from '../../ui/money/category-label';
 import { SignedAmount } from '../../ui/money/transaction-row';
 import { useBillRecords } from '../../ui/money/use-ledger';

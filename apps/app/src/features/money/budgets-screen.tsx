@@ -2,15 +2,8 @@ import { setLastUsed } from '@all-one/domain/common';
 import { addBudget, budgetEntity, isPersonalBudget, type Budget } from '@all-one/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useCommandContext, useCurrentItem } from '../../services';
-import {
-  IconTile,
-  ItemList,
-  NameSheet,
-  navigateBack,
-  Screen,
-  ShareableItemRow,
-  useMutations,
-} from '../../ui';
+import { IconTile, ItemList, NameSheet, navigateBack, Screen, useMutations } from '../../ui';
+import { ShareableItemRow } from '../../ui/sharing/shareable-item-row';
 
 function BudgetRow({ budget, isCurrent }: { budget: Budget; isCurrent: boolean }): ReactNode {
   const context = useCommandContext();

@@ -17,13 +17,13 @@ import {
   IconTile,
   ListRow,
   openRecord,
-  ReorderableList,
   Screen,
-  SwipeRow,
   Text,
   useFormatter,
   useMutations,
 } from '../../ui';
+import { ReorderableList } from '../../ui/list/reorderable-list';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { useDeleteCategory, useLimitMonth } from './category-hooks';
 import { CurrentBudget } from './current-budget';
 import { formatMonthStart } from './format-budget-month';

@@ -13,11 +13,11 @@ import {
   navigateBack,
   openRecord,
   RecordLoader,
-  ReorderableList,
   Screen,
-  SwipeRow,
   useMutations,
 } from '../../ui';
+import { ReorderableList } from '../../ui/list/reorderable-list';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { TYPE_APPEARANCES } from '../../ui/plan/plan-appearance';
 import { PlanEntryRow } from '../../ui/plan/plan-entry-row';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';

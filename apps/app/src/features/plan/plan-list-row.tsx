@@ -1,7 +1,8 @@
 import { isDone, type PlanEntry } from '@all-one/domain/plan';
 import { dequal } from 'dequal/lite';
 import { memo, useState, type ReactNode } from 'react';
-import { IconButton, SwipeRow } from '../../ui';
+import { IconButton } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import type { EntryTagsProps } from '../../ui/plan/entry-tags';
 import { PlanEntryRow } from '../../ui/plan/plan-entry-row';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';

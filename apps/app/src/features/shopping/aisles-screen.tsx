@@ -8,15 +8,8 @@ import {
 import { editRecord, selectAll } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useCommandContext, useQuery } from '../../services';
-import {
-  IconTile,
-  ListRow,
-  RecordLoader,
-  ReorderableList,
-  Screen,
-  SectionHeader,
-  useMutations,
-} from '../../ui';
+import { IconTile, ListRow, RecordLoader, Screen, SectionHeader, useMutations } from '../../ui';
+import { ReorderableList } from '../../ui/list/reorderable-list';
 
 function AisleSettings({ list }: { list: ShoppingList }): ReactNode {
   const context = useCommandContext();

@@ -19,11 +19,11 @@ import {
   navigateBack,
   RecordLoader,
   Screen,
-  SwipeRow,
   Text,
   useMutations,
   usePalette,
 } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 
 interface ProductRowProps {

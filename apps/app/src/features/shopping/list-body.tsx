@@ -4,9 +4,10 @@ import {
   type ShoppingItem,
   type ShoppingList,
 } from '@all-one/domain/shopping';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Button, HStack, ItemList, SectionHeader, useOtherMembers, VStack, type Action } from '../../ui';
-import { ShoppingItemRow } from '../../ui/shopping/shopping-item-row';
+import { SwipeRow } from '../../ui/list/swipe-row';
+import { ShoppingItemRow, useDeleteShoppingItem } from '../../ui/shopping/shopping-item-row';
 import { useDebouncedCheckedIds } from './use-debounced-checked-ids';
 
 const CHECKED_HEADER_ID = 'header/checked';
@@ -39,6 +40,18 @@ function buildRows(
   return [...aisleRows, { id: CHECKED_HEADER_ID, title: `Ticked (${checkedItems.length})` }, ...checkedItems];
 }
 
+/** Memoised, so that a tick renders one row of a long list. */
+const EditableItemRow = memo(function EditableItemRow(props: {
+  item: ShoppingItem;
+  authorName?: string;
+}): ReactNode {
+  return (
+    <SwipeRow onDelete={useDeleteShoppingItem(props.item)}>
+      <ShoppingItemRow hasEditButton {...props} />
+    </SwipeRow>
+  );
+});
+
 export function ListBody(props: ListBodyProps): ReactNode {
   const { list, items, addAction, onUncheckAll, onClearChecked } = props;
   const members = useOtherMembers(list.spaceId);
@@ -59,7 +72,7 @@ export function ListBody(props: ListBodyProps): ReactNode {
       );
     }
     const author = members.find(({ id }) => id === row.addedBy);
-    return <ShoppingItemRow isEditable item={row} authorName={author?.displayName} />;
+    return <EditableItemRow item={row} authorName={author?.displayName} />;
   }
 
   return (

@@ -21,13 +21,13 @@ import {
   openRecord,
   RecordLoader,
   Screen,
-  ShareableItemMenu,
   ShareButton,
   useMutations,
   useSharingLabel,
   type Action,
 } from '../../ui';
 import { sendText } from '../../ui/send-text';
+import { ShareableItemMenu } from '../../ui/sharing/shareable-item-row';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 import { AddItemBar } from './add-item-bar';
 import { ListBody } from './list-body';

@@ -9,7 +9,8 @@ import {
 } from '@all-one/domain/shopping';
 import { useState, type ReactNode } from 'react';
 import { useCommandContext, useCurrentItem, useQuery } from '../../services';
-import { IconTile, ItemList, NameSheet, openRecord, Screen, ShareableItemRow, useMutations } from '../../ui';
+import { IconTile, ItemList, NameSheet, openRecord, Screen, useMutations } from '../../ui';
+import { ShareableItemRow } from '../../ui/sharing/shareable-item-row';
 
 function ShoppingListRow({ list, isCurrent }: { list: ShoppingList; isCurrent: boolean }): ReactNode {
   const context = useCommandContext();

@@ -1,6 +1,7 @@
 import type { WatchItem } from '@all-one/domain/watch';
 import type { ReactNode } from 'react';
-import { Checkbox, HStack, Icon, ListRow, openRecord, SwipeRow, Text, VStack } from '../../ui';
+import { Checkbox, HStack, Icon, ListRow, openRecord, Text, VStack } from '../../ui';
+import { SwipeRow } from '../../ui/list/swipe-row';
 import { Poster } from '../../ui/watch/poster';
 import { useItemActions } from './item-actions';
 import { joinFacts, KIND_LABELS } from './title-text';

@@ -1,7 +1,8 @@
 import { moveRecord } from '@all-one/domain/common';
 import { watchItemEntity, type WatchItem } from '@all-one/domain/watch';
 import type { ReactNode } from 'react';
-import { LongReorderableList, useMutations } from '../../ui';
+import { useMutations } from '../../ui';
+import { LongReorderableList } from '../../ui/list/reorderable-list';
 import { NextEpisodeButton } from './episode-controls';
 import { CatalogRating, ItemRow } from './item-row';
 

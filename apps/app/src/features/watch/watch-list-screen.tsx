@@ -21,11 +21,11 @@ import {
   Screen,
   ScrollBody,
   SegmentedControl,
-  ShareableItemMenu,
   spacing,
   useSharingLabel,
   type Action,
 } from '../../ui';
+import { ShareableItemMenu } from '../../ui/sharing/shareable-item-row';
 import { FilterBar } from './filter-bar';
 import { joinFacts } from './title-text';
 import { UpNextView } from './up-next-view';

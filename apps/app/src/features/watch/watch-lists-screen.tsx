@@ -20,10 +20,10 @@ import {
   openRecord,
   radius,
   Screen,
-  ShareableItemRow,
   useMutations,
   usePalette,
 } from '../../ui';
+import { ShareableItemRow } from '../../ui/sharing/shareable-item-row';
 import { Poster } from '../../ui/watch/poster';
 import { joinFacts } from './title-text';
 import { usePosterPrefetch } from './use-poster-prefetch';

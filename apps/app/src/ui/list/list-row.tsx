@@ -6,7 +6,7 @@ import { HStack, VStack } from '../layout';
 import { CheckIcon } from '../selection-controls';
 import { Text, type TextTone } from '../text';
 import { spacing } from '../theme/tokens';
-import { SwipeContext } from './swipe-row';
+import { SwipeContext } from './swipe-context';
 
 export interface ListRowProps {
   readonly title: string;

@@ -1,4 +1,4 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +14,7 @@ import { HStack } from '../layout';
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { SwipeContext } from './swipe-context';
 
 const ACTIVATION_DISTANCE = 10;
 const DELETE_THRESHOLD = 96;
@@ -32,13 +33,6 @@ interface SwipeRowProps {
   readonly onDelete: () => void;
   readonly children: ReactNode;
 }
-
-/** Lets the `ListRow` inside offer the swipe to screen readers, and tell a swipe from a press. */
-export const SwipeContext = createContext<{
-  label: string;
-  onDelete: () => void;
-  isSwiping: boolean;
-} | null>(null);
 
 function SwipeAction({ icon, label }: { icon: IconName; label: string | undefined }): ReactNode {
   const palette = usePalette();

@@ -7,7 +7,8 @@ import {
 import { deleteRecord } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useCommandContext } from '../../services';
-import { IconTile, ListRow, openRecord, SwipeRow, Text, useFormatter, useMutations } from '..';
+import { IconTile, ListRow, openRecord, Text, useFormatter, useMutations } from '..';
+import { SwipeRow } from '../list/swipe-row';
 import type { CategoryLabel } from './category-label';
 
 export function openTransaction(entry: MoneyTransaction): void {

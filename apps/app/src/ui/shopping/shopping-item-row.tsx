@@ -5,12 +5,11 @@ import {
   type ShoppingItem,
 } from '@all-one/domain/shopping';
 import { deleteRecord } from '@all-one/sync';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../buttons';
 import { playSelectionHaptic } from '../haptics';
 import { ListRow } from '../list/list-row';
-import { SwipeRow } from '../list/swipe-row';
 import { openRecord } from '../navigation';
 import { Checkbox } from '../selection-controls';
 import { useMutations } from '../snackbar/snackbar';
@@ -34,18 +33,12 @@ interface ShoppingItemRowProps {
   readonly item: ShoppingItem;
   /** Who added the item, on a shared list. */
   readonly authorName?: string;
-  /** Adds the edit button and swipe to delete. */
-  readonly isEditable?: boolean;
+  readonly hasEditButton?: boolean;
 }
 
-/** A press anywhere on the row ticks the item. Memoised, so that a tick renders one row of a long list. */
-export const ShoppingItemRow = memo(function ShoppingItemRow({
-  item,
-  authorName,
-  isEditable,
-}: ShoppingItemRowProps): ReactNode {
+/** A press anywhere on the row ticks the item. */
+export function ShoppingItemRow({ item, authorName, hasEditButton }: ShoppingItemRowProps): ReactNode {
   const { transact } = useMutations();
-  const deleteItem = useDeleteShoppingItem(item);
   const { name, quantity, checked, note } = item;
   const mealNames = listMealNames(item).join(', ');
   const setChecked = (isChecked: boolean): void => void transact(setItemsChecked([item], isChecked));
@@ -56,7 +49,7 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({
     setChecked(!checked);
   }
 
-  const row = (
+  return (
     <ListRow
       title={name}
       subtitle={[note, mealNames && `For ${mealNames}`, authorName && `Added by ${authorName}`]
@@ -66,13 +59,14 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({
       startControl={<Checkbox label={name} isChecked={checked} onChange={setChecked} />}
       trailing={<QuantityText quantity={quantity} isMuted={checked} />}
       endControl={
-        isEditable && <IconButton isMuted icon="pencil-outline" label={`Edit ${name}`} onPress={openItem} />
+        hasEditButton && (
+          <IconButton isMuted icon="pencil-outline" label={`Edit ${name}`} onPress={openItem} />
+        )
       }
       onPress={toggleChecked}
       onLongPress={openItem}
     />
   );
-  return isEditable ? <SwipeRow onDelete={deleteItem}>{row}</SwipeRow> : row;
-});
+}
 
 const styles = StyleSheet.create({ quantity: { maxWidth: '40%', textAlign: 'right' } });

@@ -1,13 +1,7 @@
 import { getOrInsert } from '@all-one/sync';
+import { colord } from 'colord';
 import type { ReactNode } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { ACCENTS, buildPalette, type AccentName, type ColorScheme, type Palette } from './palette';
 import { useColorScheme } from './use-color-scheme';
 
@@ -31,15 +25,16 @@ export const fonts = configureFonts({
 });
 
 function buildTheme(scheme: ColorScheme, accentName: AccentName): AppTheme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = buildPalette(scheme, accentName);
   const { accent, accentContainer, background, panel, sheet, text } = palette;
   return {
-    ...base,
+    // Paper's Babel plugin does not know `MD3DarkTheme`, so importing that would bundle all of Paper.
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts,
     palette,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: accent,
       onPrimary: background,
       primaryContainer: accentContainer,
@@ -60,6 +55,8 @@ function buildTheme(scheme: ColorScheme, accentName: AccentName): AppTheme {
       onBackground: text,
       surface: background,
       onSurface: text,
+      surfaceDisabled: colord(text).alpha(0.12).toRgbString(),
+      onSurfaceDisabled: colord(text).alpha(0.38).toRgbString(),
       surfaceVariant: panel,
       onSurfaceVariant: palette.mutedText,
       outline: palette.outline,

@@ -3,16 +3,9 @@ import { countDaysBetween } from '@all-one/domain/common';
 import { selectAll } from '@all-one/sync';
 import type { ReactElement, ReactNode } from 'react';
 import { useQuery, useToday } from '../../../services';
-import {
-  IMPORT_ACTION,
-  ItemList,
-  ListRow,
-  SectionHeader,
-  SwipeRow,
-  useFormatter,
-  type Action,
-} from '../../../ui';
+import { IMPORT_ACTION, ItemList, ListRow, SectionHeader, useFormatter, type Action } from '../../../ui';
 import { CalendarItemRow } from '../../../ui/calendar/calendar-item-row';
+import { SwipeRow } from '../../../ui/list/swipe-row';
 import { useViewActions } from './view-actions';
 
 type ListEntry = { readonly id: string; readonly date: string } & (

@@ -17,12 +17,12 @@ import {
   FloatingButton,
   ListRow,
   openRecord,
-  ReorderableList,
   ScrollBody,
   spacing,
   useMutations,
   type Action,
 } from '../../../ui';
+import { ReorderableList } from '../../../ui/list/reorderable-list';
 import type { WorkoutComparison } from '../history-hooks';
 import { getContentEntities, type EditorMode } from './editor-mode';
 import { ExerciseSection } from './exercise-section';

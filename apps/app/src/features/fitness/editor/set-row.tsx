@@ -19,12 +19,12 @@ import {
   MIN_TOUCH_SIZE,
   playSuccessHaptic,
   spacing,
-  SwipeRow,
   Text,
   useMutations,
   usePalette,
 } from '../../../ui';
 import { useFitnessFormatter } from '../../../ui/fitness/use-fitness-formatter';
+import { SwipeRow } from '../../../ui/list/swipe-row';
 import { getSetLabel } from '../labels';
 import { RecordBadge } from '../workout-stats';
 import { getContentEntities, type EditorMode } from './editor-mode';

@@ -13,10 +13,10 @@ import {
   SearchBar,
   SectionHeader,
   spacing,
-  SwipeRow,
   type Action,
 } from '../../../ui';
 import { useWorkoutStarter } from '../../../ui/fitness/use-workout-starter';
+import { SwipeRow } from '../../../ui/list/swipe-row';
 import { EXERCISE_KIND_APPEARANCES } from '../labels';
 import { useDeleteExercise } from './exercise-actions';
 import { WeeklyOverview } from './weekly-overview';

@@ -1,8 +1,9 @@
 import { listNextOccurrences, type WorkoutOccurrence, type WorkoutSource } from '@all-one/domain/fitness';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../services';
-import { IconTile, ListRow, openRecord, SectionHeader, SwipeRow, useFormatter } from '../../../ui';
+import { IconTile, ListRow, openRecord, SectionHeader, useFormatter } from '../../../ui';
 import { useScheduleRecords } from '../../../ui/fitness/workout-hooks';
+import { SwipeRow } from '../../../ui/list/swipe-row';
 import { useRepeatLabel, useSkipOccurrence } from './schedule-hooks';
 import { StartButton } from './template-section';
 

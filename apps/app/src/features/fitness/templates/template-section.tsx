@@ -14,12 +14,12 @@ import {
   NameSheet,
   openRecord,
   SectionHeader,
-  SwipeRow,
   Text,
   useMutations,
   type ListRowProps,
 } from '../../../ui';
 import { useBlocks } from '../../../ui/fitness/workout-hooks';
+import { SwipeRow } from '../../../ui/list/swipe-row';
 import { useDeleteTemplate } from './template-hooks';
 
 export function TemplateRow({

@@ -7,7 +7,6 @@ import {
   ListRow,
   openRecord,
   radius,
-  SwipeRow,
   Text,
   useFormatter,
   usePalette,
@@ -15,6 +14,7 @@ import {
 } from '../../../ui';
 import { useFitnessFormatter } from '../../../ui/fitness/use-fitness-formatter';
 import { useBlocks } from '../../../ui/fitness/workout-hooks';
+import { SwipeRow } from '../../../ui/list/swipe-row';
 import { useDeleteWorkout } from './workout-actions';
 
 function DateTile({ date }: { date: string }): ReactNode {
