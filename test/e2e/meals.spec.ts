@@ -62,7 +62,7 @@ test('the grid and the date picker start on Monday in the United States', async 
   await tapButton(page, 'Add lunch on Monday');
   await getPickerField(page, 'Date').tap();
   const getDayTop = async (day) =>
-    (await page.getByTestId(`react-native-paper-dates-day-2027-0-${day}`).boundingBox()).y;
+    (await page.getByRole('radio', { name: `January ${day}` }).boundingBox()).y;
   await expect.poll(async () => (await getDayTop(10)) - (await getDayTop(4))).toBe(0);
 });
 

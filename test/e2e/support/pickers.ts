@@ -1,55 +1,35 @@
 import { expect } from '@playwright/test';
-import { tapButton } from './interactions.ts';
+import { getField, tapButton } from './interactions.ts';
 
 /** A date, time or repeat field. Its accessible name is "<label>: <value>". */
 export function getPickerField(scope, label) {
   return scope.getByRole('button', { name: new RegExp(`^${label}: `) });
 }
 
-/** The months since year 0 of the page that the open date picker shows. It also renders the neighbouring pages. */
-function readShownMonthIndex(page) {
-  return page.getByTestId(/^react-native-paper-dates-day-\d+-\d+-15$/).evaluateAll((days) => {
-    const shownDay = days.find((day) => {
-      const { x, y, width, height } = day.getBoundingClientRect();
-      return day.contains(document.elementFromPoint(x + width / 2, y + height / 2));
-    });
-    const [year, month] = shownDay?.dataset.testid.split('-').slice(-3).map(Number) ?? [];
-    return shownDay ? year * 12 + month : null;
-  });
+function countMonths(date) {
+  return date.getFullYear() * 12 + date.getMonth();
 }
 
-/** Chooses `date` (YYYY-MM-DD) in the date picker that is open. */
-async function selectDate(page, date) {
-  const [year, month, day] = date.split('-').map(Number);
-  const targetIndex = year * 12 + month - 1;
-  await expect.poll(() => readShownMonthIndex(page)).not.toBeNull();
-  for (let index = await readShownMonthIndex(page); index !== targetIndex;) {
-    await page.getByTestId(`react-native-paper-dates-${index < targetIndex ? 'next' : 'prev'}-month`).tap();
-    index += Math.sign(targetIndex - index);
-    await expect.poll(() => readShownMonthIndex(page)).toBe(index);
-  }
-  await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).tap();
-}
-
-/** Types `time` (HH:MM) into the time picker that is open. The locale must use the 24-hour clock. */
-async function selectTime(page, time) {
-  await tapButton(page, 'toggle keyboard');
-  const inputs = page.locator('input[maxlength="2"]');
-  for (const [index, digits] of time.split(':').entries()) {
-    // Focus makes the input drop its leading zero, which would undo the selection that `fill` makes.
-    await inputs.nth(index).tap();
-    await inputs.nth(index).fill(digits);
-  }
-  await tapButton(page, 'OK');
-  await expect(inputs).toHaveCount(0);
-}
-
+/** `date` is YYYY-MM-DD. */
 export async function pickDate(page, label, date) {
   await getPickerField(page, label).tap();
-  await selectDate(page, date);
+  const sheet = page.getByRole('dialog', { name: label });
+  const targetDate = new Date(`${date}T12:00`);
+  const shownMonth = new Date(`1 ${await sheet.getByRole('heading', { level: 3 }).textContent()}`);
+  const monthOffset = countMonths(targetDate) - countMonths(shownMonth);
+  for (let index = 0; index < Math.abs(monthOffset); index += 1)
+    await tapButton(sheet, monthOffset > 0 ? 'Next month' : 'Previous month');
+  await sheet
+    .getByRole('radio')
+    .nth(targetDate.getDate() - 1)
+    .tap();
+  await expect(sheet).toBeHidden();
 }
 
 export async function pickTime(page, label, time) {
   await getPickerField(page, label).tap();
-  await selectTime(page, time);
+  const sheet = page.getByRole('dialog', { name: label });
+  await getField(sheet, 'Time').fill(time);
+  await tapButton(sheet, 'OK');
+  await expect(sheet).toBeHidden();
 }

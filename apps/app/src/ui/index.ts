@@ -4,6 +4,7 @@ export * from './donut-chart';
 export * from './empty-state';
 export * from './form/choice-fields';
 export * from './form/date-time-fields';
+export * from './form/date-time/picker';
 export * from './form/form-containers';
 export * from './form/name-sheet';
 export * from './form/picker-button';

@@ -15,7 +15,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommandContext, useQuery, useToday } from '../../services';
 import {
-  DatePicker,
+  DateTimePicker,
   HStack,
   IMPORT_ACTION,
   MenuButton,
@@ -78,7 +78,8 @@ function CalendarMenu({ date }: { date: string }): ReactNode {
         ]}
       />
       {isPickingDate && (
-        <DatePicker
+        <DateTimePicker
+          mode="date"
           label="Go to date"
           value={date}
           onSelect={goToDate}

@@ -1,7 +1,7 @@
 import { isOverdue, listQuickDates, type PlanEntry, type QuickDateName } from '@all-one/domain/plan';
 import { useState, type ReactNode } from 'react';
 import { useLocalTime } from '../../services';
-import { DatePicker, Icon, ListRow, Sheet, Text, useFormatter, type IconName } from '../../ui';
+import { DateTimePicker, Icon, ListRow, Sheet, Text, useFormatter, type IconName } from '../../ui';
 import { useEntryActions } from '../../ui/plan/use-entry-actions';
 
 const QUICK_DATE_APPEARANCES: Readonly<Record<QuickDateName, { label: string; icon: IconName }>> = {
@@ -29,7 +29,8 @@ export function PostponeSheet({ entry, onDismiss }: { entry: PlanEntry; onDismis
 
   if (isPickerOpen) {
     return (
-      <DatePicker
+      <DateTimePicker
+        mode="date"
         label="Deadline"
         value={currentDate ?? now.date}
         onSelect={selectDate}

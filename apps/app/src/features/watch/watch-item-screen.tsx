@@ -5,7 +5,7 @@ import { useToday } from '../../services';
 import {
   Button,
   Chip,
-  DatePicker,
+  DateTimePicker,
   FieldGroup,
   HStack,
   IconButton,
@@ -47,7 +47,8 @@ function WatchedDateField({ item }: { item: WatchItem }): ReactNode {
         onClear={() => selectDate(null)}
       />
       {isPicking && (
-        <DatePicker
+        <DateTimePicker
+          mode="date"
           label="Watched on"
           value={item.watchedOn ?? today}
           onSelect={selectDate}

@@ -1,32 +1,10 @@
-import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '../../services';
 import { useFormatter } from '../formatter-context';
 import type { IconName } from '../icon';
-import type { PickerProps } from './date-time-pickers';
+import { DateTimePicker, type PickerProps } from './date-time/picker';
 import { PickerButton } from './picker-button';
 import { useField, type FieldProps } from './use-validated-form';
-
-// The picker library is large, and the first screen does not need it.
-const LazyDatePicker = lazy(async () => ({ default: (await import('./date-time-pickers')).DatePicker }));
-const LazyTimePicker = lazy(async () => ({ default: (await import('./date-time-pickers')).TimePicker }));
-
-/** A calendar sheet, open for as long as it is rendered. `value` is YYYY-MM-DD. */
-export function DatePicker(props: PickerProps): ReactNode {
-  return (
-    <Suspense>
-      <LazyDatePicker {...props} />
-    </Suspense>
-  );
-}
-
-/** A clock dialog, open for as long as it is rendered. `value` is HH:MM. */
-function TimePicker(props: PickerProps): ReactNode {
-  return (
-    <Suspense>
-      <LazyTimePicker {...props} />
-    </Suspense>
-  );
-}
 
 interface DateTimeFieldProps<Values> extends FieldProps<Values> {
   /** The user can clear it to null. */
@@ -36,7 +14,7 @@ interface DateTimeFieldProps<Values> extends FieldProps<Values> {
 }
 
 interface PickerFieldProps<Values> extends DateTimeFieldProps<Values> {
-  readonly Picker: ComponentType<PickerProps>;
+  readonly mode: PickerProps['mode'];
   readonly icon: IconName;
   readonly defaultValue: string;
   readonly formatValue: (value: string) => string;
@@ -48,7 +26,7 @@ function PickerField<Values>({
   label,
   isOptional,
   onValueChange,
-  Picker,
+  mode,
   icon,
   defaultValue,
   formatValue,
@@ -73,7 +51,8 @@ function PickerField<Values>({
         onClear={isOptional ? () => selectValue(null) : undefined}
       />
       {isOpen && (
-        <Picker
+        <DateTimePicker
+          mode={mode}
           label={label}
           value={value ?? defaultValue}
           onSelect={selectValue}
@@ -90,7 +69,7 @@ export function DateField<Values>(props: DateTimeFieldProps<Values>): ReactNode 
   return (
     <PickerField
       {...props}
-      Picker={DatePicker}
+      mode="date"
       icon="calendar-blank-outline"
       defaultValue={today}
       formatValue={(date) => formatRelativeDate(date, today)}
@@ -101,12 +80,6 @@ export function DateField<Values>(props: DateTimeFieldProps<Values>): ReactNode 
 export function TimeField<Values>(props: DateTimeFieldProps<Values>): ReactNode {
   const { formatTime } = useFormatter();
   return (
-    <PickerField
-      {...props}
-      Picker={TimePicker}
-      icon="clock-outline"
-      defaultValue="09:00"
-      formatValue={formatTime}
-    />
+    <PickerField {...props} mode="time" icon="clock-outline" defaultValue="09:00" formatValue={formatTime} />
   );
 }
