@@ -1,10 +1,6 @@
 import { expect, test } from '../../test/e2e/support/fixtures.ts';
-import {
-  buildScreenUrl,
-  seedSampleLife,
-  showScreen,
-  waitUntilStill,
-} from '../../test/e2e/support/screens.ts';
+import { seedSampleLife, showScreen, waitUntilStill } from '../../test/e2e/support/screens.ts';
+import { buildScreenUrl } from '../../test/support/screen-urls.ts';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
+import { buildScreenUrl } from '../support/screen-urls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { buildScreenUrl, listScreenPaths, seedSampleLife, showScreen } from './support/screens.ts';
+import { listScreenPaths, seedSampleLife, showScreen } from './support/screens.ts';
 
 /** Paper always asks for the native animation driver, and React Native for Web warns once that it has none. */
 const EXPECTED_WARNING = 'Animated: `useNativeDriver` is not supported';

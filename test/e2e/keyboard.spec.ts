@@ -1,7 +1,7 @@
+import { buildScreenUrl } from '../support/screen-urls.ts';
 import { addItems } from '../support/shopping-records.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getButton, getRow } from './support/interactions.ts';
-import { buildScreenUrl } from './support/screens.ts';
 
 test('an arrow key moves to the next radio with a visible ring, and Space selects it', async ({ page }) => {
   await page.goto('/money/new-bill');

@@ -96,6 +96,6 @@ export async function createPhone({ hasSampleData = false } = {}) {
   };
 }
 
-export function buildRecordUrl(path, { spaceId, id }, params) {
-  return `${path}?${new URLSearchParams({ spaceId, id, ...params })}`;
+export function buildRecordUrl(path, { spaceId, id }) {
+  return `${path}?${new URLSearchParams({ spaceId, id })}`;
 }
