@@ -20,7 +20,7 @@ create table titles (
 );
 -- Without fastupdate, a search never has to scan the pending entries of a load.
 create index titles_search_words_idx on titles using gin (search_words) with (fastupdate = off);
-create index titles_compact_title_idx on titles (compact_title);
+create index titles_compact_title_idx on titles (compact_title, popularity desc);
 create index titles_imdb_id_idx on titles (imdb_id) where imdb_id is not null;
 
 -- Short prefixes and misspellings match too many rows of the whole table, so they are looked up here.
