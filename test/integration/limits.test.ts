@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@all-one/domain/common';
 import { addBudget, transactionEntity } from '@all-one/domain/money';
+import { planItemEntity } from '@all-one/domain/plan';
 import { schema } from '@all-one/domain/schema';
 import { addMember, sendFriendRequest } from '@all-one/domain/social';
 import { MAX_REQUESTS_PER_ADDRESS_PER_MINUTE } from '@all-one/server/http/create-app';
@@ -12,6 +13,7 @@ import {
   RATE_WINDOW_MS,
 } from '@all-one/server/sync/user-limiter';
 import {
+  createRecord,
   deleteRecord,
   editRecord,
   MAX_JOINED_SPACES,
@@ -21,6 +23,7 @@ import {
   MAX_REQUEST_BYTES,
   MAX_RESPONSE_CONTENT_BYTES,
   MAX_SPACE_CONTENT_LENGTH,
+  PRIVATE_SPACE_LIMIT_FACTOR,
 } from '@all-one/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { openDevice, setUpServer } from '../support/backend.ts';
@@ -99,6 +102,13 @@ describe('a space', () => {
         [excess],
       ]),
     ).toEqual(['applied', 'limit-exceeded', 'applied', 'applied']);
+  });
+
+  test('that is private has a higher limit on records', async () => {
+    const recordCount = PRIVATE_SPACE_LIMIT_FACTOR * MAX_RECORDS_PER_SPACE - 1;
+    await runSql('update spaces set record_count = $1 where id = $2', recordCount, user.id);
+    const tasks = ['Last', 'Excess'].map((title) => [createRecord(user.context, planItemEntity, { title })]);
+    expect(await sendTransactions(server, user, tasks)).toEqual(['applied', 'limit-exceeded']);
   });
 
   test('past its content limit can shrink but not grow', async () => {

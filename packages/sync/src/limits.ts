@@ -13,6 +13,8 @@ export const MAX_RESPONSE_CONTENT_BYTES = 1024 * 1024;
 export const MAX_RECORDS_PER_SPACE = 250_000;
 /** In UTF-16 code units of JSON, over the fields of a space's live records. */
 export const MAX_SPACE_CONTENT_LENGTH = 50_000_000;
+/** Multiplies those two limits for a private space, which has no members and cannot be split in two. */
+export const PRIVATE_SPACE_LIMIT_FACTOR = 4;
 /** Deleted items count, because their tombstones keep their spaces. */
 export const MAX_OWNED_SPACES = 4000;
 export const MAX_JOINED_SPACES = 1000;

@@ -1,5 +1,6 @@
 import { getOrInsert } from './collections.ts';
-import { MAX_RECORDS_PER_SPACE, MAX_SPACE_CONTENT_LENGTH } from './limits.ts';
+import { isPrivateSpace } from './ids.ts';
+import { MAX_RECORDS_PER_SPACE, MAX_SPACE_CONTENT_LENGTH, PRIVATE_SPACE_LIMIT_FACTOR } from './limits.ts';
 import { isLive, type RecordReader, type StoredRecord } from './record.ts';
 import { assertWithinLimit } from './rejection.ts';
 import type { Schema } from './schema.ts';
@@ -43,7 +44,7 @@ export class SpaceUsageTracker {
         contentLength: usage.contentLength + added.contentLength - removed.contentLength,
       });
     }
-    for (const [spaceId, usage] of changedUsage) this.assertGrowthAllowed(this.getUsage(spaceId), usage);
+    for (const [spaceId, usage] of changedUsage) this.assertGrowthAllowed(spaceId, usage);
     for (const [spaceId, usage] of changedUsage) this.usageBySpace.set(spaceId, usage);
     return changedUsage;
   }
@@ -53,10 +54,16 @@ export class SpaceUsageTracker {
   }
 
   /** A space that is past a limit can still shrink. */
-  private assertGrowthAllowed(before: SpaceUsage, after: SpaceUsage): void {
+  private assertGrowthAllowed(spaceId: string, after: SpaceUsage): void {
+    const before = this.getUsage(spaceId);
+    const factor = isPrivateSpace(spaceId) ? PRIVATE_SPACE_LIMIT_FACTOR : 1;
     if (after.recordCount > before.recordCount)
-      assertWithinLimit('records in a space', after.recordCount, MAX_RECORDS_PER_SPACE);
+      assertWithinLimit('records in a space', after.recordCount, factor * MAX_RECORDS_PER_SPACE);
     if (after.contentLength > before.contentLength)
-      assertWithinLimit('characters of JSON in a space', after.contentLength, MAX_SPACE_CONTENT_LENGTH);
+      assertWithinLimit(
+        'characters of JSON in a space',
+        after.contentLength,
+        factor * MAX_SPACE_CONTENT_LENGTH,
+      );
   }
 }
