@@ -1,4 +1,8 @@
-import type { ExportFile } from './import/import-plan.ts';
+export interface ExportFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly text: string;
+}
 
 const MIME_TYPES = { csv: 'text/csv', ics: 'text/calendar', json: 'application/json' } as const;
 const MAX_TITLE_LENGTH = 50;

@@ -1,5 +1,6 @@
 export { exportBackup } from './backup/export-backup.ts';
 export { exportCalendar } from './calendar/export-calendar.ts';
+export type { ExportFile } from './export-file.ts';
 export { ImportError } from './import-error.ts';
 export type * from './import/import-plan.ts';
 export { openImportFile } from './import/open-import-file.ts';

@@ -1,4 +1,4 @@
-import type { DataStore, Entity, Query, Row } from '@all-one/sync';
+import { getOrInsert, type DataStore, type Entity, type Query, type Row } from '@all-one/sync';
 
 /** Shorter than a frame, so that input and drawing are never delayed by more than one. */
 const TIME_SLICE_MS = 12;
@@ -38,6 +38,32 @@ export async function mapInSlices<Item, Result>(
     if (result !== undefined) results.push(result);
   });
   return results;
+}
+
+export function filterInSlices<Item>(
+  items: Iterable<Item>,
+  predicate: (item: Item) => boolean,
+): Promise<Item[]> {
+  return mapInSlices(items, (item) => (predicate(item) ? item : undefined));
+}
+
+export async function groupInSlices<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Promise<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  await forEachInSlices(items, (item) => getOrInsert(groups, getKey(item), () => []).push(item));
+  return groups;
+}
+
+/** Of several items with one key, the last is kept. */
+export async function indexInSlices<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Promise<Map<Key, Item>> {
+  const itemsByKey = new Map<Key, Item>();
+  await forEachInSlices(items, (item) => itemsByKey.set(getKey(item), item));
+  return itemsByKey;
 }
 
 /** `readRows` for a query that can match years of history. */

@@ -28,9 +28,9 @@ function convertUtcMsToDate(epochMs: number): string {
 }
 
 export function isValidDate(text: string): boolean {
-  if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
-  const epochMs = convertDateToUtcMs(text);
-  return !Number.isNaN(epochMs) && convertUtcMsToDate(epochMs) === text;
+  if (!/^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  // Every month has these days, so most dates need no conversion.
+  return text.slice(8) <= '28' || convertUtcMsToDate(convertDateToUtcMs(text)) === text;
 }
 
 export function getLocalTime(epochMs: number, timeZone: string): LocalTime {

@@ -1,9 +1,9 @@
 import { lastImportEntity } from '@all-one/domain/imports';
 import { schema } from '@all-one/domain/schema';
 import { selectAll, type Entity, type Row } from '@all-one/sync';
-import { readRowsInSlices } from '../time-slices.ts';
 import { type } from 'arktype';
 import type { TransferEnvironment } from '../import/import-plan.ts';
+import { filterInSlices, readRowsInSlices } from '../time-slices.ts';
 
 export const BACKUP_FORMAT = 'all-one-backup';
 export const BACKUP_VERSION = 1;
@@ -15,6 +15,7 @@ export const backupRecordType = type({
   parentId: 'string | null',
   fields: 'Record<string, unknown>',
 });
+export type Backup = typeof backupType.infer;
 export type BackupRecord = typeof backupRecordType.infer;
 
 function getDepth({ parent }: Entity): number {
@@ -38,7 +39,8 @@ export function splitCompoundId(id: string): string[] {
 
 /** Leaves out a record keyed by the friend who added it, such as their rating, which would come back as the user's. */
 export async function readOwnedRows({ store, context }: TransferEnvironment, entity: Entity): Promise<Row[]> {
-  return (await readRowsInSlices(store, selectAll(entity))).filter(
+  return filterInSlices(
+    await readRowsInSlices(store, selectAll(entity)),
     ({ id, ownerId, addedBy }) =>
       ownerId === context.userId && (addedBy === ownerId || !splitCompoundId(id).includes(addedBy ?? '')),
   );

@@ -56,3 +56,13 @@ test('in an account that is in use, a backup adds what is missing and overwrites
 
   expect(listTransactionLines(account)).toEqual(['2027-01-05 -280 GBP Tram', '2027-01-06 -100 GBP Tea']);
 });
+
+test.each([0, 2])('a backup reformatted with an indent of %i restores', async (indent) => {
+  const [source, target] = [await createTransferAccount(), await createTransferAccount()];
+  await source.importFile('Date,Payee,Amount\n2027-01-05,Café,-2.80');
+  const { text } = await exportBackup(source.environment);
+
+  await target.importFile(JSON.stringify(JSON.parse(text), null, indent));
+
+  expect(listTransactionLines(target)).toEqual(['2027-01-05 -280 GBP Café']);
+});

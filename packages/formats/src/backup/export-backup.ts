@@ -1,7 +1,7 @@
-import { buildExportFile } from '../export-file.ts';
-import type { ExportFile, TransferEnvironment } from '../import/import-plan.ts';
+import { buildExportFile, type ExportFile } from '../export-file.ts';
+import type { TransferEnvironment } from '../import/import-plan.ts';
 import { pickFields } from '../import/record-fields.ts';
-import { mapInSlices } from '../time-slices.ts';
+import { mapInSlices, yieldIfDue } from '../time-slices.ts';
 import { BACKUP_ENTITIES, BACKUP_FORMAT, BACKUP_VERSION, readOwnedRows } from './backup-format.ts';
 
 /** Each record is serialised alone, so that a large account never blocks the app, and has a line of its own. */
@@ -25,6 +25,7 @@ export async function exportBackup(environment: TransferEnvironment): Promise<Ex
     createdAt: new Date(now.epochMs).toISOString(),
     ownerId: context.userId,
   };
+  await yieldIfDue();
   const text = `${JSON.stringify(header).slice(0, -1)},"records":{\n${sections.join(',\n')}\n}}\n`;
   return buildExportFile('All One backup', now.date, 'json', text);
 }

@@ -17,27 +17,21 @@ import { pickFields, validateFields } from '../import/record-fields.ts';
 import { forEachInSlices } from '../time-slices.ts';
 import {
   BACKUP_ENTITIES,
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
   backupRecordType,
-  backupType,
   readOwnedRows,
   splitCompoundId,
+  type Backup,
   type BackupRecord,
 } from './backup-format.ts';
-
-type Backup = typeof backupType.infer;
-
-const NEWER_VERSION_MESSAGE =
-  'This backup is from a newer version of All One. Update the app, then import it again.';
+import { NEWER_VERSION_MESSAGE, parseBackup } from './parse-backup.ts';
 
 /** A user id is part of every space id, and those also occur inside other ids and in fields. */
 function replaceUserId(value: unknown, oldId: string, newId: string): unknown {
   if (Array.isArray(value)) return value.map((item) => replaceUserId(item, oldId, newId));
   if (typeof value === 'object' && value !== null) {
-    return Object.fromEntries(
-      Object.entries(value).map(([name, child]) => [name, replaceUserId(child, oldId, newId)]),
-    );
+    const copy: Record<string, unknown> = { ...value };
+    for (const name of Object.keys(copy)) copy[name] = replaceUserId(copy[name], oldId, newId);
+    return copy;
   }
   if (typeof value !== 'string' || !value.includes(oldId) || !RECORD_ID_PATTERN.test(value)) return value;
   return splitCompoundId(value)
@@ -86,10 +80,36 @@ function listReplaceableKeys(
     distanceUnit: 'km',
   });
   const initialKeys = new Set(initialRecords.map(serializeKey));
-  const isUnused = [...storedByKey].every(
-    ([key, { spaceId }]) => isPrivateSpace(spaceId) || initialKeys.has(key),
-  );
-  return isUnused ? initialKeys : new Set();
+  for (const [key, { spaceId }] of storedByKey) {
+    if (!isPrivateSpace(spaceId) && !initialKeys.has(key)) return new Set();
+  }
+  return initialKeys;
+}
+
+// Replacements and removals go first: after an interruption the account is in use, and a second run only adds.
+
+function planReplacement(
+  plan: PlanBuilder,
+  entity: Entity,
+  stored: CreateOperation,
+  restored: CreateOperation,
+): void {
+  validateFields(entity, restored.fields);
+  plan.prependChange({
+    kind: 'update',
+    summary: summarizeRecord(restored),
+    operations: [editRecord(entity, stored, restored.fields)],
+    undoOperations: [editRecord(entity, stored, stored.fields)],
+  });
+}
+
+function planRemoval(plan: PlanBuilder, stored: CreateOperation): void {
+  plan.prependChange({
+    kind: 'remove',
+    summary: summarizeRecord(stored),
+    operations: [undoCreation(stored)],
+    undoOperations: [stored],
+  });
 }
 
 async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Promise<void> {
@@ -115,12 +135,8 @@ async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Pro
     const stored = storedByKey.get(key);
     const summary = summarizeRecord(creation);
     if (!stored) plan.addItem(summary, [creation]);
-    else if (!replaceableKeys.has(key) || dequal(stored.fields, creation.fields)) plan.existing.push(summary);
-    else {
-      validateFields(entity, creation.fields);
-      const [edit, undoEdit] = [creation, stored].map(({ fields }) => editRecord(entity, stored, fields));
-      plan.addChange({ kind: 'update', summary, operations: [edit!], undoOperations: [undoEdit!] });
-    }
+    else if (!replaceableKeys.has(key) || dequal(stored.fields, creation.fields)) plan.addExisting(summary);
+    else planReplacement(plan, entity, stored, creation);
     restoredKeys.add(key);
   }
 
@@ -131,33 +147,12 @@ async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Pro
   // Starter categories that the user had deleted.
   for (const key of replaceableKeys) {
     const stored = storedByKey.get(key);
-    if (!stored?.parentId || restoredKeys.has(key)) continue;
-    plan.addChange({
-      kind: 'remove',
-      summary: summarizeRecord(stored),
-      operations: [undoCreation(stored)],
-      undoOperations: [stored],
-    });
-  }
-  // Replacements go first: after an interruption the account is in use, and a second run only adds.
-  plan.changes.sort((left, right) => Number(left.kind === 'add') - Number(right.kind === 'add'));
-}
-
-function parseBackup(text: string): Backup {
-  const version = Number(/"version"\s*:\s*(\d+)/.exec(text)?.[1]);
-  if (version > BACKUP_VERSION) throw new ImportError(NEWER_VERSION_MESSAGE);
-  try {
-    return backupType.assert(JSON.parse(text));
-  } catch (error) {
-    throw new ImportError('This backup is damaged or incomplete.', { cause: error });
+    if (stored?.parentId && !restoredKeys.has(key)) planRemoval(plan, stored);
   }
 }
 
-export function recognizeBackup(text: string): ImportSource | null {
-  if (!/^\s*(?:\{|\[\s*\{)/.test(text)) return null;
-  if (!text.includes(`"${BACKUP_FORMAT}"`)) throw new ImportError("This JSON file isn't an All One backup.");
-  const backup = parseBackup(text);
-  const isKnownEntity = (name: string): boolean => BACKUP_ENTITIES.some((entity) => entity.name === name);
-  if (!Object.keys(backup.records).every(isKnownEntity)) throw new ImportError(NEWER_VERSION_MESSAGE);
+export async function recognizeBackup(blocks: readonly string[]): Promise<ImportSource | null> {
+  if (!/^\s*(?:\{|\[\s*\{)/.test(blocks[0] ?? '')) return null;
+  const backup = await parseBackup(blocks);
   return { formatName: 'All One backup', module: 'backup', fillPlan: (plan) => planRestore(plan, backup) };
 }

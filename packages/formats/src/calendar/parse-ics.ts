@@ -1,8 +1,8 @@
-import { groupBy } from '@all-one/sync';
 import ICAL from 'ical.js';
 import { ImportError } from '../import-error.ts';
 import { createIdDeriver } from '../import/derived-ids.ts';
 import type { PlanBuilder } from '../import/plan-builder.ts';
+import { forEachInSlices, groupInSlices } from '../time-slices.ts';
 import type { IcsZones } from './ics-times.ts';
 import { createZoneResolver, findZoneByName } from './ics-zones.ts';
 import { readText } from './read-series.ts';
@@ -79,7 +79,10 @@ export async function parseIcs(plan: PlanBuilder, text: string): Promise<IcsFile
         return event;
       }),
   );
-  events.sort((left, right) => getSequence(left) - getSequence(right));
+  const eventsByUid = await groupInSlices(events, (event) => readText(event, 'uid') ?? '');
+  await forEachInSlices(eventsByUid.values(), (revisions) =>
+    revisions.sort((left, right) => getSequence(left) - getSequence(right)),
+  );
   return {
     name: findCalendarProperty(text, 'X-WR-CALNAME'),
     calendarZone: findZoneByName(findCalendarProperty(text, 'X-WR-TIMEZONE') ?? ''),
@@ -87,6 +90,6 @@ export async function parseIcs(plan: PlanBuilder, text: string): Promise<IcsFile
       await parseComponents(plan, text, 'VTIMEZONE', 'Time zone'),
       plan.environment.now.timeZone,
     ),
-    eventsByUid: groupBy(events, (event) => readText(event, 'uid') ?? ''),
+    eventsByUid,
   };
 }

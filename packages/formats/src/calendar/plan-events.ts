@@ -28,6 +28,7 @@ import type { ItemSummary } from '../import/import-plan.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
 import { pickFields, validateFields } from '../import/record-fields.ts';
 import { truncateText } from '../text/words.ts';
+import { indexInSlices } from '../time-slices.ts';
 import { parseIcs, reportAsDamaged, type IcsFile } from './parse-ics.ts';
 import { applyOverrides, isCancelled, readSeries } from './read-series.ts';
 import { getUid, readAllSeries } from './stored-series.ts';
@@ -86,11 +87,7 @@ function planSeries(
 
   const deletion = deleteRecord(eventEntity, stored.event);
   // Creating it again works for any member, whereas only the owner may restore.
-  const undoOperations = [
-    ...stored.exceptions.map((exception) => deleteRecord(eventExceptionEntity, exception)),
-    deletion,
-    ...createEvent(stored.event.spaceId, stored, stored.event.id),
-  ];
+  const undoOperations = [deletion, ...createEvent(stored.event.spaceId, stored, stored.event.id)];
   if (!series)
     return plan.addChange({
       kind: 'remove',
@@ -100,8 +97,7 @@ function planSeries(
     });
 
   const content = getContent(series, stored.event.uid);
-  if (dequal(content, getContent(stored, stored.event.uid)))
-    return void plan.existing.push(summarizeSeries(series));
+  if (dequal(content, getContent(stored, stored.event.uid))) return plan.addExisting(summarizeSeries(series));
   validateFields(eventEntity, content.event);
   plan.addChange({
     kind: 'update',
@@ -148,7 +144,7 @@ async function planCalendar(plan: PlanBuilder, text: string): Promise<void> {
     plan,
     file,
     spaceId,
-    storedByUid: new Map(storedSeries.map((series) => [getUid(series.event), series])),
+    storedByUid: await indexInSlices(storedSeries, ({ event }) => getUid(event)),
   };
   await plan.readItems(
     file.eventsByUid,

@@ -4,7 +4,8 @@ import {
   type CalendarEvent,
   type StoredSeries,
 } from '@all-one/domain/calendar';
-import { groupBy, readRows, selectAll, type DataStore } from '@all-one/sync';
+import { selectAll, type DataStore } from '@all-one/sync';
+import { groupInSlices, mapInSlices, readRowsInSlices } from '../time-slices.ts';
 
 export function getUid({ uid, id }: CalendarEvent): string {
   return uid ?? `${id}@all-one`;
@@ -12,10 +13,13 @@ export function getUid({ uid, id }: CalendarEvent): string {
 
 /** Of one calendar, or without `spaceId` of all that the user can see. */
 export async function readAllSeries(store: DataStore, spaceId?: string): Promise<StoredSeries[]> {
-  const events = await readRows(store, selectAll(eventEntity, spaceId));
-  const exceptions = await readRows(store, selectAll(eventExceptionEntity, spaceId));
-  const exceptionsByEvent = groupBy(exceptions, (exception) => `${exception.spaceId}/${exception.parentId}`);
-  return events.map((event) => ({
+  const events = await readRowsInSlices(store, selectAll(eventEntity, spaceId));
+  const exceptions = await readRowsInSlices(store, selectAll(eventExceptionEntity, spaceId));
+  const exceptionsByEvent = await groupInSlices(
+    exceptions,
+    (exception) => `${exception.spaceId}/${exception.parentId}`,
+  );
+  return mapInSlices(events, (event) => ({
     event,
     exceptions: exceptionsByEvent.get(`${event.spaceId}/${event.id}`) ?? [],
   }));

@@ -1,4 +1,5 @@
 import { countDaysBetween } from '@all-one/domain/common';
+import { getOrInsert } from '@all-one/sync';
 import { ImportError, quoteValue } from '../import-error.ts';
 import { countWhere } from '../statistics.ts';
 import { DATE_ORDERS, parseDate, type DateOrder, type DateReadings, type ParsedDate } from '../text/dates.ts';
@@ -8,35 +9,39 @@ import type { PlanBuilder } from './plan-builder.ts';
 /** Throws an `ImportError` for a cell that is not a date. `time` is HH:MM:SS. */
 export type DateReader = (cell: string) => { date: string; time: string | null };
 
+interface DateSample {
+  readonly cell: string;
+  readonly readings: DateReadings;
+}
+
 const ORDER_LABELS: Readonly<Record<DateOrder, string>> = {
   dayFirst: 'Day first',
   monthFirst: 'Month first',
   yearFirst: 'Year first',
 };
 
-function countDaysSpanned(readings: readonly DateReadings[], order: DateOrder): number {
-  const dates = readings.flatMap((reading) => reading[order] ?? []).sort();
+function countDaysSpanned(samples: readonly DateSample[], order: DateOrder): number {
+  const dates = samples.flatMap(({ readings }) => readings[order] ?? []).sort();
   return countDaysBetween(dates[0]!, dates.at(-1)!);
 }
 
 /** The orders in which the most dates are valid. */
-function listPlausibleOrders(readings: readonly DateReadings[]): DateOrder[] {
-  const counts = DATE_ORDERS.map((order) => countWhere(readings, (reading) => reading[order]));
+function listPlausibleOrders(samples: readonly DateSample[]): DateOrder[] {
+  const counts = DATE_ORDERS.map((order) => countWhere(samples, ({ readings }) => readings[order]));
   const orders = DATE_ORDERS.filter((_, index) => counts[index] === Math.max(...counts));
   // Nearly every DD.MM.YY is also a valid YY.MM.DD, but one that scatters the rows over decades.
   return orders.filter(
     (order, index) =>
       order !== 'yearFirst' ||
       index === 0 ||
-      countDaysSpanned(readings, order) < countDaysSpanned(readings, orders[0]!),
+      countDaysSpanned(samples, order) < countDaysSpanned(samples, orders[0]!),
   );
 }
 
 function askForOrder(
   plan: PlanBuilder,
   orders: readonly DateOrder[],
-  cell: string,
-  readings: DateReadings,
+  { cell, readings }: DateSample,
 ): DateOrder {
   const format = new Intl.DateTimeFormat('en-GB', {
     day: 'numeric',
@@ -59,33 +64,46 @@ function askForOrder(
   });
 }
 
+function chooseOrder(
+  plan: PlanBuilder,
+  ownSamples: readonly DateSample[],
+  fileSamples: readonly DateSample[],
+): DateOrder {
+  const ownOrders = listPlausibleOrders(ownSamples);
+  const fileOrders = listPlausibleOrders(fileSamples);
+  const orders = fileOrders.every((order) => ownOrders.includes(order)) ? fileOrders : ownOrders;
+  const ambiguousSample = ownSamples.find(({ readings }) =>
+    orders.some((order) => readings[order] !== readings[orders[0]!]),
+  );
+  return ambiguousSample ? askForOrder(plan, orders, ambiguousSample) : orders[0]!;
+}
+
 /** Settles day against month for `cells`, with `otherCells` as further evidence, or else asks. */
 export async function createDateReader(
   plan: PlanBuilder,
-  cells: readonly string[],
-  otherCells: readonly string[] = [],
+  cells: Iterable<string>,
+  otherCells: Iterable<string> = [],
 ): Promise<DateReader> {
-  const datesByCell = new Map<string, ParsedDate>();
-  await forEachInSlices(new Set([...cells, ...otherCells]), (cell) => {
+  const datesByCell = new Map<string, ParsedDate | null>();
+  // One cell for each day, so that the evidence does not grow with the number of rows.
+  const samplesByDay = new Map<string, DateSample>();
+  function addCell(cell: string): void {
+    if (datesByCell.has(cell)) return;
     const parsed = parseDate(cell);
-    if (parsed) datesByCell.set(cell, parsed);
-  });
-  const getReadings = (cell: string): DateReadings => datesByCell.get(cell)?.readings ?? {};
-
-  const distinctCells = [...new Set(cells)];
-  const ownOrders = listPlausibleOrders(distinctCells.map(getReadings));
-  const fileOrders = listPlausibleOrders([...datesByCell.keys()].map(getReadings));
-  const orders = fileOrders.every((order) => ownOrders.includes(order)) ? fileOrders : ownOrders;
-  const ambiguousCell = distinctCells.find((cell) =>
-    orders.some((order) => getReadings(cell)[order] !== getReadings(cell)[orders[0]!]),
-  );
-  const order = ambiguousCell
-    ? askForOrder(plan, orders, ambiguousCell, getReadings(ambiguousCell))
-    : orders[0]!;
+    datesByCell.set(cell, parsed);
+    if (!parsed) return;
+    const { readings } = parsed;
+    getOrInsert(samplesByDay, DATE_ORDERS.map((order) => readings[order]).join(), () => ({ cell, readings }));
+  }
+  await forEachInSlices(cells, addCell);
+  const ownSamples = [...samplesByDay.values()];
+  await forEachInSlices(otherCells, addCell);
+  const order = chooseOrder(plan, ownSamples, [...samplesByDay.values()]);
 
   return (cell) => {
-    const date = getReadings(cell)[order];
+    const parsed = datesByCell.get(cell);
+    const date = parsed?.readings[order];
     if (!date) throw new ImportError(cell ? `${quoteValue(cell)} is not a date.` : 'It has no date.');
-    return { date, time: datesByCell.get(cell)?.time ?? null };
+    return { date, time: parsed.time };
   };
 }

@@ -71,11 +71,5 @@ export interface ImportPlan {
   readonly problems: readonly ImportProblem[];
 }
 
-export interface ExportFile {
-  readonly name: string;
-  readonly mimeType: string;
-  readonly text: string;
-}
-
 /** Receives a fraction from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;

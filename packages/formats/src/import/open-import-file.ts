@@ -9,6 +9,7 @@ import { recognizeTickTick } from '../tasks/ticktick.ts';
 import { recognizeTodoist } from '../tasks/todoist.ts';
 import { parseCsv } from '../text/csv.ts';
 import { decodeFile, type ImportFile } from '../text/decode-file.ts';
+import { yieldIfDue } from '../time-slices.ts';
 import { recognizeTitles } from '../watch/read-titles.ts';
 import { recognizeWorkouts } from '../workouts/read-workouts.ts';
 import type { ImportSource } from './plan-builder.ts';
@@ -21,6 +22,7 @@ async function recognizeCsv(text: string, fileName: string): Promise<ImportSourc
   const rows = isSingleColumn
     ? await parseCsv(parsedRows.map(({ cells }) => cells[0]).join('\n'))
     : parsedRows;
+  await yieldIfDue();
   return (
     recognizeTransactionsCsv(rows) ??
     recognizeWorkouts(rows) ??
@@ -31,15 +33,14 @@ async function recognizeCsv(text: string, fileName: string): Promise<ImportSourc
   );
 }
 
+async function recognizeText(text: string, fileName: string): Promise<ImportSource | null> {
+  return recognizeCalendar(text) ?? recognizeOfx(text) ?? recognizeQif(text) ?? recognizeCsv(text, fileName);
+}
+
 /** Recognises a file by its content. Rejects with an `ImportError` that names the cause. */
 export async function openImportFile(file: ImportFile): Promise<ImportSource> {
-  const text = await decodeFile(file);
-  const source =
-    recognizeBackup(text) ??
-    recognizeCalendar(text) ??
-    recognizeOfx(text) ??
-    recognizeQif(text) ??
-    (await recognizeCsv(text, file.name));
+  const blocks = await decodeFile(file);
+  const source = (await recognizeBackup(blocks)) ?? (await recognizeText(blocks.join(''), file.name));
   if (source) return source;
   throw new ImportError(
     "This file has no rows with a date and an amount, and it isn't a workout log, calendar, task list, film list or backup that All One knows.",

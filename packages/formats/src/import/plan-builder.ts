@@ -75,6 +75,16 @@ export class PlanBuilder implements ImportPlan {
     this.changes.push(change);
   }
 
+  /** `addChange` for one that must be stored before the others. */
+  prependChange(change: ImportChange): void {
+    change.operations.forEach(validateOperation);
+    this.changes.unshift(change);
+  }
+
+  addExisting(summary: ItemSummary): void {
+    this.existing.push(summary);
+  }
+
   /** The first of `operations` creates the item, and the others its descendants. */
   addItem(summary: ItemSummary, operations: readonly Operation[]): void {
     this.addChange({ kind: 'add', summary, operations, undoOperations: [undoCreation(operations[0]!)] });

@@ -1,9 +1,11 @@
-import type { Entity, FieldsOf } from '@all-one/sync';
+import type { Entity, Fields, FieldsOf } from '@all-one/sync';
 import { ImportError } from '../import-error.ts';
 
 /** Drops a row's metadata. */
 export function pickFields<E extends Entity>(entity: E, row: FieldsOf<E>): FieldsOf<E> {
-  return Object.fromEntries(Object.entries(row).filter(([name]) => entity.fieldNames.has(name)));
+  const fields: Record<string, unknown> = {};
+  for (const name of entity.fieldNames) if (name in row) fields[name] = (row as Fields)[name];
+  return fields;
 }
 
 export function validateFields(entity: Entity, fields: object): void {

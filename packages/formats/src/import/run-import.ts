@@ -8,7 +8,7 @@ import type {
   TransferEnvironment,
   Writes,
 } from './import-plan.ts';
-import { splitToFitTransaction } from './transaction-size.ts';
+import { splitInHalf, splitIntoTransactions } from './transaction-size.ts';
 import { createUndoSteps } from './undo-log.ts';
 
 /** In operations. Small enough for a phone to apply without a visible stall. */
@@ -17,44 +17,37 @@ const BATCH_SIZE = 250;
 const LOOKUP_SIZE = 20;
 
 /** No change is split between two batches. */
-function splitIntoBatches(changes: readonly ImportChange[]): ImportChange[][] {
-  const batches: ImportChange[][] = [];
-  let batchSize = Infinity;
+function* splitIntoBatches(changes: readonly ImportChange[]): Generator<ImportChange[]> {
+  let batch: ImportChange[] = [];
+  let batchSize = 0;
   for (const change of changes) {
-    const changeSize = change.resolveWrites ? LOOKUP_SIZE : change.operations.length;
-    if (batchSize + changeSize > BATCH_SIZE) {
-      batches.push([]);
-      batchSize = 0;
-    }
-    batches.at(-1)!.push(change);
-    batchSize += changeSize;
+    batch.push(change);
+    batchSize += change.resolveWrites ? LOOKUP_SIZE : change.operations.length;
+    if (batchSize < BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+    batchSize = 0;
   }
-  return batches;
+  if (batch.length > 0) yield batch;
 }
 
 /** An item takes several transactions only if it alone exceeds the limits of one. */
 async function storeWrites(
-  { store, context }: TransferEnvironment,
+  environment: TransferEnvironment,
   lastImport: RecordRef,
   batch: readonly Writes[],
 ): Promise<void> {
-  for (const part of splitToFitTransaction(batch, (writes) => [
-    ...writes.operations,
-    ...writes.undoOperations,
-  ])) {
-    const operations = [
-      ...createUndoSteps(
-        context,
-        lastImport,
-        part.flatMap(({ undoOperations }) => undoOperations),
-      ),
-      ...part.flatMap((writes) => writes.operations),
-    ];
-    const transactions =
-      part.length > 1 ? [operations] : splitToFitTransaction(operations, (operation) => [operation]);
-    for (const transaction of transactions) await store.transact(transaction);
-    await yieldIfDue();
+  const undoOperations = batch.flatMap((writes) => writes.undoOperations);
+  const transactions = splitIntoTransactions([
+    ...createUndoSteps(environment.context, lastImport, undoOperations),
+    ...batch.flatMap((writes) => writes.operations),
+  ]);
+  if (transactions.length > 1 && batch.length > 1) {
+    for (const half of splitInHalf(batch)) await storeWrites(environment, lastImport, half);
+    return;
   }
+  for (const transaction of transactions) await environment.store.transact(transaction);
+  await yieldIfDue();
 }
 
 /** Stores `plan` in many small transactions, each with the means to undo it. */

@@ -5,23 +5,20 @@ import {
   type Operation,
 } from '@all-one/sync';
 
-// These leave room for an undo step in the same transaction, whose JSON can double when it is escaped.
+// These leave room for the operations to be stored as an undo step, whose JSON can double when it is escaped.
 const MAX_OPERATION_COUNT = MAX_OPERATIONS_PER_TRANSACTION * 0.9;
 const MAX_JSON_LENGTH = MAX_TRANSACTION_LENGTH * 0.45;
 
-/** Halves `items` until the operations of each part fit in a transaction, or the part is a single item. */
-export function splitToFitTransaction<Item>(
-  items: readonly Item[],
-  listOperations: (item: Item) => readonly Operation[],
-): (readonly Item[])[] {
-  if (items.length === 0) return [];
-  const operations = items.flatMap(listOperations);
-  if (
-    items.length === 1 ||
-    (operations.length <= MAX_OPERATION_COUNT && JSON.stringify(operations).length <= MAX_JSON_LENGTH)
-  )
-    return [items];
-  return splitIntoChunks(items, Math.ceil(items.length / 2)).flatMap((half) =>
-    splitToFitTransaction(half, listOperations),
-  );
+export function splitInHalf<Item>(items: readonly Item[]): Item[][] {
+  return splitIntoChunks(items, Math.ceil(items.length / 2));
+}
+
+/** Halves `operations` until each part fits in a transaction or is a single operation. */
+export function splitIntoTransactions(operations: readonly Operation[]): (readonly Operation[])[] {
+  if (operations.length === 0) return [];
+  const isWithinLimits =
+    operations.length <= MAX_OPERATION_COUNT && JSON.stringify(operations).length <= MAX_JSON_LENGTH;
+  return isWithinLimits || operations.length === 1
+    ? [operations]
+    : splitInHalf(operations).flatMap(splitIntoTransactions);
 }

@@ -13,7 +13,7 @@ import {
 import { dequal } from 'dequal/lite';
 import { yieldIfDue } from '../time-slices.ts';
 import type { ProgressListener } from './import-plan.ts';
-import { splitToFitTransaction } from './transaction-size.ts';
+import { splitIntoTransactions } from './transaction-size.ts';
 
 /** Consecutive operations that differ only in their id. */
 type OperationRun = [template: Omit<Operation, 'id'>, ids: string[]];
@@ -40,7 +40,7 @@ export function createUndoSteps(
   undoOperations: readonly Operation[],
 ): Operation[] {
   // Reversed, because steps are undone last first.
-  return splitToFitTransaction(undoOperations, (operation) => [operation])
+  return splitIntoTransactions(undoOperations)
     .reverse()
     .map((part) =>
       createRecord(

@@ -5,6 +5,7 @@ import { getCell, type CsvRow } from '../text/csv.ts';
 import { parseDate } from '../text/dates.ts';
 import type { ParsedNumber } from '../text/numbers.ts';
 import { normalizeWords } from '../text/words.ts';
+import { mapInSlices } from '../time-slices.ts';
 import type { BankColumns } from './bank-columns.ts';
 import type { BankTable } from './bank-table.ts';
 import { joinNote, readMoney } from './statement.ts';
@@ -51,15 +52,15 @@ function readNote(rows: readonly CsvRow[], rowIndex: number, { note, detail }: B
 }
 
 /** Some statements date only the first row of each day. Undated rows at either end are pending or a footer. */
-function listDateCells(rows: readonly CsvRow[], { date, balance }: BankColumns): string[] {
-  const cells = rows.map((row) => getCell(row, date));
-  const lastDatedIndex = cells.findLastIndex((cell) => parseDate(cell));
-  for (const [index, row] of rows.entries()) {
+function listDateCells(rows: readonly CsvRow[], { date, balance }: BankColumns): Promise<string[]> {
+  const lastDatedIndex = rows.findLastIndex((row) => parseDate(getCell(row, date)));
+  let dateCell = '';
+  return mapInSlices(rows, (row, index) => {
     const followsRow = rows[index - 1]?.number === row.number - 1;
     const isInStatement = index < lastDatedIndex || getCell(row, balance) !== '';
-    if (!cells[index] && followsRow && isInStatement) cells[index] = cells[index - 1]!;
-  }
-  return cells;
+    dateCell = getCell(row, date) || (followsRow && isInStatement ? dateCell : '');
+    return dateCell;
+  });
 }
 
 /** An unquoted delimiter in a description pushes its later words into the amount column. */
@@ -87,8 +88,8 @@ export async function readPaymentRows(
   const amountIndexes = (
     columns.amount === undefined ? [columns.moneyOut, columns.moneyIn] : [columns.amount]
   ).filter((index) => index !== undefined);
-  const rows = table.rows.map((row) => rejoinSplitNote(row, table.headerWidth, columns));
-  const dateCells = listDateCells(rows, columns);
+  const rows = await mapInSlices(table.rows, (row) => rejoinSplitNote(row, table.headerWidth, columns));
+  const dateCells = await listDateCells(rows, columns);
   const readDate = await createDateReader(
     plan,
     dateCells,
@@ -117,7 +118,8 @@ export async function readPaymentRows(
     const isPending = PENDING_STATUS.test(status);
     return filledIndexes
       .map((amountIndex) => ({
-        ...row,
+        number: row.number,
+        cells: row.cells,
         date,
         note,
         isPending,

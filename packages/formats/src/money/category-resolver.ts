@@ -1,4 +1,10 @@
-import { COLOR_NAMES, generateOrderAfter, normalizeText, type Ordered } from '@all-one/domain/common';
+import {
+  COLOR_NAMES,
+  generateOrderAfter,
+  normalizeText,
+  sortByOrder,
+  type Ordered,
+} from '@all-one/domain/common';
 import { categoryEntity, type Budget, type MoneyTransaction } from '@all-one/domain/money';
 import { createRecord, getOrInsert, readRows, selectAll } from '@all-one/sync';
 import { hashValues } from '../import/derived-ids.ts';
@@ -23,9 +29,9 @@ export async function createCategoryResolver(
   history: readonly MoneyTransaction[],
 ): Promise<(entry: Pick<StatementEntry, 'note' | 'categoryName'>) => CategoryChoice | undefined> {
   const { store, context } = plan.environment;
-  const categories: CategoryChoice[] = [
-    ...(await readRows(store, selectAll(categoryEntity, budget.spaceId))),
-  ];
+  const categories: CategoryChoice[] = sortByOrder(
+    await readRows(store, selectAll(categoryEntity, budget.spaceId)),
+  );
   const categoriesById = new Map(categories.map((category) => [category.id, category]));
   const categoriesByName = new Map(categories.map((category) => [normalizeText(category.name), category]));
 
@@ -39,7 +45,7 @@ export async function createCategoryResolver(
   });
 
   function createCategory(id: string, name: string): CategoryChoice {
-    const order = generateOrderAfter(categories);
+    const order = generateOrderAfter(categories.slice(-1));
     const color = COLOR_NAMES[categories.length % COLOR_NAMES.length]!;
     plan.addSetup(
       createRecord(

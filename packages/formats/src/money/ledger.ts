@@ -9,6 +9,7 @@ import {
   type MoneyTransaction,
 } from '@all-one/domain/money';
 import { readRows, selectAll, type DataStore } from '@all-one/sync';
+import { mapInSlices } from '../time-slices.ts';
 
 export async function readBillOccurrences(
   store: DataStore,
@@ -20,7 +21,10 @@ export async function readBillOccurrences(
     readRows(store, selectAll(billTermsEntity, spaceId)),
     readRows(store, selectAll(billExceptionEntity, spaceId)),
   ]);
-  return listBillOccurrences({ bills, terms, exceptions }, range);
+  const occurrences = await mapInSlices(bills, (bill) =>
+    listBillOccurrences({ bills: [bill], terms, exceptions }, range),
+  );
+  return occurrences.flat();
 }
 
 /** Negative for money out, which includes a transfer. */

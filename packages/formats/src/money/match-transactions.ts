@@ -1,8 +1,7 @@
-import { countDaysBetween } from '@all-one/domain/common';
+import { convertDateToUtcMs, MS_PER_DAY } from '@all-one/domain/common';
 import type { MoneyTransaction } from '@all-one/domain/money';
-import { getOrInsert } from '@all-one/sync';
 import { isDerivedId } from '../import/derived-ids.ts';
-import { forEachInSlices } from '../time-slices.ts';
+import { filterInSlices, forEachInSlices, groupInSlices, indexInSlices } from '../time-slices.ts';
 import { getSignedAmount } from './ledger.ts';
 
 export const MAX_MATCH_DAYS = 3;
@@ -12,7 +11,7 @@ const DAY_OFFSETS = [0, -1, 1, -2, 2, -MAX_MATCH_DAYS, MAX_MATCH_DAYS];
 type Payment = Pick<MoneyTransaction, 'kind' | 'amount' | 'date'>;
 
 function buildKey({ amount, date }: Payment, dayOffset = 0): string {
-  return `${amount.minorUnits} ${amount.currency} ${countDaysBetween('1970-01-01', date) + dayOffset}`;
+  return `${amount.minorUnits} ${amount.currency} ${convertDateToUtcMs(date) / MS_PER_DAY + dayOffset}`;
 }
 
 function isMatch(payment: Payment, stored: MoneyTransaction, dayOffset: number): boolean {
@@ -28,12 +27,11 @@ export async function matchTransactions<Item extends Payment>(
   payments: readonly Item[],
   storedEntries: readonly MoneyTransaction[],
 ): Promise<Map<Item, MoneyTransaction>> {
-  const storedByKey = new Map<string, MoneyTransaction[]>();
-  await forEachInSlices(storedEntries, (stored) =>
-    getOrInsert(storedByKey, buildKey(stored), () => []).push(stored),
+  const storedByKey = await groupInSlices(storedEntries, buildKey);
+  const storedByAmount = await indexInSlices(storedEntries, ({ amount }) => amount.minorUnits);
+  const unmatched = new Set(
+    await filterInSlices(payments, ({ amount }) => storedByAmount.has(amount.minorUnits)),
   );
-  const storedAmounts = new Set(storedEntries.map(({ amount }) => amount.minorUnits));
-  const unmatched = new Set(payments.filter(({ amount }) => storedAmounts.has(amount.minorUnits)));
 
   const matches = new Map<Item, MoneyTransaction>();
   for (const dayOffset of DAY_OFFSETS) {

@@ -15,9 +15,15 @@ function readFields(markup: string): OfxFields {
   const fields = new Map<string, string>();
   let openName = '';
   const handler = {
-    onopentagname: (name: string) => void (openName = fields.has(name) ? '' : name),
-    onclosetag: () => void (openName = ''),
-    ontext: (text: string) => void fields.set(openName, (fields.get(openName) ?? '') + text),
+    onopentagname(name: string): void {
+      openName = fields.has(name) ? '' : name;
+    },
+    onclosetag(): void {
+      openName = '';
+    },
+    ontext(text: string): void {
+      fields.set(openName, (fields.get(openName) ?? '') + text);
+    },
   };
   // Banks leave a "<" in a payee's name unescaped.
   new Parser(handler, { recognizeCDATA: true }).end(

@@ -9,11 +9,12 @@ import {
   type MoneyTransaction,
   type TransactionKind,
 } from '@all-one/domain/money';
-import { createRecord } from '@all-one/sync';
-import { readRowsInSlices } from '../time-slices.ts';
+import { createRecord, type DataStore } from '@all-one/sync';
 import { ImportError, quoteValue } from '../import-error.ts';
 import { createIdDeriver } from '../import/derived-ids.ts';
+import type { ItemSummary } from '../import/import-plan.ts';
 import type { PlanBuilder } from '../import/plan-builder.ts';
+import { filterInSlices, indexInSlices, readRowsInSlices } from '../time-slices.ts';
 import { createCategoryResolver } from './category-resolver.ts';
 import { getSignedAmount, readBillOccurrences } from './ledger.ts';
 import { matchTransactions, MAX_MATCH_DAYS } from './match-transactions.ts';
@@ -46,6 +47,10 @@ function getLocation({ location }: Pick<StatementEntry, 'location'>): string {
   return location;
 }
 
+function summarizePayment(payment: Payment, detail?: string): ItemSummary {
+  return { title: payment.note || 'No note', date: payment.date, amount: getSignedAmount(payment), detail };
+}
+
 function convertToPayments(plan: PlanBuilder, entries: readonly StatementEntry[]): Promise<Payment[]> {
   const deriveId = createIdDeriver();
   return plan.readItems(entries, getLocation, (entry) => {
@@ -62,6 +67,23 @@ function convertToPayments(plan: PlanBuilder, entries: readonly StatementEntry[]
   });
 }
 
+/** The transactions and bills around the dates of `payments`, but not those that an import of them stored. */
+async function listMatchCandidates(
+  store: DataStore,
+  budget: Budget,
+  history: readonly MoneyTransaction[],
+  payments: readonly Payment[],
+): Promise<MoneyTransaction[]> {
+  const dates = [...new Set(payments.map(({ date }) => date))].sort();
+  const range = { from: addDays(dates[0]!, -MAX_MATCH_DAYS), to: addDays(dates.at(-1)!, MAX_MATCH_DAYS) };
+  const paymentsById = await indexInSlices(payments, ({ id }) => id);
+  const transactions = await filterInSlices(
+    history,
+    ({ id, date }) => date >= range.from && date <= range.to && !paymentsById.has(id),
+  );
+  return transactions.concat(await readBillOccurrences(store, budget, range));
+}
+
 export async function planTransactions(
   plan: PlanBuilder,
   budget: Budget,
@@ -71,37 +93,30 @@ export async function planTransactions(
   const payments = await convertToPayments(plan, entries);
   if (payments.length === 0) return;
 
-  const dates = [...new Set(payments.map(({ date }) => date))].sort();
-  const range = { from: addDays(dates[0]!, -MAX_MATCH_DAYS), to: addDays(dates.at(-1)!, MAX_MATCH_DAYS) };
   const history = await readRowsInSlices(store, selectTransactions(budget, {}));
-  const storedIds = new Set(history.map(({ id }) => id));
-  const fileIds = new Set(payments.map(({ id }) => id));
+  const storedById = await indexInSlices(history, ({ id }) => id);
   const matches = await matchTransactions(
-    payments.filter(({ id }) => !storedIds.has(id)),
-    [
-      ...history.filter(({ id, date }) => !fileIds.has(id) && date >= range.from && date <= range.to),
-      ...(await readBillOccurrences(store, budget, range)),
-    ],
+    await filterInSlices(payments, ({ id }) => !storedById.has(id)),
+    await listMatchCandidates(store, budget, history, payments),
   );
   const resolveCategory = await createCategoryResolver(plan, budget, history);
 
   await plan.readItems(payments, getLocation, (payment) => {
     const { id, kind, amount, date, note } = payment;
-    const summary = { title: note || 'No note', date, amount: getSignedAmount(payment) };
-    if (storedIds.has(id)) return void plan.existing.push(summary);
+    if (storedById.has(id)) return plan.addExisting(summarizePayment(payment));
 
     const match = matches.get(payment);
     if (match) {
       const answerName = `match.${id}`;
       const isAdded = plan.answers[answerName] === 'add';
       const detail = `Matches ${match.billId ? 'the bill ' : ''}${match.note ? quoteValue(match.note) : 'one that you added'}`;
-      plan.matches.push({ summary: { ...summary, detail }, answerName, isAdded });
+      plan.matches.push({ summary: summarizePayment(payment, detail), answerName, isAdded });
       if (!isAdded) return;
     }
 
     const category = isCategorized(kind) || payment.categoryName ? resolveCategory(payment) : undefined;
     const fields = { kind, amount, date, note, categoryId: category?.id };
-    plan.addItem({ ...summary, detail: category?.name }, [
+    plan.addItem(summarizePayment(payment, category?.name), [
       createRecord(context, transactionEntity, fields, { parent: budget, id }),
     ]);
   });

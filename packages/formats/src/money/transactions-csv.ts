@@ -7,11 +7,11 @@ import {
   type TransactionKind,
 } from '@all-one/domain/money';
 import { compareStrings, readRows, selectAll } from '@all-one/sync';
-import { buildExportFile } from '../export-file.ts';
+import { buildExportFile, type ExportFile } from '../export-file.ts';
 import { createDateReader } from '../import/date-reader.ts';
-import type { ExportFile, TransferEnvironment } from '../import/import-plan.ts';
+import type { TransferEnvironment } from '../import/import-plan.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
-import { escapeFormula, getCell, unescapeFormula, writeCsv, type CsvRow } from '../text/csv.ts';
+import { escapeFormula, getCell, iterateCells, unescapeFormula, writeCsv, type CsvRow } from '../text/csv.ts';
 import { findNamedTable, type NamedTable } from '../text/named-columns.ts';
 import { getSignedValue } from '../text/numbers.ts';
 import { mapInSlices, readRowsInSlices } from '../time-slices.ts';
@@ -64,10 +64,7 @@ function findKind(row: CsvRow, { columns }: NamedTable<ColumnName>): Transaction
 async function planTransactionsCsv(plan: PlanBuilder, table: NamedTable<ColumnName>): Promise<void> {
   const { rows, columns } = table;
   const budget = await chooseBudget(plan);
-  const readDate = await createDateReader(
-    plan,
-    rows.map((row) => getCell(row, columns.date)),
-  );
+  const readDate = await createDateReader(plan, iterateCells(rows, columns.date));
   const entries = await plan.readRows(rows, (row) => {
     const amount = readMoney(getCell(row, columns.amount));
     const currency = getCell(row, columns.currency).toUpperCase() || budget.currency;

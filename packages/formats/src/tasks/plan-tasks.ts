@@ -9,19 +9,12 @@ import {
   type PlanItem,
   type PlanStep,
 } from '@all-one/domain/plan';
-import {
-  createRecord,
-  groupBy,
-  selectAll,
-  type CommandContext,
-  type Operation,
-  type RecordRef,
-} from '@all-one/sync';
-import { readRowsInSlices } from '../time-slices.ts';
+import { createRecord, selectAll, type CommandContext, type Operation, type RecordRef } from '@all-one/sync';
 import { ImportError } from '../import-error.ts';
 import type { ItemSummary } from '../import/import-plan.ts';
 import { undoCreation, type PlanBuilder } from '../import/plan-builder.ts';
 import { cleanText, truncateText } from '../text/words.ts';
+import { groupInSlices, indexInSlices, readRowsInSlices } from '../time-slices.ts';
 
 export interface SourceTask {
   /** Of its row. */
@@ -73,16 +66,14 @@ function createSteps(
 
 export async function planTasks(plan: PlanBuilder, tasks: readonly SourceTask[]): Promise<void> {
   const { store, context } = plan.environment;
-  const itemsById = new Map(
-    (await readRowsInSlices(store, selectAll(planItemEntity))).map((item) => [item.id, item]),
+  const itemsById = await indexInSlices(
+    await readRowsInSlices(store, selectAll(planItemEntity)),
+    ({ id }) => id,
   );
   const storedSteps = await readRowsInSlices(store, selectAll(planStepEntity));
-  const stepsByItemId = groupBy(storedSteps, ({ parentId }) => parentId);
-  const storedIds = new Set([
-    ...itemsById.keys(),
-    ...storedSteps.map(({ parentId, id }) => getStepKey(parentId!, id)),
-  ]);
-  const tasksByRootId = groupBy(tasks, ({ rootId }) => rootId);
+  const stepsByItemId = await groupInSlices(storedSteps, ({ parentId }) => parentId);
+  const stepsByKey = await indexInSlices(storedSteps, ({ parentId, id }) => getStepKey(parentId!, id));
+  const tasksByRootId = await groupInSlices(tasks, ({ rootId }) => rootId);
 
   function addTask(task: SourceTask, steps: readonly SourceTask[]): void {
     const item = createRecord(context, planItemEntity, task.fields, { id: task.id });
@@ -92,7 +83,9 @@ export async function planTasks(plan: PlanBuilder, tasks: readonly SourceTask[])
   await plan.readRows(tasksByRootId.get(null) ?? [], (task) => {
     const stored = itemsById.get(task.id);
     const siblings = stepsByItemId.get(task.id) ?? [];
-    const subtasks = (tasksByRootId.get(task.id) ?? []).filter(({ id }) => !storedIds.has(id));
+    const subtasks = (tasksByRootId.get(task.id) ?? []).filter(
+      ({ id }) => !itemsById.has(id) && !stepsByKey.has(id),
+    );
     // Steps cannot repeat, and they decide whether their item is done. Subtasks that do not fit become items.
     const candidates = subtasks
       .filter(({ fields }) => !fields.repeat)
@@ -103,7 +96,7 @@ export async function planTasks(plan: PlanBuilder, tasks: readonly SourceTask[])
     const steps = keepsState ? candidates : [];
 
     if (!stored) addTask(task, steps);
-    else if (steps.length === 0) plan.existing.push(summarizeTask(task));
+    else if (steps.length === 0) plan.addExisting(summarizeTask(task));
     else {
       const operations = createSteps(context, stored, siblings, steps);
       plan.addChange({

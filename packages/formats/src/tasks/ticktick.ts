@@ -5,10 +5,11 @@ import { createDateReader, type DateReader } from '../import/date-reader.ts';
 import { createIdDeriver } from '../import/derived-ids.ts';
 import { convertToEpochMs, formatDateTime } from '../import/instants.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
-import { getCell, type CsvRow } from '../text/csv.ts';
+import { getCell, iterateCells, type CsvRow } from '../text/csv.ts';
 import { findNamedTable, type NamedTable } from '../text/named-columns.ts';
 import { parsePlainNumber } from '../text/numbers.ts';
 import { normalizeWords } from '../text/words.ts';
+import { indexInSlices, mapInSlices } from '../time-slices.ts';
 import { buildTaskText, planTasks, type SourceTask } from './plan-tasks.ts';
 
 const COLUMN_PATTERNS = {
@@ -76,9 +77,7 @@ function readFields(plan: PlanBuilder, getValue: CellGetter, readDate: DateReade
 }
 
 async function planTickTick(plan: PlanBuilder, { rows, columns }: NamedTable<ColumnName>): Promise<void> {
-  const dateCells = rows.flatMap((row) =>
-    [columns.due, columns.created, columns.completed].map((index) => getCell(row, index)),
-  );
+  const dateCells = iterateCells(rows, columns.due, columns.created, columns.completed);
   const readDate = await createDateReader(plan, dateCells);
   const deriveId = createIdDeriver();
   const tasks = await plan.readRows(rows, (row) => {
@@ -90,7 +89,10 @@ async function planTickTick(plan: PlanBuilder, { rows, columns }: NamedTable<Col
     return { number: row.number, id, fields, key: getValue('taskId'), parentKey: getValue('parentId') };
   });
 
-  const tasksByKey = new Map(tasks.filter(({ key }) => key).map((task) => [task.key, task]));
+  const tasksByKey = await indexInSlices(
+    tasks.filter(({ key }) => key),
+    ({ key }) => key,
+  );
   /** Null at the top level, and in a cycle of parents. */
   function findRootId(parentKey: string, depth = 0): string | null {
     const parent = tasksByKey.get(parentKey);
@@ -99,7 +101,7 @@ async function planTickTick(plan: PlanBuilder, { rows, columns }: NamedTable<Col
   }
   await planTasks(
     plan,
-    tasks.map((task) => ({ ...task, rootId: findRootId(task.parentKey) })),
+    await mapInSlices(tasks, (task) => ({ ...task, rootId: findRootId(task.parentKey) })),
   );
 }
 

@@ -4,7 +4,7 @@ import { ImportError, quoteValue } from '../import-error.ts';
 import { createDateReader, type DateReader } from '../import/date-reader.ts';
 import { createIdDeriver } from '../import/derived-ids.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
-import { getCell, type CsvRow } from '../text/csv.ts';
+import { getCell, iterateCells, type CsvRow } from '../text/csv.ts';
 import { parseDate } from '../text/dates.ts';
 import { findNamedTable, type NamedTable } from '../text/named-columns.ts';
 import { parsePlainNumber } from '../text/numbers.ts';
@@ -63,10 +63,7 @@ function listComments(table: TodoistTable, taskIndex: number): string[] {
 
 async function planTodoist(plan: PlanBuilder, table: TodoistTable): Promise<void> {
   const { rows, columns } = table;
-  const readDate = await createDateReader(
-    plan,
-    rows.flatMap((row) => [getCell(row, columns.date), getCell(row, columns.deadline)]),
-  );
+  const readDate = await createDateReader(plan, iterateCells(rows, columns.date, columns.deadline));
   const deriveId = createIdDeriver();
   const unreadDates: string[] = [];
   let section = '';

@@ -73,6 +73,13 @@ export function getCell({ cells }: CsvRow, index: number | undefined): string {
   return cells[index ?? -1]?.trim() ?? '';
 }
 
+export function* iterateCells(
+  rows: readonly CsvRow[],
+  ...indexes: (number | undefined)[]
+): Generator<string> {
+  for (const row of rows) for (const index of indexes) yield getCell(row, index);
+}
+
 /** Existing apostrophes are matched too, so that escaping can always be reversed. */
 const FORMULA_START = /^'*[=+\-@\t\r\n]/;
 

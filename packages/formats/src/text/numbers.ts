@@ -11,6 +11,8 @@ export interface ParsedNumber {
 }
 
 const MAX_NUMBER_LENGTH = 40;
+/** Most numbers have this form, which is several times cheaper to read. */
+const PLAIN_NUMBER_PATTERN = /^(-?)(\d+(?:[.,]\d+)?)$/;
 const NUMBER_PATTERN = /^(\D*?)([.,]?\d(?:[\d.,]|['’ ](?=\d{3}))*)(e[+-]?\d{1,2})?(\D*)$/i;
 const VALID_DIGITS: Readonly<Record<DecimalMark, RegExp>> = {
   '.': /^(?:\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.\d*)?$/,
@@ -25,6 +27,9 @@ export function isCurrencyCode(text: string): boolean {
 
 export function parseNumber(cell: string): ParsedNumber | null {
   if (cell === '' || cell.length > MAX_NUMBER_LENGTH) return null;
+  const plain = PLAIN_NUMBER_PATTERN.exec(cell);
+  if (plain) return { digits: plain[2]!, sign: plain[1] ? '-' : null, affixes: [] };
+
   const text = cell
     .normalize('NFKC')
     .replace(/[−–—△▲]/g, '-')

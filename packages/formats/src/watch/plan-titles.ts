@@ -1,4 +1,4 @@
-import { generateOrdersAfter, normalizeText } from '@all-one/domain/common';
+import { generateOrderAfter, normalizeText } from '@all-one/domain/common';
 import {
   buildManualTitle,
   DEFAULT_WATCH_LIST_NAME,
@@ -16,7 +16,6 @@ import {
 import {
   createRecord,
   editRecord,
-  groupBy,
   readRows,
   selectAll,
   type CommandContext,
@@ -25,6 +24,7 @@ import {
 import { chooseDestination } from '../import/destination.ts';
 import type { ItemSummary, Writes } from '../import/import-plan.ts';
 import { undoCreation, type PlanBuilder } from '../import/plan-builder.ts';
+import { groupInSlices, indexInSlices, mapInSlices, readRowsInSlices } from '../time-slices.ts';
 import { createCatalogMatcher } from './catalog-matcher.ts';
 
 export interface SourceTitle {
@@ -48,8 +48,9 @@ function getNameKey({
 }
 
 /** Keeps a rewatched film's latest date and latest rating. */
-function mergeRewatches(titles: readonly SourceTitle[]): SourceTitle[] {
-  return [...groupBy(titles, ({ imdbId, values }) => imdbId ?? getNameKey(values)).values()].map((entries) =>
+async function mergeRewatches(titles: readonly SourceTitle[]): Promise<SourceTitle[]> {
+  const entriesByFilm = await groupInSlices(titles, ({ imdbId, values }) => imdbId ?? getNameKey(values));
+  return mapInSlices(entriesByFilm.values(), (entries) =>
     entries.reduce((left, right) => {
       const [earlier, later] =
         (left.watchedOn ?? '') > (right.watchedOn ?? '') ? [right, left] : [left, right];
@@ -77,7 +78,7 @@ function planUpdate(plan: PlanBuilder, item: WatchItem, title: SourceTitle, isRa
     ...(hasNewStars ? setStars(context, item, title.stars) : []),
     ...(hasNewNote ? [editRecord(watchItemEntity, item, { note: title.values.note })] : []),
   ];
-  if (operations.length === 0) return void plan.existing.push(summarizeTitle(title));
+  if (operations.length === 0) return plan.addExisting(summarizeTitle(title));
   const undoOperations = [
     editRecord(watchItemEntity, item, {
       ...(hasNewDate && { watched, watchedOn }),
@@ -115,19 +116,19 @@ export async function planTitles(plan: PlanBuilder, entries: readonly SourceTitl
     lists,
     createRecord(context, watchListEntity, { name: DEFAULT_WATCH_LIST_NAME }),
   );
-  const items = await readRows(store, selectListItems(list));
-  const ratings = await readRows(store, selectAll(watchRatingEntity, list.spaceId));
+  const items = await readRowsInSlices(store, selectListItems(list));
+  const ratings = await readRowsInSlices(store, selectAll(watchRatingEntity, list.spaceId));
   const ratingIds = new Set(ratings.flatMap(({ id, stars }) => (stars === null ? [] : id)));
-  const itemsByName = new Map(items.map((item) => [getNameKey(item), item]));
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const itemsByName = await indexInSlices(items, getNameKey);
+  const itemsById = await indexInSlices(items, ({ id }) => id);
   const claimedIds = new Set<string>();
 
-  const titles = mergeRewatches(entries);
-  const orders = generateOrdersAfter(items, titles.length);
+  const titles = await mergeRewatches(entries);
+  let nextOrder = generateOrderAfter(items);
   const findInCatalog = titleCatalog && createCatalogMatcher(titleCatalog, titles.length);
   if (!findInCatalog) plan.notices.push("You're offline, so titles are added as written, without posters.");
 
-  await plan.readRows(titles, (title, index) => {
+  await plan.readRows(titles, (title) => {
     const { values, imdbId, isWatched, watchedOn, stars } = title;
     const typed = { ...buildManualTitle([], values), watched: isWatched, watchedOn, stars };
     const stored = itemsByName.get(getNameKey(values)) ?? itemsById.get(typed.externalId);
@@ -135,7 +136,9 @@ export async function planTitles(plan: PlanBuilder, entries: readonly SourceTitl
     // IMDb can list two titles with one name and year.
     if (claimedIds.has(typed.externalId)) typed.externalId += `-${imdbId}`;
     claimedIds.add(typed.externalId);
-    const typedWrites = buildWrites(context, list, typed, orders[index]!);
+    const order = nextOrder;
+    nextOrder = generateOrderAfter([{ id: typed.externalId, order }]);
+    const typedWrites = buildWrites(context, list, typed, order);
 
     async function resolveWrites(): Promise<Writes> {
       const detail = await findInCatalog?.({ ...values, imdbId });
@@ -149,7 +152,7 @@ export async function planTitles(plan: PlanBuilder, entries: readonly SourceTitl
         externalId: detail.externalId,
         runtime: detail.runtime ?? typed.runtime,
       };
-      return buildWrites(context, list, matched, orders[index]!);
+      return buildWrites(context, list, matched, order);
     }
     plan.addChange({
       kind: 'add',

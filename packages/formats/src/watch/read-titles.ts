@@ -2,7 +2,7 @@ import { MAX_STARS } from '@all-one/domain/watch';
 import { ImportError, quoteValue } from '../import-error.ts';
 import { createDateReader, type DateReader } from '../import/date-reader.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
-import { getCell, type CsvRow } from '../text/csv.ts';
+import { getCell, iterateCells, type CsvRow } from '../text/csv.ts';
 import { findNamedTable, type NamedTable } from '../text/named-columns.ts';
 import { parsePlainNumber } from '../text/numbers.ts';
 import { cleanText, normalizeWords } from '../text/words.ts';
@@ -82,13 +82,11 @@ function readTitle(
 async function planTitleTable(plan: PlanBuilder, table: TitleTable, fileName: string): Promise<void> {
   const { rows, columns } = table;
   const isListWatched = areAllWatched(plan, table, fileName);
-  const listCells = (...indexes: (number | undefined)[]): string[] =>
-    indexes.flatMap((index) => rows.map((row) => getCell(row, index)));
   const usesDates = isListWatched || columns.rating !== undefined;
   const readDate = await createDateReader(
     plan,
-    usesDates ? listCells(columns.watchedDate, columns.loggedDate) : [],
-    listCells(columns.releaseDate),
+    usesDates ? iterateCells(rows, columns.watchedDate, columns.loggedDate) : [],
+    iterateCells(rows, columns.releaseDate),
   );
   await planTitles(plan, await plan.readRows(rows, (row) => readTitle(row, table, readDate, isListWatched)));
 }

@@ -11,12 +11,12 @@ import {
   type SetEntry,
   type Workout,
 } from '@all-one/domain/fitness';
-import { groupBy, readRows, selectAll } from '@all-one/sync';
-import { buildExportFile } from '../export-file.ts';
-import type { ExportFile, TransferEnvironment } from '../import/import-plan.ts';
+import { readRows, selectAll } from '@all-one/sync';
+import { buildExportFile, type ExportFile } from '../export-file.ts';
+import type { TransferEnvironment } from '../import/import-plan.ts';
 import { formatDateTime } from '../import/instants.ts';
 import { escapeFormula, writeCsv, type CsvValue } from '../text/csv.ts';
-import { mapInSlices, readRowsInSlices } from '../time-slices.ts';
+import { groupInSlices, mapInSlices, readRowsInSlices } from '../time-slices.ts';
 
 const HEADER = [
   ...['Workout #', 'Date', 'Workout Name', 'Duration (sec)', 'Rating', 'Calories', 'Workout Notes'],
@@ -66,12 +66,12 @@ function listBlockRows(blocks: readonly ExerciseBlock[]): CsvValue[][] {
 /** One row per set of every finished workout. */
 export async function exportWorkouts({ store, now }: TransferEnvironment): Promise<ExportFile> {
   const exercises = await readRows(store, selectAll(exerciseEntity));
-  const workouts = [...(await readRows(store, selectDoneWorkouts()))].sort(compareWorkouts);
-  const entriesByWorkout = groupBy(
+  const workouts = (await readRowsInSlices(store, selectDoneWorkouts())).sort(compareWorkouts);
+  const entriesByWorkout = await groupInSlices(
     await readRowsInSlices(store, selectAll(workoutExerciseEntity)),
     ({ parentId }) => parentId,
   );
-  const setsByEntry = groupBy(
+  const setsByEntry = await groupInSlices(
     await readRowsInSlices(store, selectAll(workoutSetEntity)),
     ({ parentId }) => parentId,
   );

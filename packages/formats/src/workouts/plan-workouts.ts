@@ -17,7 +17,6 @@ import {
 import {
   createRecord,
   getOrInsert,
-  groupBy,
   readRows,
   selectAll,
   type CommandContext,
@@ -25,6 +24,7 @@ import {
 } from '@all-one/sync';
 import { createIdDeriver, hashValues } from '../import/derived-ids.ts';
 import type { PlanBuilder } from '../import/plan-builder.ts';
+import { groupInSlices, mapInSlices, readRowsInSlices } from '../time-slices.ts';
 
 export interface LoggedBlock {
   readonly name: string;
@@ -62,10 +62,8 @@ async function createExerciseResolver(
   const { store, context } = plan.environment;
   const exercises = await readRows(store, selectAll(exerciseEntity));
   const knownChoices = [...exercises, ...listCommonExercises(exercises)];
-  const blocksByName = groupBy(
-    workouts.flatMap(({ blocksByKey }) => [...blocksByKey.values()]),
-    ({ name }) => name,
-  );
+  const blocks = await mapInSlices(workouts, ({ blocksByKey }) => [...blocksByKey.values()]);
+  const blocksByName = await groupInSlices(blocks.flat(), ({ name }) => name);
   const choicesByKey = new Map<string, ExerciseChoice>();
 
   return ({ name, kind: statedKind }) =>
@@ -110,11 +108,13 @@ export async function planWorkouts(plan: PlanBuilder, workouts: readonly LoggedW
   const { store, context } = plan.environment;
   const deriveId = createIdDeriver();
   // Without seconds, which a spreadsheet drops when it saves the file.
-  const ids = workouts.map(({ fields, time }) => deriveId(fields.date, time?.slice(0, 5) ?? null));
+  const ids = await mapInSlices(workouts, ({ fields, time }) =>
+    deriveId(fields.date, time?.slice(0, 5) ?? null),
+  );
   const fileIds = new Set(ids);
-  const storedWorkouts = await readRows(store, selectDoneWorkouts());
+  const storedWorkouts = await readRowsInSlices(store, selectDoneWorkouts());
   const storedIds = new Set(storedWorkouts.map(({ id }) => id));
-  const otherWorkoutsByStart = groupBy(
+  const otherWorkoutsByStart = await groupInSlices(
     storedWorkouts.filter(({ id }) => !fileIds.has(id)),
     getStartKey,
   );
@@ -128,8 +128,7 @@ export async function planWorkouts(plan: PlanBuilder, workouts: readonly LoggedW
       date: fields.date,
       detail: formatCount(blocksByKey.size, 'exercise'),
     };
-    if (storedIds.has(id) || otherWorkoutsByStart.get(getStartKey(fields))?.pop())
-      plan.existing.push(summary);
+    if (storedIds.has(id) || otherWorkoutsByStart.get(getStartKey(fields))?.pop()) plan.addExisting(summary);
     else plan.addItem(summary, createWorkout(context, id, workout, resolve));
   });
 }

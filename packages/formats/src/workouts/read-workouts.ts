@@ -6,8 +6,9 @@ import { createDateReader, type DateReader } from '../import/date-reader.ts';
 import { convertToEpochMs } from '../import/instants.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
 import { validateFields } from '../import/record-fields.ts';
-import { getCell, unescapeFormula, type CsvRow } from '../text/csv.ts';
+import { getCell, iterateCells, unescapeFormula, type CsvRow } from '../text/csv.ts';
 import { cleanText } from '../text/words.ts';
+import { filterInSlices } from '../time-slices.ts';
 import { planWorkouts, type LoggedBlock, type LoggedWorkout } from './plan-workouts.ts';
 import { findStatedUnit, readDurationSec, readFigure, readSet, type Units } from './read-set.ts';
 import { findWorkoutTable, getFormatName, type WorkoutTable } from './workout-columns.ts';
@@ -18,22 +19,23 @@ function readText(row: CsvRow, index: number | undefined): string {
 
 async function chooseUnits(plan: PlanBuilder, table: WorkoutTable): Promise<Units> {
   const [settings = DEFAULT_SETTINGS] = await readRows(plan.environment.store, selectAll(settingsEntity));
-  function chooseUnit<Unit extends string>(
+  async function chooseUnit<Unit extends string>(
     measure: 'weight' | 'distance',
     label: string,
     units: Unit[],
     value: Unit,
-  ): Unit {
+  ): Promise<Unit> {
     const lacksUnit = (row: CsvRow): boolean =>
       /[1-9]/.test(getCell(row, table.columns[measure])) && !findStatedUnit(row, table, measure);
     const choices = units.map((unit) => ({ value: unit, label: unit }));
-    return table.rows.some(lacksUnit)
+    const rowsWithoutUnit = await filterInSlices(table.rows, lacksUnit);
+    return rowsWithoutUnit.length > 0
       ? plan.offerOption({ name: `${measure}Unit`, label, choices, value })
       : value;
   }
   return {
-    weightUnit: chooseUnit('weight', 'Weights are in', ['kg', 'lb'], settings.weightUnit),
-    distanceUnit: chooseUnit('distance', 'Distances are in', ['km', 'mi'], settings.distanceUnit),
+    weightUnit: await chooseUnit('weight', 'Weights are in', ['kg', 'lb'], settings.weightUnit),
+    distanceUnit: await chooseUnit('distance', 'Distances are in', ['km', 'mi'], settings.distanceUnit),
   };
 }
 
@@ -94,10 +96,7 @@ function addRowToWorkout(workout: LoggedWorkout, row: CsvRow, table: WorkoutTabl
 async function planWorkoutTable(plan: PlanBuilder, table: WorkoutTable): Promise<void> {
   const { rows, columns } = table;
   const units = await chooseUnits(plan, table);
-  const readDate = await createDateReader(
-    plan,
-    rows.flatMap((row) => [getCell(row, columns.start), getCell(row, columns.end)]),
-  );
+  const readDate = await createDateReader(plan, iterateCells(rows, columns.start, columns.end));
   const workoutsByKey = new Map<string, LoggedWorkout>();
   await plan.readRows(rows, (row) => {
     const { date, time } = readDate(getCell(row, columns.start));

@@ -87,7 +87,7 @@ export function ImportScreen(): ReactNode {
         <ListRow
           tone="mutedText"
           title="You see a preview first"
-          subtitle="Files are read on this device. They can be up to 20 MB, or 150 MB for a backup."
+          subtitle="Files are read on this device. They can be up to 20 MB, or 500 MB for a backup."
         />
       </ScrollBody>
     </Screen>
