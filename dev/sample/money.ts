@@ -39,9 +39,13 @@ function buildAmount(minorUnits: number): Amount {
   return { minorUnits, currency: 'GBP' };
 }
 
-export const buildMoneySample: SampleBuilder = ({ context, today, dayCount, density, random }) => {
-  const spaceId = buildSpaceId(context.userId, budgetEntity.name, DEFAULT_BUDGET_ID);
-  const budget = { spaceId, id: DEFAULT_BUDGET_ID };
+export const buildMoneySample: SampleBuilder = (options) => {
+  const { context, today, dayCount, density, random } = options;
+  const budget = options.budget ?? {
+    spaceId: buildSpaceId(context.userId, budgetEntity.name, DEFAULT_BUDGET_ID),
+    id: DEFAULT_BUDGET_ID,
+  };
+  const { spaceId } = budget;
   const firstDate = addDays(today, 1 - dayCount);
   const firstMonth = getMonth(firstDate);
   const dailyRate = density === 'heavy' ? HEAVY_PURCHASES_PER_DAY : TYPICAL_PURCHASES_PER_DAY;

@@ -1,4 +1,4 @@
-import type { CommandContext, Operation } from '@all-one/sync';
+import type { CommandContext, Operation, RecordRef } from '@all-one/sync';
 
 export interface SampleOptions {
   readonly context: CommandContext;
@@ -9,6 +9,8 @@ export interface SampleOptions {
   /** "heavy" gives the benchmarks' volumes, such as 50,000 transactions in ten years. */
   readonly density: 'typical' | 'heavy';
   readonly random: Random;
+  /** It must have the starter categories. Defaults to the account's first budget. */
+  readonly budget?: RecordRef;
 }
 
 /** Returns a module's records for a new account, parents before children. */
