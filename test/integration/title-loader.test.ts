@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { matchTitle } from '@all-one/domain/titles';
-import { enqueueJob } from '@all-one/server/jobs/queue';
+import { enqueueJobs } from '@all-one/server/jobs/queue';
 import { loadTitles } from '@all-one/server/titles/loader/load-titles';
 import { createDirectoryReader, createNetworkReader } from '@all-one/server/titles/loader/source-readers';
 import { upsertTitles } from '@all-one/server/titles/title-table';
@@ -182,7 +182,7 @@ describe('loading over HTTP', () => {
   });
 
   test('is what the refresh job does', async () => {
-    await enqueueJob(database, 'refresh-titles', {}, { maxAttempts: 1 });
+    await enqueueJobs(database, 'refresh-titles', [{ payload: {}, maxAttempts: 1 }]);
     await expect
       .poll(() => catalog.detail('tvmaze-series-42'), { timeout: 25_000, interval: 200 })
       .not.toBeNull();

@@ -3,7 +3,7 @@ import { registerHooks } from 'node:module';
 /** Faults that the simulation must notice. They are patched in as a module loads; no file changes. */
 const MUTATIONS = {
   'retry-counter': {
-    file: 'apps/server/src/sync/push.ts',
+    file: 'apps/server/src/sync/commit-uploads.ts',
     replacements: [['number > outbox.lastNumber', 'number >= outbox.lastNumber']],
   },
   'tombstone-rule': {
@@ -16,8 +16,8 @@ const MUTATIONS = {
   'membership-check': {
     file: 'apps/server/src/sync/commit-transactions.ts',
     replacements: [
-      [/=> spaceId\),\s+userId,?\s*\);/, '=> spaceId));'],
-      ['writer.getMemberIds(spaceId).has(userId)', 'writer.getMemberIds(spaceId).size > 0'],
+      ['userId: submission.userId }', 'userId: getSpaceOwnerId(spaceId) }'],
+      [/getMemberIds\(spaceId\)\.has\([\w.]+\)/g, 'getMemberIds(spaceId).size > 0'],
     ],
   },
 };

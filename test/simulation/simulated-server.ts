@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { createInitialRecords } from '@all-one/domain/account';
 import { deleteAccount } from '@all-one/server/accounts/delete-account';
 import { eraseExpiredTombstones } from '@all-one/server/sync/erase-tombstones';
-import { handleSyncRequest } from '@all-one/server/sync/exchange';
+import { createSyncServices, handleSyncRequest, serializeResponse } from '@all-one/server/sync/exchange';
 import { selectRecords } from '@all-one/server/sync/record-table';
-import { UserLimiter } from '@all-one/server/sync/user-limiter';
+import { decodeWireRecord } from '@all-one/sync';
 import { insertAccount, REGIONAL_DEFAULTS } from '../support/insert-user.ts';
 import { Model } from './model.ts';
 import { getOwnerId } from './record-model.ts';
@@ -16,16 +16,18 @@ export class SimulatedServer {
   repeatedTransactionCount = 0;
   #writeCount = 0;
   #services;
+  #syncServices;
 
   constructor(database, clock) {
     const getTime = () => clock.time;
     this.#services = {
       database,
       getTime,
-      limiter: new UserLimiter(getTime),
+
       bus: { publish: (_type, userIds) => (this.#writeCount += userIds.length) },
       pushQueue: { addEvents() {} },
     };
+    this.#syncServices = createSyncServices(this.#services);
   }
 
   async addUser(user) {
@@ -55,7 +57,7 @@ export class SimulatedServer {
     this.repeatedTransactionCount += request.transactions.length - newCount;
 
     const previousWriteCount = this.#writeCount;
-    const body = JSON.parse(await handleSyncRequest(this.#services, userId, request));
+    const body = JSON.parse(serializeResponse(await handleSyncRequest(this.#syncServices, userId, request)));
     assert(
       newCount > 0 || this.#writeCount === previousWriteCount,
       'A repeated transaction was applied again',
@@ -79,7 +81,9 @@ export class SimulatedServer {
         this.model.social.hasAccess(userId, id),
         `A user received a space without access: ${userId}, ${id}`,
       );
-      const hasDeletedContent = records.some(({ deletionMark, fields }) => deletionMark && fields);
+      const hasDeletedContent = records
+        .map((record) => decodeWireRecord(id, record))
+        .some(({ deletionMark, fields }) => deletionMark && fields);
       assert(
         getOwnerId(id) === userId || !hasDeletedContent,
         `A collaborator received deleted content of ${id}`,

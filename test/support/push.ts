@@ -12,7 +12,7 @@ export async function registerPushToken(server, user, token = `ExponentPushToken
 }
 
 export async function listPushJobs({ services }) {
-  await services.pushQueue.waitUntilFlushed();
+  await services.pushQueue.flushEvents();
   const { rows } = await services.pool.query(
     `select id, attempts, locked_at from graphile_worker.jobs where task_identifier = 'send-push'`,
   );

@@ -59,7 +59,7 @@ export async function startServer(
   await bus.startListening();
 
   const pushQueue = new PushQueue({ ...external, settings, logger: app.log, database });
-  resources.defer(() => pushQueue.waitUntilFlushed());
+  resources.defer(() => pushQueue.flushEvents());
 
   const core = { ...external, settings, logger: app.log, errorReporter, pool, database, bus, pushQueue };
   const services = { ...core, auth: createAuth(core) };

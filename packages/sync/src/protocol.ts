@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { RECORD_ID_PATTERN, SPACE_ID_PATTERN } from './ids.ts';
 import { MAX_TRANSACTIONS_PER_REQUEST } from './limits.ts';
+import type { StoredRecord } from './record.ts';
 
 /** Raise when a change to the types below would break a released client. */
 export const PROTOCOL_VERSION = 1;
@@ -90,16 +91,24 @@ export const syncRequestType = type({
 
 const rejectionType = type({ number: 'number', reason: 'string', message: 'string' });
 
-const wireRecordType = type({
-  entity: 'string',
-  id: 'string',
-  parentId: 'string | null',
-  fields: fieldsType.or('null'),
-  stamps: 'Record<string, number>',
-  addedBy: 'string | null',
-  deletionMark: 'string | null',
-  deletedAt: 'number | null',
-});
+/** Not an object, whose keys would be a quarter of a download. A later release may append to it. */
+const wireRecordType = type([
+  'string',
+  'string',
+  'string | null',
+  fieldsType.or('null'),
+  'Record<string, number>',
+  'string | null',
+  'string | null',
+  'number | null',
+  '...',
+  'unknown[]',
+]);
+
+export function decodeWireRecord(spaceId: string, wireRecord: typeof wireRecordType.infer): StoredRecord {
+  const [entity, id, parentId, fields, stamps, addedBy, deletionMark, deletedAt] = wireRecord;
+  return { spaceId, entity, id, parentId, fields, stamps, addedBy, deletionMark, deletedAt };
+}
 
 export const syncResponseType = type({
   /** Changes when the database is restored from a backup. */
@@ -116,6 +125,7 @@ export const syncConflictType = type({ code: "'EPOCH_CHANGED' | 'OUTBOX_MISMATCH
 
 export type SyncConflictCode = (typeof syncConflictType.infer)['code'];
 export type SyncRequest = typeof syncRequestType.infer;
+export type DownloadPosition = Pick<SyncRequest, 'epoch' | 'cursors'>;
 export type SyncResponse = typeof syncResponseType.infer;
 export type Rejection = typeof rejectionType.infer;
 
@@ -126,7 +136,8 @@ export const clientMessageType = type.or(
 
 /** The server answers each `sync` message with one `response`, whose `status` is HTTP's. */
 export const serverMessageType = type.or(
-  { type: "'ready' | 'changed'" },
+  // `body` is the response that a request with no transactions, from the position `since`, would get.
+  { type: "'ready' | 'changed'", 'changes?': { since: 'object', body: 'unknown' } },
   { type: "'response'", status: 'number', body: 'unknown' },
 );
 

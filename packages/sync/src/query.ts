@@ -1,5 +1,12 @@
 import type { Entity, IndexNameOf } from './entity.ts';
-import { isLive, isRestorable, type LiveRecord, type RecordRef, type StoredRecord } from './record.ts';
+import {
+  isLive,
+  isRestorable,
+  type Fields,
+  type LiveRecord,
+  type RecordRef,
+  type StoredRecord,
+} from './record.ts';
 
 /** Matches index keys that are among `keys`, or from `from` to `to` inclusive. */
 export type KeyFilter =
@@ -56,11 +63,17 @@ export function selectChildren<E extends Entity>(entity: E, parent: RecordRef): 
   return selectByKeys(entity, 'parentId', [parent.id], parent.spaceId);
 }
 
+/** Copies `fields` only if a default is missing, as in a record from before that field existed. */
+function applyDefaults({ defaults }: Entity, fields: Fields): Fields {
+  for (const name in defaults) if (!(name in fields)) return { ...defaults, ...fields };
+  return fields;
+}
+
 export function getIndexKey(entity: Entity | undefined, index: string, record: StoredRecord): string | null {
   if (index === 'id' || index === 'parentId') return record[index];
   if (index === DELETED_AT_INDEX) return isRestorable(record) ? formatTimeKey(record.deletedAt) : null;
   if (!entity || !isLive(record)) return null;
-  return entity.indexes[index]?.({ ...entity.defaults, ...record.fields }) ?? null;
+  return entity.indexes[index]?.(applyDefaults(entity, record.fields)) ?? null;
 }
 
 export function createMatcher({

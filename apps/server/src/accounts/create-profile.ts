@@ -30,9 +30,8 @@ export async function createProfile(
     if (passwordHash) await storePasswordHash(writer.database, userId, passwordHash);
     await writer.createSpaces(userId, [userId]);
     const operations = createInitialRecords({ userId, generateId, getTime: services.getTime }, registration);
-    const [rejection] = await commitTransactions(writer, userId, [
-      { id: generateId(), number: 0, stamp: services.getTime(), operations },
-    ]);
+    const transactions = [{ id: generateId(), number: 0, stamp: services.getTime(), operations }];
+    const [rejection] = (await commitTransactions(writer, [{ userId, transactions }])).flat();
     if (rejection) throw new Error(`Initial records were rejected: ${rejection.message}`);
   });
 }

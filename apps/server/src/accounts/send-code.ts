@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
-import { enqueueJob } from '../jobs/queue.ts';
+import { enqueueJobs } from '../jobs/queue.ts';
 import { buildCodeMessage, type CodePurpose } from '../mail/code-message.ts';
 import type { Services } from '../services.ts';
 
@@ -16,12 +16,9 @@ function getCodeIdentifier(email: string, purpose: CodePurpose): string {
 }
 
 export function enqueueCode(database: Database, email: string, purpose: CodePurpose): Promise<void> {
-  return enqueueJob(
-    database,
-    'send-code',
-    { email, purpose },
-    { maxAttempts: MAX_SEND_ATTEMPTS, key: getCodeIdentifier(email, purpose) },
-  );
+  return enqueueJobs(database, 'send-code', [
+    { payload: { email, purpose }, maxAttempts: MAX_SEND_ATTEMPTS, key: getCodeIdentifier(email, purpose) },
+  ]);
 }
 
 export async function sendCode(

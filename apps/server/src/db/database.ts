@@ -14,11 +14,15 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
     connectionString: databaseUrl,
     types,
     max: 10,
+    // A new connection has to prepare its statements again.
+    min: 5,
     connectionTimeoutMillis: 10_000,
     // When the network between the two is cut silently, these free our connection and its row locks.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     idle_in_transaction_session_timeout: 60_000,
+    // PostgreSQL overestimates a batched statement's cost, and would spend 20 ms compiling it on each run.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without listeners, a dropped connection, idle or checked out, would end the process.
   pool.on('error', onConnectionError);

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 
 const MARKER = '/* prepared */';
@@ -9,6 +9,11 @@ const MARKER = '/* prepared */';
  * Its text must not vary with its input, since every variant is kept.
  */
 export const PREPARED = sql.raw(MARKER);
+
+/** The subquery hides the array's length, for which PostgreSQL would plan a prepared statement anew. */
+export function bindTextArray(values: readonly string[]): RawBuilder<string[]> {
+  return sql`(select ${values}::text[])::text[]`;
+}
 
 function getStatementName(text: string): string | undefined {
   return text.startsWith(MARKER) ? hash('sha1', text) : undefined;

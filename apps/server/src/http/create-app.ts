@@ -11,6 +11,8 @@ import { logHooks, logSerializers } from './log-serializers.ts';
 import { describeError, HttpError } from './http-error.ts';
 
 const SHUTDOWN_GRACE_PERIOD_MS = 3000;
+/** With zlib's defaults, compressing a page of records takes longer than reading it from the database. */
+const GZIP_OPTIONS = { level: 2, chunkSize: 128 * 1024 };
 /** Per process. It is high because a mobile carrier puts many users behind one address. */
 export const MAX_REQUESTS_PER_ADDRESS_PER_MINUTE = 6000;
 
@@ -70,7 +72,11 @@ export async function createApp(
     errorResponseBuilder: (_request, { max }) =>
       new HttpError(429, 'RATE_LIMITED', `An address is limited to ${max} requests a minute`),
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: GZIP_OPTIONS,
+  });
   await app.register(websocket, { options: { maxPayload: MAX_REQUEST_BYTES } });
   return app;
 }

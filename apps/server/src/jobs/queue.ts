@@ -11,7 +11,8 @@ export interface JobPayloads {
   'refresh-titles': object;
 }
 
-interface JobOptions {
+interface Job<Name extends keyof JobPayloads> {
+  readonly payload: JobPayloads[Name];
   readonly maxAttempts: number;
   /** A waiting job with the same key is replaced. */
   readonly key?: string;
@@ -19,15 +20,21 @@ interface JobOptions {
   readonly delaySeconds?: number;
 }
 
-/** With a transaction as `database`, the job exists only if that commits. */
-export async function enqueueJob<Name extends keyof JobPayloads>(
+/** With a transaction as `database`, the jobs exist only if that commits. */
+export async function enqueueJobs<Name extends keyof JobPayloads>(
   database: Database,
   name: Name,
-  payload: JobPayloads[Name],
-  { maxAttempts, key, delaySeconds = 0 }: JobOptions,
+  jobs: readonly Job<Name>[],
 ): Promise<void> {
-  await sql`select graphile_worker.add_job(
-    ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts}, job_key => ${key ?? null},
-    run_at => now() + make_interval(secs => ${delaySeconds}), job_key_mode => 'preserve_run_at'
-  )`.execute(database);
+  // The order keeps two processes that replace the same jobs from deadlocking.
+  await sql`
+    select graphile_worker.add_job(
+      ${name}, payload, max_attempts => "maxAttempts", job_key => key, job_key_mode => 'preserve_run_at',
+      run_at => now() + make_interval(secs => coalesce("delaySeconds", 0))
+    )
+    from json_to_recordset(${JSON.stringify(jobs)}) as jobs (
+      payload json, "maxAttempts" integer, key text, "delaySeconds" integer
+    )
+    order by key
+  `.execute(database);
 }

@@ -10,8 +10,8 @@ const MAX_USERS_PER_PAYLOAD = 100;
 
 export type NotificationType = 'changed' | 'sessions-revoked';
 
-/** `origin` is the publisher's, if it is in this process. */
-export type NotificationListener = (type: NotificationType, origin?: object) => void;
+/** `origins` are the sockets of this process whose requests caused the notification. */
+export type NotificationListener = (type: NotificationType, origins?: ReadonlySet<object>) => void;
 
 interface Payload {
   readonly processId: string;
@@ -71,9 +71,9 @@ export class NotificationBus {
   }
 
   /** Call after the commit: a NOTIFY inside each write would serialise all writers. */
-  publish(type: NotificationType, userIds: readonly string[], origin?: object): void {
+  publish(type: NotificationType, userIds: readonly string[], origins?: ReadonlySet<object>): void {
     if (userIds.length === 0) return;
-    this.notifyListeners(type, userIds, origin);
+    this.notifyListeners(type, userIds, origins);
     for (const userId of userIds) this.unsentUserIds[type].add(userId);
     this.currentFlush ??= this.flushPayloads();
   }
@@ -85,8 +85,12 @@ export class NotificationBus {
     await Promise.all([this.currentFlush, client?.end()]);
   }
 
-  private notifyListeners(type: NotificationType, userIds: readonly string[], origin?: object): void {
-    for (const userId of userIds) this.listenersByUser.emit(userId, type, origin);
+  private notifyListeners(
+    type: NotificationType,
+    userIds: readonly string[],
+    origins?: ReadonlySet<object>,
+  ): void {
+    for (const userId of userIds) this.listenersByUser.emit(userId, type, origins);
   }
 
   private takePayloads(): string[] {

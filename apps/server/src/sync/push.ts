@@ -1,104 +1,69 @@
-import { schema } from '@all-one/domain/schema';
-import { operationType, parseOperations, type Rejection, type SyncRequest } from '@all-one/sync';
-import { commitSocialTransaction } from '../social/commit-social-transaction.ts';
-import { commitTransactions, convertToRejection, type NumberedTransaction } from './commit-transactions.ts';
-import { assertContinuesOutbox, lockOutbox, saveOutbox } from './outbox-table.ts';
+import type { Rejection, SyncRequest } from '@all-one/sync';
+import { sql } from 'kysely';
+import { Batcher } from './batcher.ts';
+import {
+  commitUploads,
+  findOperationEntity,
+  isSocialTransaction,
+  type ReceivedTransaction,
+  type Upload,
+} from './commit-uploads.ts';
 import { runWrite, type SpaceWriter, type WriteServices } from './space-writer.ts';
 
-type ReceivedTransaction = SyncRequest['transactions'][number];
+const MAX_OPERATIONS_PER_SMALL_UPLOAD = 20;
+/** Past this, the uploads of a batch run alone, so that one locked space stalls only its own members. */
+const BATCH_LOCK_TIMEOUT_MS = 500;
 
-/** How far another server process's clock, and so a stamp that it issued, may be ahead of ours. */
-const MAX_SERVER_SKEW_MS = 60_000;
-
-/**
- * Returns when the edit was made, on the server's clock. It is never after the edit's arrival, nor
- * before a value that it replaced on the device, nor before the same outbox's previous edit.
- */
-function computeStamp(
-  { editedAt, minStamp }: ReceivedTransaction,
-  sentAt: number,
-  arrivedAt: number,
-  previousStamp: number,
-): number {
-  const age = Math.max(0, Math.round(sentAt - editedAt));
-  return Math.max(arrivedAt - age, Math.min(minStamp, arrivedAt + MAX_SERVER_SKEW_MS), previousStamp);
-}
-
-function isSocialTransaction({ operations: [operation] }: { operations: readonly unknown[] }): boolean {
-  return operationType.allows(operation) && schema.findEntity(operation.entity)?.serverManaged === true;
-}
-
-/** A social transaction takes other users' locks, so it is a batch of its own. */
-function splitIntoBatches(transactions: readonly ReceivedTransaction[]): ReceivedTransaction[][] {
-  const batches: ReceivedTransaction[][] = [];
+/** A social transaction takes other users' locks, so it is an upload of its own. */
+function splitAtSocialTransactions(transactions: readonly ReceivedTransaction[]): ReceivedTransaction[][] {
+  const groups: ReceivedTransaction[][] = [];
   for (const transaction of transactions) {
-    const batch = batches.at(-1);
-    if (batch && !isSocialTransaction(batch[0]!) && !isSocialTransaction(transaction))
-      batch.push(transaction);
-    else batches.push([transaction]);
+    const group = groups.at(-1);
+    if (group && !isSocialTransaction(group[0]!) && !isSocialTransaction(transaction))
+      group.push(transaction);
+    else groups.push([transaction]);
   }
-  return batches;
+  return groups;
 }
 
-/** Returns the outbox's rejections from the request's first transaction on. */
-async function pushBatch(
-  writer: SpaceWriter,
-  userId: string,
-  request: SyncRequest,
-  batch: readonly ReceivedTransaction[],
-  arrivedAt: number,
-): Promise<Rejection[]> {
-  const outbox = await lockOutbox(writer.database, userId, request.outboxId);
-  assertContinuesOutbox(outbox, request);
-  // The device moves past a number only once it has stored that transaction's outcome.
-  const rejections = outbox.rejections.filter(({ number }) => number >= request.transactions[0]!.number);
-  const unhandled = batch.filter(({ number }) => number > outbox.lastNumber);
-  if (unhandled.length === 0) return rejections;
-
-  const transactions: NumberedTransaction[] = [];
-  let stamp = outbox.lastStamp;
-  for (const transaction of unhandled) {
-    stamp = computeStamp(transaction, request.sentAt, arrivedAt, stamp);
-    try {
-      transactions.push({
-        id: transaction.id,
-        number: transaction.number,
-        stamp,
-        operations: parseOperations(schema, transaction.operations),
-      });
-    } catch (error) {
-      rejections.push(convertToRejection(error, transaction.number));
-    }
-  }
-  const [first] = transactions;
-  rejections.push(
-    ...(await (first && isSocialTransaction(first)
-      ? commitSocialTransaction(writer, userId, first)
-      : commitTransactions(writer, userId, transactions))),
+/** Whether `upload` is small, and creates, deletes or shares no space. */
+function canJoinBatch(upload: Upload): boolean {
+  const operations = upload.transactions.flatMap((transaction) => transaction.operations);
+  return (
+    operations.length <= MAX_OPERATIONS_PER_SMALL_UPLOAD &&
+    operations.map(findOperationEntity).every((entity) => !entity?.shareable && !entity?.serverManaged)
   );
-
-  const { number: lastNumber, id: lastTransactionId } = unhandled.at(-1)!;
-  const state = { lastNumber, lastTransactionId, lastStamp: stamp, rejections };
-  await saveOutbox(writer.database, userId, request.outboxId, state);
-  return rejections;
 }
 
-/** Handles each of the request's transactions exactly once, and returns the rejections among them. */
-export async function pushTransactions(
-  services: WriteServices,
-  userId: string,
-  request: SyncRequest,
-  origin?: object,
-): Promise<Rejection[]> {
-  const arrivedAt = services.getTime();
-  let rejections: Rejection[] = [];
-  for (const batch of splitIntoBatches(request.transactions)) {
-    rejections = await runWrite(
-      services,
-      (writer) => pushBatch(writer, userId, request, batch, arrivedAt),
-      origin,
-    );
+/** Commits what devices upload. Under load, the small uploads of many users share a database transaction. */
+export class UploadHandler {
+  private readonly services: WriteServices;
+  private readonly batcher = new Batcher((uploads: readonly Upload[]) => this.writeUploads(uploads));
+
+  constructor(services: WriteServices) {
+    this.services = services;
   }
-  const requestNumbers = new Set(request.transactions.map(({ number }) => number));
-  return rejections.filter(({ number }) => requestNumbers.has(number));
+
+  /** Handles each of the request's transactions exactly once, and returns the rejections among them. */
+  async pushTransactions(userId: string, request: SyncRequest, origin?: object): Promise<Rejection[]> {
+    const arrivedAt = this.services.getTime();
+    let rejections: Rejection[] = [];
+    for (const transactions of splitAtSocialTransactions(request.transactions)) {
+      const upload = { userId, request, transactions, arrivedAt, origin };
+      rejections = canJoinBatch(upload)
+        ? await this.batcher.submitInput(upload)
+        : (await this.writeUploads([upload]))[0]!;
+    }
+    const requestNumbers = new Set(request.transactions.map(({ number }) => number));
+    return rejections.filter(({ number }) => requestNumbers.has(number));
+  }
+
+  private writeUploads(uploads: readonly Upload[]): Promise<Rejection[][]> {
+    async function commitBatch(writer: SpaceWriter): Promise<Rejection[][]> {
+      if (uploads.length > 1)
+        await sql`set local lock_timeout = ${sql.lit(BATCH_LOCK_TIMEOUT_MS)}`.execute(writer.database);
+      return commitUploads(writer, uploads);
+    }
+    return runWrite(this.services, commitBatch, new Set(uploads.flatMap(({ origin }) => origin ?? [])));
+  }
 }

@@ -1,7 +1,7 @@
 import { serializeKey, type RecordKey, type SpaceUsage, type StoredRecord } from '@all-one/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database.ts';
-import { PREPARED } from '../db/prepared-statements.ts';
+import { bindTextArray, PREPARED } from '../db/prepared-statements.ts';
 import type { Tables } from '../db/tables.ts';
 
 export interface VersionedRecord extends StoredRecord {
@@ -43,12 +43,12 @@ export async function fetchRecords(
     )
     // Keeps this one index lookup per key; stale statistics would otherwise turn it into a scan.
     .offset(0);
-  const { rows } = await sql<StoredRecord>`
+  const { rows } = await sql<StoredRecord>`${PREPARED}
     select matches.*
     from unnest(
-      ${distinctKeys.map((key) => key.spaceId)}::text[],
-      ${distinctKeys.map((key) => key.entity)}::text[],
-      ${distinctKeys.map((key) => key.id)}::text[]
+      ${bindTextArray(distinctKeys.map((key) => key.spaceId))},
+      ${bindTextArray(distinctKeys.map((key) => key.entity))},
+      ${bindTextArray(distinctKeys.map((key) => key.id))}
     ) as keys (key_space_id, key_entity, key_id)
     cross join lateral ${matches} as matches
   `.execute(database);
@@ -64,18 +64,18 @@ export async function upsertRecords(
   await sql`${PREPARED}
     with written as (
       insert into records (space_id, entity, id, parent_id, version, fields, stamps, added_by, deletion_mark, deleted_at)
-      select * from jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as input (
+      select * from json_to_recordset(${JSON.stringify(records)}) as input (
         "spaceId" text, entity text, id text, "parentId" text, version bigint,
-        fields jsonb, stamps jsonb, "addedBy" text, "deletionMark" text, "deletedAt" numeric
+        fields json, stamps json, "addedBy" text, "deletionMark" text, "deletedAt" numeric
       )
       on conflict (space_id, entity, id) do update set
         version = excluded.version, fields = excluded.fields, stamps = excluded.stamps,
         added_by = excluded.added_by, deletion_mark = excluded.deletion_mark, deleted_at = excluded.deleted_at
     )
     update spaces set version = input.version, record_count = "recordCount", content_length = "contentLength"
-    from jsonb_to_recordset(${JSON.stringify(spaces)}::jsonb) as input (
+    from json_to_recordset(${JSON.stringify(spaces)}) as input (
       id text, version bigint, "recordCount" integer, "contentLength" bigint
     )
-    where spaces.id = input.id and spaces.id = any(${spaces.map(({ id }) => id)})
+    where spaces.id = input.id and spaces.id = any(${bindTextArray(spaces.map(({ id }) => id))})
   `.execute(database);
 }

@@ -3,14 +3,16 @@ import {
   MAX_REQUEST_BYTES,
   SOCKET_PATH,
   type ClientMessage,
+  type DownloadPosition,
   type ServerMessage,
 } from '@all-one/sync';
 import type { WebSocket } from '@fastify/websocket';
 import { requireSession } from '../accounts/session.ts';
 import { describeError, HttpError, parseInput } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
-import { handleSyncRequest, type SyncServices } from './exchange.ts';
+import { handleSyncRequest, serializeResponse, type SyncServices } from './exchange.ts';
 import type { NotificationType } from './notification-bus.ts';
+import type { ChangePage } from './pull.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 /** Clients exchange every 30 s, or every minute in a background browser tab. */
@@ -29,17 +31,17 @@ function parseMessage(text: string): ClientMessage {
   }
 }
 
-/**
- * One client's socket. The server pushes only "changed", and the client then asks for the records,
- * so access is checked in one place and a slow reader holds at most one response.
- */
+/** One client's socket. A slow reader holds at most one response and one announcement. */
 export class SocketConnection {
   private readonly services: Services & SyncServices;
   private readonly socket: WebSocket;
   private session: { userId: string; token: string; checkedAt: number } | undefined;
   private timeout: NodeJS.Timeout;
   private isHandlingMessage = false;
-  private isSendingAnnouncement = false;
+  /** Where the client is once it has stored all that was sent. Undefined while it has pages to fetch. */
+  private position: DownloadPosition | undefined;
+  private hasUnannouncedChange = false;
+  private isAnnouncing = false;
 
   constructor(services: Services & SyncServices, socket: WebSocket) {
     this.services = services;
@@ -76,7 +78,7 @@ export class SocketConnection {
       this.socket.once('close', this.services.limiter.sockets.acquireSlot(userId));
       this.socket.once(
         'close',
-        this.services.bus.subscribe(userId, (type, origin) => this.handleNotification(type, origin, token)),
+        this.services.bus.subscribe(userId, (type, origins) => this.handleNotification(type, origins, token)),
       );
       clearTimeout(this.timeout);
       this.timeout = setTimeout(() => this.socket.terminate(), IDLE_TIMEOUT_MS);
@@ -90,27 +92,60 @@ export class SocketConnection {
     return userId;
   }
 
+  private isSessionCheckDue(): boolean {
+    return this.services.getTime() - this.session!.checkedAt > SESSION_CHECK_INTERVAL_MS;
+  }
+
+  private advancePosition({ position, hasMore }: ChangePage): void {
+    this.position = hasMore ? undefined : position;
+  }
+
   private async answerRequest(request: unknown): Promise<string> {
     if (!this.session) throw new HttpError(401, 'UNAUTHORIZED', 'First message must be "authenticate"');
-    const { userId, token, checkedAt } = this.session;
-    if (this.services.getTime() - checkedAt > SESSION_CHECK_INTERVAL_MS) await this.checkSession(token);
+    const { userId, token } = this.session;
+    if (this.isSessionCheckDue()) await this.checkSession(token);
     this.timeout.refresh();
     try {
-      return `{"type":"response","status":200,"body":${await handleSyncRequest(this.services, userId, request, this)}}`;
+      const result = await handleSyncRequest(this.services, userId, request, this);
+      this.advancePosition(result);
+      return `{"type":"response","status":200,"body":${serializeResponse(result)}}`;
     } catch (error) {
       if (!(error instanceof HttpError)) throw error;
       return JSON.stringify({ type: 'response', ...describeError(error) } satisfies ServerMessage);
     }
   }
 
-  private handleNotification(type: NotificationType, origin: object | undefined, token: string): void {
+  private handleNotification(
+    type: NotificationType,
+    origins: ReadonlySet<object> | undefined,
+    token: string,
+  ): void {
     if (type === 'sessions-revoked') {
+      this.position = undefined;
       this.checkSession(token).catch((error: unknown) => this.closeWithError(error));
-    } else if (origin !== this && !this.isSendingAnnouncement) {
-      // The client asks for changes only after it has read the announcement, so one unsent covers all.
-      this.isSendingAnnouncement = true;
-      this.socket.send(CHANGED_MESSAGE, () => (this.isSendingAnnouncement = false));
+    } else if (!origins?.has(this)) {
+      this.hasUnannouncedChange = true;
+      if (!this.isAnnouncing) this.announceChanges().catch((error: unknown) => this.closeWithError(error));
     }
+  }
+
+  private async announceChanges(): Promise<void> {
+    this.isAnnouncing = true;
+    while (this.hasUnannouncedChange) {
+      this.hasUnannouncedChange = false;
+      const announcement = await this.buildAnnouncement();
+      await new Promise((resolve) => this.socket.send(announcement, resolve));
+    }
+    this.isAnnouncing = false;
+  }
+
+  /** An idle client is sent the changes, which saves it a round trip. Any other has to ask for them. */
+  private async buildAnnouncement(): Promise<string> {
+    const since = this.position;
+    if (!since || this.isHandlingMessage || this.isSessionCheckDue()) return CHANGED_MESSAGE;
+    const page = await this.services.downloads.pullChanges(this.session!.userId, since);
+    this.advancePosition(page);
+    return `{"type":"changed","changes":{"since":${JSON.stringify(since)},"body":${serializeResponse(page)}}}`;
   }
 
   private closeWithError(error: unknown): void {

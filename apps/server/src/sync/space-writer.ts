@@ -5,17 +5,18 @@ import {
   type SpaceUsage,
   type StoredRecord,
 } from '@all-one/sync';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../db/database.ts';
-import { PREPARED } from '../db/prepared-statements.ts';
+import { bindTextArray, PREPARED } from '../db/prepared-statements.ts';
+import type { Tables } from '../db/tables.ts';
 import type { PushEvent } from '../push/push-events.ts';
 import type { CoreServices } from '../services.ts';
 import { upsertRecords, type SpaceState } from './record-table.ts';
 
 export type WriteServices = Pick<CoreServices, 'database' | 'bus' | 'pushQueue' | 'getTime'>;
 
-/** Keeps the delete of a full space far below PostgreSQL's limit on one jsonb value. */
+/** Keeps the delete of a full space far below PostgreSQL's limit on one value. */
 const MAX_RECORDS_PER_STATEMENT = 10_000;
 
 interface LockedSpace {
@@ -51,29 +52,17 @@ export class SpaceWriter {
     `.execute(this.database);
   }
 
-  /**
-   * Locks those of `spaceIds` that exist, in a fixed order: private spaces first, then by id. With
-   * `memberId`, it locks only that user's spaces, so that naming a space cannot stall its members.
-   */
-  async lockSpaces(spaceIds: readonly string[], memberId?: string): Promise<void> {
-    const unlockedIds = [...new Set(spaceIds)].filter((spaceId) => !this.lockedSpaces.has(spaceId));
-    if (unlockedIds.length === 0) return;
-    const hasMember = sql`and exists (select from members where space_id = id and user_id = ${memberId})`;
-    const { rows: spaces } = await sql<SpaceState>`${PREPARED}
-      select id, version, record_count as "recordCount", content_length as "contentLength"
-      from spaces where id = any(${unlockedIds}) ${memberId ? hasMember : sql``}
-      order by id <> owner_id, id for no key update
-    `.execute(this.database);
-    for (const { id, version, ...usage } of spaces)
-      this.lockedSpaces.set(id, { version, usage, memberIds: new Set() });
+  /** Locks those of `spaceIds` that exist. */
+  async lockSpaces(spaceIds: readonly string[]): Promise<void> {
+    await this.lockSelectedSpaces(bindTextArray(spaceIds));
+  }
 
-    // A second statement, so that it sees what was committed while the first waited for a lock.
-    const members = await this.database
-      .selectFrom('members')
-      .selectAll()
-      .where('space_id', '=', sql<string>`any(${unlockedIds})`)
-      .execute();
-    for (const member of members) this.lockedSpaces.get(member.space_id)?.memberIds.add(member.user_id);
+  /** Locks each space only if its user is a member, so that naming a space cannot stall those who are. */
+  async lockSpacesOfMembers(claims: readonly { spaceId: string; userId: string }[]): Promise<void> {
+    await this.lockSelectedSpaces(sql`array(
+      select "spaceId" from json_to_recordset(${JSON.stringify(claims)}) as claims ("spaceId" text, "userId" text)
+      where exists (select from members where space_id = "spaceId" and user_id = "userId" offset 0)
+    )`);
   }
 
   /** Empty for a space that is not locked or does not exist. */
@@ -111,6 +100,25 @@ export class SpaceWriter {
       if (record.entity === memberEntity.name) await this.updateMembership(record);
   }
 
+  /** The order of the locks is fixed: private spaces first, then by id. */
+  private async lockSelectedSpaces(spaceIds: RawBuilder<string[]>): Promise<void> {
+    const { rows } = await sql<SpaceState>`${PREPARED}
+      select id, version, record_count as "recordCount", content_length as "contentLength"
+      from spaces where id = any(${spaceIds})
+      order by id <> owner_id, id for no key update
+    `.execute(this.database);
+    const spaces = rows.filter(({ id }) => !this.lockedSpaces.has(id));
+    if (spaces.length === 0) return;
+    for (const { id, version, ...usage } of spaces)
+      this.lockedSpaces.set(id, { version, usage, memberIds: new Set() });
+
+    // A second statement, so that it sees what was committed while the first waited for a lock.
+    const { rows: members } = await sql<Tables['members']>`${PREPARED}
+      select space_id, user_id from members where space_id = any(${bindTextArray(spaces.map(({ id }) => id))})
+    `.execute(this.database);
+    for (const member of members) this.requireLockedSpace(member.space_id).memberIds.add(member.user_id);
+  }
+
   private async updateMembership({ spaceId, id: userId, deletionMark }: StoredRecord): Promise<void> {
     // The owner keeps access to a deleted item, in order to restore it.
     if (userId === getSpaceOwnerId(spaceId)) return;
@@ -143,11 +151,11 @@ export class SpaceWriter {
 const DEADLOCK_DETECTED = '40P01';
 const MAX_WRITE_ATTEMPTS = 3;
 
-/** Runs `task` in a database transaction, then notifies the affected users' sockets except `origin`. */
+/** Runs `task` in a database transaction, then notifies the affected users' sockets except `origins`. */
 export async function runWrite<Result>(
   { database, bus, pushQueue, getTime }: WriteServices,
   task: (writer: SpaceWriter) => Promise<Result>,
-  origin?: object,
+  origins?: ReadonlySet<object>,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     try {
@@ -155,7 +163,7 @@ export async function runWrite<Result>(
         const writer = new SpaceWriter(transaction, new Date(getTime()));
         return { result: await task(writer), writer };
       });
-      bus.publish('changed', [...writer.affectedUserIds], origin);
+      bus.publish('changed', [...writer.affectedUserIds], origins);
       pushQueue.addEvents(writer.pushEvents);
       return result;
     } catch (error) {

@@ -3,12 +3,11 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requireSession } from '../accounts/session.ts';
 import { HttpError } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
-import { handleSyncRequest } from './exchange.ts';
+import { createSyncServices, handleSyncRequest, serializeResponse } from './exchange.ts';
 import { SocketConnection } from './socket-connection.ts';
-import { UserLimiter } from './user-limiter.ts';
 
 export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
-  const syncServices = { ...services, limiter: new UserLimiter(services.getTime) };
+  const syncServices = { ...services, ...createSyncServices(services) };
 
   // CORS does not cover sockets. React Native sends the server's own address as the origin.
   async function checkOrigin({ headers: { origin, host } }: FastifyRequest): Promise<void> {
@@ -21,7 +20,8 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
 
   app.post(SYNC_PATH, async (request, reply) => {
     const { userId } = await requireSession(services.auth, request.headers.authorization);
-    return reply.type('application/json').send(await handleSyncRequest(syncServices, userId, request.body));
+    const result = await handleSyncRequest(syncServices, userId, request.body);
+    return reply.type('application/json').send(serializeResponse(result));
   });
 
   app.get(

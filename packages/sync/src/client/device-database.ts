@@ -164,6 +164,7 @@ export class DeviceDatabase {
   }
 
   private async reloadIfStale(): Promise<void> {
+    if (this.revision !== undefined && !this.tabs.isStorageShared) return;
     const metadata = await readMetadata(this.storage);
     if (!metadata) return this.recoverWithoutMetadata();
     if (metadata.revision === this.revision) return;

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { serverMessageType, type ClientMessage, type SyncRequest } from '../protocol.ts';
 import { computeBackoffMs } from './backoff.ts';
 import type { TransportResponse } from './transport.ts';
@@ -17,6 +18,8 @@ export class LiveSocket {
   private readonly onSignal: () => void;
   private socket: WebSocket | undefined;
   private pendingRequest: PendingRequest | undefined;
+  /** Those of the latest announcement, if it had any. */
+  private announcedChanges: { since: object; body: unknown } | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
 
@@ -25,6 +28,14 @@ export class LiveSocket {
     this.getToken = getToken;
     this.onSignal = onSignal;
     this.openSocket();
+  }
+
+  /** Returns the response to `request` if the server has already sent it, with an announcement. */
+  takeAnnouncedResponse({ transactions, epoch, cursors }: SyncRequest): TransportResponse | undefined {
+    const changes = this.announcedChanges;
+    this.announcedChanges = undefined;
+    const isMatch = changes && transactions.length === 0 && dequal(changes.since, { epoch, cursors });
+    return isMatch ? { status: 200, body: changes.body } : undefined;
   }
 
   sendRequest(request: SyncRequest, signal: AbortSignal): Promise<TransportResponse> {
@@ -42,6 +53,7 @@ export class LiveSocket {
   close(): void {
     clearTimeout(this.timer);
     this.isReady = false;
+    this.announcedChanges = undefined;
     if (this.socket) {
       this.socket.onopen = this.socket.onmessage = this.socket.onerror = this.socket.onclose = null;
       this.socket.close();
@@ -72,6 +84,7 @@ export class LiveSocket {
       this.pendingRequest = undefined;
       return;
     }
+    this.announcedChanges = message.changes;
     this.isReady = true;
     this.failureCount = 0;
     this.onSignal();

@@ -4,7 +4,7 @@ import type { DeferredTransaction } from '../data-store.ts';
 import { generateId } from '../ids.ts';
 import { findHighestStamp, markRevivals } from '../prepare.ts';
 import { findPrerequisites } from '../prerequisites.ts';
-import type { Operation, SyncRequest, SyncResponse } from '../protocol.ts';
+import { decodeWireRecord, type Operation, type SyncRequest, type SyncResponse } from '../protocol.ts';
 import type { RecordKey } from '../record.ts';
 import type { Schema } from '../schema.ts';
 import { parseOperations } from '../validate.ts';
@@ -92,7 +92,7 @@ export class LocalStore {
   ): Promise<boolean> {
     const { database } = this;
     const records = spaces.flatMap((space) =>
-      space.records.map((record) => ({ spaceId: space.id, ...record })),
+      space.records.map((record) => decodeWireRecord(space.id, record)),
     );
     const cursors = Object.fromEntries(spaces.map((space) => [space.id, space.cursor]));
     const rejectedNumbers = new Set(rejections.map(({ number }) => number));

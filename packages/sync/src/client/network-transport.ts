@@ -19,6 +19,8 @@ export function createNetworkTransport(serverUrl: string, getToken: () => string
 
   return addReadAhead({
     async sendRequest(request, { signal, isBulk }) {
+      const announcedResponse = socket?.takeAnnouncedResponse(request);
+      if (announcedResponse) return announcedResponse;
       if (isBulk || !socket?.isReady) return sendOverHttp(request, signal);
       // A closed socket does not mean that the server is unreachable, and repeating a request is safe.
       return socket.sendRequest(request, signal).catch(() => sendOverHttp(request, signal));

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../collections.ts';
 import { convertStorageErrors, type DeviceStorage, type StorageWrites } from './device-storage.ts';
 
 /** The subset of expo-sqlite's `SQLiteDatabase` in use. */
@@ -28,16 +29,33 @@ function prepareDatabase(connection: SqliteConnection): Promise<void> {
   `);
 }
 
-/** One statement per kind of write: each statement is a round trip to the native thread. */
-async function executeWrites(connection: SqliteConnection, writes: StorageWrites): Promise<void> {
-  const entries = Object.fromEntries([...writes].filter(([, value]) => value !== null));
+type Statement = readonly [sql: string, parameters: string[]];
+
+/** SQLite takes 32,766 parameters in a statement. */
+const MAX_ENTRIES_PER_INSERT = 5000;
+
+/** As few as possible: each statement is a round trip to the native thread. */
+function buildStatements(writes: StorageWrites): Statement[] {
+  const entries = [...writes].filter((entry): entry is [string, string] => entry[1] !== null);
+  const statements = splitIntoChunks(entries, MAX_ENTRIES_PER_INSERT).map((chunk): Statement => [
+    `INSERT OR REPLACE INTO entries VALUES ${chunk.map(() => '(?, ?)').join()}`,
+    chunk.flat(),
+  ]);
   const deletedKeys = [...writes.keys()].filter((key) => writes.get(key) === null);
-  await connection.runAsync('INSERT OR REPLACE INTO entries SELECT key, value FROM json_each(?)', [
-    JSON.stringify(entries),
-  ]);
-  await connection.runAsync('DELETE FROM entries WHERE key IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(deletedKeys),
-  ]);
+  if (deletedKeys.length > 0)
+    statements.push([
+      'DELETE FROM entries WHERE key IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(deletedKeys)],
+    ]);
+  return statements;
+}
+
+function executeAtomically(connection: SqliteConnection, statements: readonly Statement[]): Promise<void> {
+  async function executeStatements(): Promise<void> {
+    for (const statement of statements) await connection.runAsync(...statement);
+  }
+  // A single statement is a transaction already.
+  return statements.length > 1 ? connection.withTransactionAsync(executeStatements) : executeStatements();
 }
 
 /** The caller must not overlap calls: a statement issued during a write would join its transaction. */
@@ -65,13 +83,10 @@ export async function openSqliteStorage(
       );
       return rows.map(({ value }) => value);
     },
-    writeValues: (writes) => connection.withTransactionAsync(() => executeWrites(connection, writes)),
+    writeValues: (writes) => executeAtomically(connection, buildStatements(writes)),
     async replaceValues(writes) {
       try {
-        await connection.withTransactionAsync(async () => {
-          await connection.execAsync('DELETE FROM entries');
-          await executeWrites(connection, writes);
-        });
+        await executeAtomically(connection, [['DELETE FROM entries', []], ...buildStatements(writes)]);
       } catch (error) {
         rethrowUnlessDamage(error);
         // SQLite cannot repair a file in place. Unlike the transaction above, this is not atomic.

@@ -12,6 +12,8 @@ export type TabMessage =
 /** Coordinates the clients that share one `DeviceStorage`: browser tabs, or a phone's single process. */
 export interface TabCoordinator {
   readonly tabId: string;
+  /** Whether another client may write to the storage. */
+  readonly isStorageShared: boolean;
   /** Runs `task` while no other task, in any tab, uses the storage. Not reentrant. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Calls `onElected` once this tab is the one that syncs, which it stays until it closes. */
@@ -27,6 +29,7 @@ export function createSingleTabCoordinator(): TabCoordinator {
   const tabId = generateId();
   return {
     tabId,
+    isStorageShared: false,
     runExclusive: pLimit(1),
     requestLeadership: (onElected) => onElected(),
     listOpenTabIds: async () => [tabId],

@@ -25,6 +25,7 @@ export function createWebTabCoordinator(name: string): TabCoordinator {
 
   return {
     tabId,
+    isStorageShared: true,
     runExclusive: async (task) => await navigator.locks.request(`${name}/storage`, task),
     requestLeadership: (onElected) => void holdLockUntilClosed(`${name}/leader`, onElected),
     async listOpenTabIds() {

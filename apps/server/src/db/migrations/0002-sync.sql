@@ -30,8 +30,9 @@ create table records (
   id text collate "C" not null,
   parent_id text collate "C",
   version bigint not null,
-  fields jsonb,
-  stamps jsonb not null,
+  -- Not jsonb: SQL never looks inside these, and converting them back to text would dominate a download.
+  fields json,
+  stamps json not null,
   added_by text,
   deletion_mark text,
   -- Epoch milliseconds, like the stamps.

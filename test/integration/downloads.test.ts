@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import { budgetEntity } from '@all-one/domain/money';
+import { DownloadHandler } from '@all-one/server/sync/pull';
+import { createRecord, deleteRecord, MAX_RECORDS_PER_RESPONSE, memberEntity } from '@all-one/sync';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { openDevice, setUpServer } from '../support/backend.ts';
+import { makeFriends, shareItem } from '../support/device.ts';
+import { insertUser } from '../support/insert-user.ts';
+import { buildSpending } from '../support/money-records.ts';
+import {
+  buildSyncRequest,
+  commitTransactions,
+  openAuthenticatedSocket,
+  sendOverHttp,
+} from '../support/sync-requests.ts';
+
+let clockOffsetMs = 0;
+const server = setUpServer({ getTime: () => Date.now() + clockOffsetMs });
+
+/** Returns the first message that an up-to-date socket of `reader` gets once `makeChange` is called. */
+async function receiveAnnouncement(reader, makeChange) {
+  const { socket, sendMessage } = await openAuthenticatedSocket(server, reader.token);
+  onTestFinished(() => socket.terminate());
+  await sendMessage({ type: 'sync', request: buildSyncRequest() });
+  const [[message]] = await Promise.all([once(socket, 'message'), makeChange()]);
+  return JSON.parse(message);
+}
+
+const addSpending = (user) => commitTransactions(server, user, [[buildSpending(user.context)]]);
+
+test('an announcement carries the response that the idle device would have asked for', async () => {
+  const user = await insertUser(server);
+  const { changes } = await receiveAnnouncement(user, () => addSpending(user));
+  const { body } = await sendOverHttp(server, user.token, buildSyncRequest([], changes.since));
+  expect(body.spaces.flatMap(({ records }) => records)).toHaveLength(1);
+  expect(changes.body).toEqual(body);
+});
+
+test("the announcement of a member's removal has nothing of the item", async () => {
+  const [owner, member] = [
+    await openDevice(await insertUser(server)),
+    await openDevice(await insertUser(server)),
+  ];
+  const budget = createRecord(owner.context, budgetEntity, { name: 'Household', currency: 'GBP' });
+  await owner.transact(budget);
+  await makeFriends(owner, member);
+  await shareItem(owner, budget, member);
+  const removal = deleteRecord(memberEntity, { spaceId: budget.spaceId, id: member.user.id });
+  const { changes } = await receiveAnnouncement(member.user, () =>
+    commitTransactions(server, owner.user, [[removal]]),
+  );
+  expect(changes.body.spaces.map(({ id }) => id)).not.toContain(budget.spaceId);
+});
+
+test('an announcement carries no records once the session is due for a check', async () => {
+  const user = await insertUser(server);
+  const announcement = await receiveAnnouncement(user, () => {
+    clockOffsetMs += 61_000;
+    return addSpending(user);
+  });
+  expect(announcement).toEqual({ type: 'changed' });
+});
+
+test('a page of a large space does not read the whole space', async () => {
+  const { database } = server.services;
+  const user = await insertUser(server);
+  const recordCount = 6 * MAX_RECORDS_PER_RESPONSE;
+  await sql`
+    insert into records (space_id, entity, id, version, fields, stamps)
+    select ${user.id}, 'filler', n::text, 100 + n, '{}', '{}' from generate_series(1, ${recordCount}) as n
+  `.execute(database);
+  await sql`update spaces set version = ${100 + recordCount} where id = ${user.id}`.execute(database);
+
+  const readCount = await database.transaction().execute(async (transaction) => {
+    const countReads = async () =>
+      (
+        await sql`select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'records'`.execute(
+          transaction,
+        )
+      ).rows[0].count;
+    const initialCount = await countReads();
+    await new DownloadHandler(transaction).pullChanges(user.id, { cursors: {} });
+    return (await countReads()) - initialCount;
+  });
+  expect(readCount).toBeLessThan(recordCount / 2);
+});
