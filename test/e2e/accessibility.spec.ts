@@ -3,9 +3,6 @@ import { buildScreenUrl } from '../support/screen-urls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { listScreenPaths, seedSampleLife, showScreen } from './support/screens.ts';
 
-/** Paper always asks for the native animation driver, and React Native for Web warns once that it has none. */
-const EXPECTED_WARNING = 'Animated: `useNativeDriver` is not supported';
-
 async function listSeriousViolations(page) {
   // Legacy mode checks the page in place, where the default mode opens a second page for each run.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
@@ -19,8 +16,7 @@ function collectConsoleMessages(page) {
   const messages = [];
   page.on('console', (message) => {
     // Chromium's own hints to developers have the verbose level.
-    if (message.type() !== 'verbose' && !message.text().startsWith(EXPECTED_WARNING))
-      messages.push(`${page.url()}: ${message.text()}`);
+    if (message.type() !== 'verbose') messages.push(`${page.url()}: ${message.text()}`);
   });
   return messages;
 }

@@ -1,12 +1,12 @@
 import { use, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { FAB, Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button as PaperButton, TouchableRipple } from 'react-native-paper';
 import { MaxFontScaleContext } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { usePalette } from './theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
 
-/** Paper keeps a label on one line, so a larger one would be truncated. Its text fields stop here too. */
+/** Paper keeps a label on one line, so a larger one would be truncated. */
 const MAX_LABEL_FONT_SCALE = 1.5;
 
 /** Something the user can do, as a button or a menu entry shows it. */
@@ -17,9 +17,14 @@ export interface Action {
   readonly onPress: () => void;
 }
 
+function renderSpinner({ size, color }: { size: number; color: string }): ReactNode {
+  return <ActivityIndicator aria-hidden size={size} color={color} />;
+}
+
 export function Button({
   label,
   isDestructive,
+  loading,
   mode = 'text',
   style,
   ...props
@@ -37,6 +42,7 @@ export function Button({
       maxFontSizeMultiplier={maxFontScale}
       {...(isDestructive && destructiveColors)}
       {...props}
+      {...(loading && { icon: renderSpinner })}
     >
       {label}
     </PaperButton>
@@ -69,15 +75,14 @@ export function IconButton({
 
 /** A screen's main action, at the bottom right. */
 export function FloatingButton({ label, icon = 'plus', onPress }: Action): ReactNode {
-  const palette = usePalette();
   return (
-    <FAB
+    <Button
+      mode="contained"
       icon={icon}
       label={label}
-      labelMaxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       onPress={onPress}
-      color={palette.background}
-      style={[styles.floatingButton, { backgroundColor: palette.accent }]}
+      style={styles.floatingButton}
+      contentStyle={styles.floatingButtonContent}
     />
   );
 }
@@ -94,5 +99,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.35 },
-  floatingButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.3)',
+  },
+  floatingButtonContent: { minHeight: 56 },
 });

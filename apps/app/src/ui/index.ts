@@ -32,6 +32,7 @@ export * from './sharing/share-sheet';
 export * from './sheet/action-sheet';
 export * from './sheet/sheet';
 export * from './snackbar/snackbar';
+export * from './spinner';
 export * from './text';
 export * from './theme/palette';
 export * from './theme/theme';

@@ -2,7 +2,6 @@ import { inviteTokenType, type InvitePreview } from '@all-one/domain/invites';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useServices, useSession } from '../../services';
 import {
   Avatar,
@@ -11,6 +10,7 @@ import {
   navigateBack,
   Screen,
   ScrollBody,
+  Spinner,
   Text,
   useMutations,
   useValidParam,
@@ -87,7 +87,7 @@ function InviteLoader({ token, onRetry }: { token: string; onRetry: () => void }
   if (preview) return <InviteOffer token={token} preview={preview} onError={setError} />;
   return (
     <VStack fill style={styles.centered}>
-      <ActivityIndicator aria-label="Opening the invitation" />
+      <Spinner label="Opening the invitation" />
     </VStack>
   );
 }

@@ -2,9 +2,8 @@ import { calendarEntity } from '@all-one/domain/calendar';
 import { budgetEntity } from '@all-one/domain/money';
 import { selectAll } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useQuery } from '../../services';
-import { Icon, ListRow, Screen, ScrollBody, SectionHeader, usePalette } from '../../ui';
+import { Icon, ListRow, Screen, ScrollBody, SectionHeader, Spinner } from '../../ui';
 import { useFileExport, type FileBuilder } from '../../ui/transfer/use-file-export';
 import { ModuleIcon, type ModuleProps } from './module-icon';
 
@@ -15,7 +14,6 @@ interface ExportRowProps extends ModuleProps {
 }
 
 function ExportRow({ module, buildFile, ...rowProps }: ExportRowProps): ReactNode {
-  const palette = usePalette();
   const exportFile = useFileExport();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -30,13 +28,7 @@ function ExportRow({ module, buildFile, ...rowProps }: ExportRowProps): ReactNod
     <ListRow
       {...rowProps}
       leading={<ModuleIcon module={module} />}
-      trailing={
-        isExporting ? (
-          <ActivityIndicator aria-label="Exporting" color={palette.accent} />
-        ) : (
-          <Icon name="export-variant" />
-        )
-      }
+      trailing={isExporting ? <Spinner label="Exporting" /> : <Icon name="export-variant" />}
       onPress={startExport}
     />
   );

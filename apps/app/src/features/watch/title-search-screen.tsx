@@ -3,7 +3,6 @@ import { type } from 'arktype';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useIsOffline } from '../../services';
 import {
   Button,
@@ -16,6 +15,7 @@ import {
   SegmentedControl,
   Sheet,
   spacing,
+  Spinner,
   useSharingLabel,
   useValidParam,
   VStack,
@@ -66,7 +66,7 @@ function SearchStatus({ search }: { search: TitleSearch }): ReactNode {
     case 'offline':
       return <EmptyState icon="cloud-off-outline" message={OFFLINE_MESSAGE} />;
     case 'loading':
-      return <ActivityIndicator aria-label="Searching" style={styles.spinner} />;
+      return <Spinner label="Searching" style={styles.spinner} />;
     case 'done':
       return <EmptyState icon="movie-search-outline" message="No results" />;
     case 'failed':

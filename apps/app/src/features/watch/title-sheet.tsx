@@ -1,10 +1,9 @@
 import type { TitleSummary } from '@all-one/domain/titles';
 import { containsTitle } from '@all-one/domain/watch';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import useSWR from 'swr';
 import { useServices } from '../../services';
-import { Button, Notice, Sheet, VisibilityNotice } from '../../ui';
+import { Button, Notice, Sheet, Spinner, VisibilityNotice } from '../../ui';
 import { TitleFacts, TitleOverview } from './title-overview';
 import { DUPLICATE_MESSAGE, UNAVAILABLE_MESSAGE } from './title-text';
 import type { TargetList } from './use-target-list';
@@ -45,7 +44,7 @@ export function TitleSheet({ title, target, onDismiss }: TitleSheetProps): React
       footer={<Button mode="contained" label="Add to list" disabled={!detail} onPress={addToList} />}
     >
       <TitleOverview title={title}>
-        {detail ? <TitleFacts detail={detail} /> : isValidating && <ActivityIndicator aria-label="Loading" />}
+        {detail ? <TitleFacts detail={detail} /> : isValidating && <Spinner label="Loading" />}
       </TitleOverview>
       {!detail && !isValidating && (
         <Notice

@@ -2,7 +2,7 @@ import { parseDecimal } from '@all-one/domain/common';
 import { convertToDecimal, parseAmount, type Amount } from '@all-one/domain/money';
 import { dequal } from 'dequal/lite';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { TextInput as PaperTextInput } from 'react-native-paper';
+import { IconButton } from '../buttons';
 import { useFormatter } from '../formatter-context';
 import { TextInput, type TextInputProps } from './text-input';
 import { useField, type FieldProps, type UnparsedInput } from './use-validated-form';
@@ -62,9 +62,9 @@ export function TextField<Values>(props: TextFieldProps<Values>): ReactNode {
 export function PasswordField<Values>(props: TextFieldProps<Values>): ReactNode {
   const [isVisible, setIsVisible] = useState(false);
   const toggle = (
-    <PaperTextInput.Icon
+    <IconButton
       icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-      accessibilityLabel={isVisible ? 'Hide' : 'Show'}
+      label={isVisible ? 'Hide' : 'Show'}
       onPress={() => setIsVisible(!isVisible)}
     />
   );
@@ -75,7 +75,7 @@ export function PasswordField<Values>(props: TextFieldProps<Values>): ReactNode 
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}
-      right={toggle}
+      endControl={toggle}
       {...props}
     />
   );
