@@ -1,7 +1,7 @@
 import { buildScreenUrl } from '../support/screen-urls.ts';
 import { addItems } from '../support/shopping-records.ts';
 import { expect, test } from './support/fixtures.ts';
-import { getButton, getRow } from './support/interactions.ts';
+import { getButton, getField, getRow } from './support/interactions.ts';
 
 test('an arrow key moves to the next radio with a visible ring, and Space selects it', async ({ page }) => {
   await page.goto('/money/new-bill');
@@ -40,8 +40,26 @@ test('focus enters a sheet, and returns to its row on Escape', async ({ page }) 
   await page.goto('/settings');
 
   await getRow(page, 'Sign out').press('Enter');
-  await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
+  await expect(getButton(page.getByRole('dialog'), 'Close')).toBeFocused();
   await page.keyboard.press('Escape');
 
   await expect(getRow(page, 'Sign out')).toBeFocused();
+});
+
+test('a form sheet that opens from a menu has the cursor in its field', async ({ page }) => {
+  await page.goto('/money/budgets');
+
+  await page.getByRole('button', { name: /actions/i }).press('Enter');
+  await getRow(page, 'Rename').press('Enter');
+
+  await expect(getField(page.getByRole('dialog', { name: 'Rename' }), 'Name')).toBeFocused();
+});
+
+test('focus returns from a form sheet to its row', async ({ page }) => {
+  await page.goto('/settings');
+
+  await getRow(page, 'Name and handle').press('Enter');
+  await getField(page.getByRole('dialog'), 'Display name').press('Escape');
+
+  await expect(getRow(page, 'Name and handle')).toBeFocused();
 });
