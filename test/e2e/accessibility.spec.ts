@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { buildScreenUrl } from '../support/screen-urls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { listScreenPaths, seedSampleLife, showScreen } from './support/screens.ts';
+import { listScreenPaths, seedSampleLife, showScreen, waitUntilStill } from './support/screens.ts';
 
 async function listSeriousViolations(page) {
   // Legacy mode checks the page in place, where the default mode opens a second page for each run.
@@ -51,6 +51,31 @@ test('every signed-out screen opens with no serious axe violation and a clean co
   for (const path of [...listScreenPaths('(auth)'), '/unknown-address']) {
     await showScreen(page, path);
     expect.soft(await listSeriousViolations(page), path).toEqual([]);
+  }
+
+  expect(consoleMessages).toEqual([]);
+});
+
+test('each kind of sheet and picker opens in the dark with no serious axe violation and a clean console', async ({
+  openPage,
+  user,
+}) => {
+  const page = await openPage(user, { colorScheme: 'dark' });
+  const consoleMessages = collectConsoleMessages(page);
+
+  for (const [path, buttonNames] of [
+    ['/calendar/new-event', [/^Start date/, /^Start time/, /^Repeat/]],
+    ['/settings', [/Change password/, /Sign out/]],
+    ['/money', [/More actions/]],
+  ]) {
+    await page.goto(path);
+    for (const name of buttonNames) {
+      await page.getByRole('button', { name }).tap();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await waitUntilStill(page);
+      expect.soft(await listSeriousViolations(page), String(name)).toEqual([]);
+      await page.keyboard.press('Escape');
+    }
   }
 
   expect(consoleMessages).toEqual([]);

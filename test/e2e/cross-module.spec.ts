@@ -99,6 +99,18 @@ test.describe('Recently deleted', () => {
     await expect.poll(() => friendDevice.readAll(shoppingItemEntity)).toMatchObject([{ name: 'Milk' }]);
   });
 
+  test('"Restore all" brings back all that was deleted on one day', async ({ page, device }) => {
+    const { list } = await addItems(device, 'milk');
+    const spending = buildSpending(device.context, { note: 'Lunch' });
+    await device.transact([spending, deleteRecord(transactionEntity, spending)]);
+    await device.transact(deleteRecord(shoppingListEntity, list));
+    await device.sync();
+    await page.goto('/settings/deleted');
+    await page.getByRole('button', { name: /^Restore all/ }).tap();
+    await expect.poll(() => device.readAll(transactionEntity)).toMatchObject([{ note: 'Lunch' }]);
+    await expect.poll(() => device.readAll(shoppingItemEntity)).toMatchObject([{ name: 'Milk' }]);
+  });
+
   test('emptying erases the content from the server', async ({ page, device, server }) => {
     const spending = buildSpending(device.context, { note: 'Surprise present' });
     await device.transact([spending, deleteRecord(transactionEntity, spending)]);

@@ -1,12 +1,28 @@
 import { workoutSetEntity } from '@all-one/domain/fitness';
+import { transactionEntity } from '@all-one/domain/money';
 import { buildLift, createFitnessDriver, SQUAT } from '../support/fitness-records.ts';
 import { buildPounds, buildSpending } from '../support/money-records.ts';
 import { expect, test, TODAY } from './support/fixtures.ts';
 import { installFontScale, listClippedFigures, scaleText } from './support/font-scale.ts';
-import { getButton, getField } from './support/interactions.ts';
+import { chooseOption, getButton, getField, tapButton } from './support/interactions.ts';
 import { seedSampleLife, showScreen } from './support/screens.ts';
 
 const KEYBOARD_HEIGHT = 300;
+
+test("a transaction's note is typed and saved with one tap above a keyboard", async ({ page, device }) => {
+  await page.setViewportSize({ width: 360, height: 640 - KEYBOARD_HEIGHT });
+  await page.goto('/money/new-transaction');
+  await getField(page, 'Amount').fill('4.50');
+  await chooseOption(page, 'Food');
+
+  await getField(page, 'Note').fill('Lunch');
+  for (const control of [getField(page, 'Note'), getButton(page, 'Save')])
+    await expect(control).toBeInViewport({ ratio: 1 });
+  await tapButton(page, 'Save');
+
+  await expect(page.locator('input:focus')).toHaveCount(0);
+  await expect.poll(() => device.readAll(transactionEntity)).toMatchObject([{ note: 'Lunch' }]);
+});
 
 test('the twelfth set is typed and logged with one tap above a keyboard', async ({ page, device }) => {
   const driver = createFitnessDriver(device);

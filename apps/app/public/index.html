@@ -32,7 +32,7 @@
       }
       /* A browser scrolls only a focused field's caret into view, which leaves the field half hidden. */
       div {
-        scroll-padding-block: 16px;
+        scroll-padding-block: 40px;
       }
       /* Inside the control, because rows run edge to edge and rounded parents clip their children. */
       :focus-visible:not(input, textarea) {

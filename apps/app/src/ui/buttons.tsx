@@ -24,6 +24,7 @@ function renderSpinner({ size, color }: { size: number; color: string }): ReactN
 export function Button({
   label,
   isDestructive,
+  icon,
   loading,
   mode = 'text',
   style,
@@ -36,13 +37,13 @@ export function Button({
   return (
     <PaperButton
       mode={mode}
+      icon={loading ? renderSpinner : (icon as string | undefined)}
       style={[styles.button, style]}
       contentStyle={styles.buttonContent}
       labelStyle={styles.buttonLabel}
       maxFontSizeMultiplier={maxFontScale}
       {...(isDestructive && destructiveColors)}
       {...props}
-      {...(loading && { icon: renderSpinner })}
     >
       {label}
     </PaperButton>
