@@ -67,6 +67,9 @@ function PlanPanel({ draft: { source, plan } }: { draft: ImportDraft }): ReactNo
           {plan.changes.length > 0 ? formatItemCount(plan.changes.length) : 'Nothing new'}
         </Text>
         {months.size > 0 && <Text>{[...months].join(' to ')}</Text>}
+        {plan.problems.length > 0 && (
+          <Text tone="warning">{`${formatItemCount(plan.problems.length)} can't be read and will be left out`}</Text>
+        )}
       </VStack>
     </SummaryPanel>
   );
