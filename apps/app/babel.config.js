@@ -6,4 +6,6 @@ module.exports = (api) => ({
   presets: api.caller((caller) => caller?.platform === 'web')
     ? [WEB_WORKLETS_PRESET, ['babel-preset-expo', { worklets: false, reanimated: false }]]
     : ['babel-preset-expo'],
+  // Leaves Paper's unused components out of a release.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 });

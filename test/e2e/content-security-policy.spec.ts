@@ -2,9 +2,8 @@ import { expect, test } from './support/fixtures.ts';
 
 function recordViolations() {
   window.violations = [];
-  document.addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) => {
-    // arktype tries `eval` once, and interprets its validators when that is refused.
-    if (blockedURI !== 'eval') window.violations.push(effectiveDirective);
+  document.addEventListener('securitypolicyviolation', ({ effectiveDirective }) => {
+    window.violations.push(effectiveDirective);
   });
 }
 

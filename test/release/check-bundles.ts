@@ -1,6 +1,10 @@
-// Fails if a production bundle contains a stand-in. Run it after `npm run build` and `npm run build:native`.
+// Fails if a production bundle contains a stand-in, or the web's entry is too large.
+// Run it after `npm run build` and `npm run build:native`.
 import assert from 'node:assert/strict';
 import { globSync, readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+
+const MAX_ENTRY_GZIP_BYTES = 940_000;
 
 /** A string from each stand-in that can run in the app. Minification keeps strings. */
 const MARKERS_BY_FILE = {
@@ -18,3 +22,11 @@ for (const platform of ['web', 'ios', 'android']) {
     assert(!code.includes(marker), `The ${platform} bundle contains ${file}`);
   }
 }
+
+const entryGzipBytes = readFileSync('apps/app/dist/web/index.html', 'utf8')
+  .match(/\/_expo\/[^"]+\.js/g)!
+  .reduce((total, path) => total + gzipSync(readFileSync(`apps/app/dist/web${path}`)).length, 0);
+assert(
+  entryGzipBytes <= MAX_ENTRY_GZIP_BYTES,
+  `The web entry has ${entryGzipBytes} gzipped bytes, over ${MAX_ENTRY_GZIP_BYTES}. See "Start-up" in docs/architecture.md`,
+);

@@ -15,6 +15,7 @@ import {
 import { createContext, use, useMemo } from 'react';
 import type { ActiveSession } from './accounts';
 import { useObservable, useObservableProperty, useServices } from './app-services';
+import { useStartUpLoad } from './start-up';
 
 export const SessionContext = createContext<ActiveSession | null>(null);
 
@@ -41,7 +42,9 @@ export function useQuery<E extends Entity>(
     () => (entity ? store.query<E>({ entity, ...JSON.parse(criteriaJson) }) : NO_QUERY),
     [store, entity, criteriaJson],
   );
-  return useObservable(liveQuery);
+  const rows = useObservable(liveQuery);
+  useStartUpLoad(entity !== undefined && rows === undefined);
+  return rows;
 }
 
 /** Undefined while loading; null if the record does not exist or `ref` is null. */

@@ -7,6 +7,7 @@ import { ActiveWorkoutHost } from '../features/fitness/session/active-workout-ho
 import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { MergedItemCompleter } from '../features/plan/merged-item-completer';
 import { SessionContext, useObservable, useObservableProperty, useServices, useSession } from '../services';
+import { useIsStartUpOver } from '../services/start-up';
 import { SnackbarProvider, VStack, WIDE_LAYOUT_WIDTH } from '../ui';
 import { useIsKeyboardVisible } from '../ui/keyboard-avoidance';
 import { ConnectionBanner } from './connection-banner';
@@ -31,6 +32,10 @@ function AppStack(): ReactNode {
   );
 }
 
+function AfterStartUp({ children }: { children: ReactNode }): ReactNode {
+  return useIsStartUpOver() && children;
+}
+
 function AppFrame(): ReactNode {
   const isInitialized = useObservableProperty(useSession().store.status, 'isInitialized');
   const isWide = useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
@@ -40,7 +45,11 @@ function AppFrame(): ReactNode {
   const showsBottomBars = showsTabs && !isKeyboardVisible;
   return (
     <View style={styles.frame}>
-      {isInitialized && <MergedItemCompleter />}
+      {isInitialized && (
+        <AfterStartUp>
+          <MergedItemCompleter />
+        </AfterStartUp>
+      )}
       {isInitialized && <NotificationTapHandler />}
       {showsTabs && isWide && <NavigationBar isRail />}
       <VStack fill>

@@ -5,7 +5,7 @@ import { useFormatter } from './formatter-context';
 import { IconTile } from './icon';
 import { ListRow, type ListRowProps } from './list/list-row';
 import { MODULE_APPEARANCES } from './modules';
-import { SignedAmount } from './money/transaction-row';
+import { SignedAmount } from './money/signed-amount';
 import { Text } from './text';
 import { AccentProvider } from './theme/theme';
 

@@ -17,7 +17,7 @@ import { useQuery, useSession, useVisibleModules } from '../../services';
 import { openRecord, useFormatter } from '../../ui';
 import { usePlannedWorkouts } from '../../ui/fitness/workout-hooks';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
-import { openTransaction } from '../../ui/money/transaction-row';
+import { openTransaction } from '../../ui/money/open-transaction';
 import { useBillRecords } from '../../ui/money/use-ledger';
 import { useDueEntries } from '../../ui/plan/use-plan-entries';
 

@@ -14,7 +14,7 @@ import { useQuery, useToday } from '../../services';
 import { IconButton, IconTile, ItemList, ListRow, openRecord, Screen, useFormatter } from '../../ui';
 import { SwipeRow } from '../../ui/list/swipe-row';
 import { getCategoryLabel, type CategoryLabel } from '../../ui/money/category-label';
-import { SignedAmount } from '../../ui/money/transaction-row';
+import { SignedAmount } from '../../ui/money/signed-amount';
 import { useBillRecords } from '../../ui/money/use-ledger';
 import { BillRemovalSheet, useRemoveBill } from './bill-removal';
 import { CurrentBudget } from './current-budget';

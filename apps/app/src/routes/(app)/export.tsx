@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '../../features/transfer/export-screen';
+import { deferScreen } from '../../shell/defer-screen';
+
+export default deferScreen('ExportScreen');

@@ -1,1 +1,3 @@
-export { FriendsScreen as default } from '../../features/friends/friends-screen';
+import { deferScreen } from '../../shell/defer-screen';
+
+export default deferScreen('FriendsScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../../features/transfer/import-screen';
+import { deferScreen } from '../../shell/defer-screen';
+
+export default deferScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '../../features/search/search-screen';
+import { deferScreen } from '../../shell/defer-screen';
+
+export default deferScreen('SearchScreen');

@@ -1,1 +1,3 @@
-export { YourWeekScreen as default } from '../../features/week/week-screen';
+import { deferScreen } from '../../shell/defer-screen';
+
+export default deferScreen('YourWeekScreen');

@@ -7,15 +7,11 @@ import {
 import { deleteRecord } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { useCommandContext } from '../../services';
-import { IconTile, ListRow, openRecord, Text, useFormatter, useMutations } from '..';
+import { IconTile, ListRow, useMutations } from '..';
 import { SwipeRow } from '../list/swipe-row';
 import type { CategoryLabel } from './category-label';
-
-export function openTransaction(entry: MoneyTransaction): void {
-  if (isBillOccurrence(entry))
-    openRecord('/money/occurrence', { spaceId: entry.spaceId, id: entry.billId }, { date: entry.date });
-  else openRecord('/money/transaction', entry);
-}
+import { openTransaction } from './open-transaction';
+import { SignedAmount } from './signed-amount';
 
 /** For an occurrence of a bill, skips that one date. */
 export function useDeleteTransaction(entry: MoneyTransaction): () => void {
@@ -25,21 +21,6 @@ export function useDeleteTransaction(entry: MoneyTransaction): () => void {
     isBillOccurrence(entry)
       ? deleteWithUndo(skipOccurrence(context, entry), 'Skipped this once')
       : deleteWithUndo([deleteRecord(transactionEntity, entry)], 'Transaction deleted');
-}
-
-export function SignedAmount({
-  payment: { kind, amount },
-}: {
-  payment: Pick<MoneyTransaction, 'kind' | 'amount'>;
-}): ReactNode {
-  const { formatAmount } = useFormatter();
-  const isIncoming = kind === 'income' || kind === 'refund';
-  return (
-    <Text
-      variant="titleMedium"
-      tone={isIncoming ? 'accent' : 'text'}
-    >{`${isIncoming ? '+' : ''}${formatAmount(amount)}`}</Text>
-  );
 }
 
 interface TransactionRowProps {

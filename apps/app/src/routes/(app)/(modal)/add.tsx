@@ -1,1 +1,3 @@
-export { AddLineScreen as default } from '../../../features/add-line/add-line-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('AddLineScreen');

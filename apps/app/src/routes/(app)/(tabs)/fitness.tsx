@@ -1,1 +1,3 @@
-export { FitnessScreen as default } from '../../../features/fitness/fitness-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('FitnessScreen');

@@ -1,1 +1,3 @@
-export { MoneyScreen as default } from '../../../features/money/money-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('MoneyScreen');

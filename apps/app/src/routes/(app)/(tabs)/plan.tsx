@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '../../../features/plan/plan-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('PlanScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '../../../features/account/devices-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('DevicesScreen');

@@ -1,1 +1,3 @@
-export { CalendarsScreen as default } from '../../../features/calendar/calendars-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('CalendarsScreen');

@@ -1,1 +1,3 @@
-export { SavedEventsScreen as default } from '../../../features/calendar/saved-events-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('SavedEventsScreen');

@@ -1,1 +1,3 @@
-export { ExerciseScreen as default } from '../../../features/fitness/progress/exercise-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('ExerciseScreen');

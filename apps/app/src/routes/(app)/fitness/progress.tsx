@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '../../../features/fitness/progress/progress-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('ProgressScreen');

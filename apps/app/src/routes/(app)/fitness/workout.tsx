@@ -1,1 +1,3 @@
-export { WorkoutScreen as default } from '../../../features/fitness/workouts/workout-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('WorkoutScreen');

@@ -1,1 +1,3 @@
-export { MealDayScreen as default } from '../../../features/meals/day-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('MealDayScreen');

@@ -1,1 +1,3 @@
-export { MealWeekScreen as default } from '../../../features/meals/week-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('MealWeekScreen');

@@ -1,1 +1,3 @@
-export { MealPlansScreen as default } from '../../../features/meals/plans-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('MealPlansScreen');

@@ -1,1 +1,3 @@
-export { SavedMealsScreen as default } from '../../../features/meals/saved-meals-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('SavedMealsScreen');

@@ -1,1 +1,3 @@
-export { BillsScreen as default } from '../../../features/money/bills-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('BillsScreen');

@@ -1,1 +1,3 @@
-export { BudgetsScreen as default } from '../../../features/money/budgets-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('BudgetsScreen');

@@ -1,1 +1,3 @@
-export { LimitsScreen as default } from '../../../features/money/limits-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('LimitsScreen');

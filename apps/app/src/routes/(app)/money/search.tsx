@@ -1,1 +1,3 @@
-export { MoneySearchScreen as default } from '../../../features/money/search-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('MoneySearchScreen');

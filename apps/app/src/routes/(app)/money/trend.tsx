@@ -1,1 +1,3 @@
-export { TrendScreen as default } from '../../../features/money/trend-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('TrendScreen');

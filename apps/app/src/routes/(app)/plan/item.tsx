@@ -1,1 +1,3 @@
-export { ItemScreen as default } from '../../../features/plan/item-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('ItemScreen');

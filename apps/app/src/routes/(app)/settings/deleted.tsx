@@ -1,1 +1,3 @@
-export { TrashScreen as default } from '../../../features/trash/trash-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('TrashScreen');

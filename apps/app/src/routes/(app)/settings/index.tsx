@@ -1,10 +1,3 @@
-import type { ReactNode } from 'react';
-import { AccountActions } from '../../../features/account/account-actions';
-import { NotificationSettings } from '../../../features/notifications/notification-settings';
-import { SettingsScreen } from '../../../features/settings/settings-screen';
+import { deferScreen } from '../../../shell/defer-screen';
 
-export default function SettingsRoute(): ReactNode {
-  return (
-    <SettingsScreen notificationSettings={<NotificationSettings />} accountActions={<AccountActions />} />
-  );
-}
+export default deferScreen('SettingsRoute');

@@ -1,1 +1,3 @@
-export { ModulesScreen as default } from '../../../features/settings/modules-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('ModulesScreen');

@@ -1,1 +1,3 @@
-export { AislesScreen as default } from '../../../features/shopping/aisles-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('AislesScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../../../features/shopping/history-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('HistoryScreen');

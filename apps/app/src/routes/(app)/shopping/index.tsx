@@ -1,1 +1,3 @@
-export { ShoppingListsScreen as default } from '../../../features/shopping/lists-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('ShoppingListsScreen');

@@ -1,1 +1,3 @@
-export { ShoppingListScreen as default } from '../../../features/shopping/list-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('ShoppingListScreen');

@@ -1,1 +1,3 @@
-export { WatchListsScreen as default } from '../../../features/watch/watch-lists-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('WatchListsScreen');

@@ -1,1 +1,3 @@
-export { WatchItemScreen as default } from '../../../features/watch/watch-item-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('WatchItemScreen');

@@ -1,1 +1,3 @@
-export { WatchListScreen as default } from '../../../features/watch/watch-list-screen';
+import { deferScreen } from '../../../shell/defer-screen';
+
+export default deferScreen('WatchListScreen');

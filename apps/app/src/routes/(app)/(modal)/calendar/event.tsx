@@ -1,1 +1,3 @@
-export { EditEventScreen as default } from '../../../../features/calendar/forms/edit-event-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditEventScreen');

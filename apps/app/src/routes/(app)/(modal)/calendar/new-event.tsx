@@ -1,1 +1,3 @@
-export { NewEventScreen as default } from '../../../../features/calendar/forms/new-event-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('NewEventScreen');

@@ -1,1 +1,3 @@
-export { EditSavedEventScreen as default } from '../../../../features/calendar/forms/saved-event-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditSavedEventScreen');

@@ -1,1 +1,3 @@
-export { StampScreen as default } from '../../../../features/calendar/forms/stamp-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('StampScreen');

@@ -1,1 +1,3 @@
-export { AddWorkoutExerciseScreen as default } from '../../../../features/fitness/editor/add-exercise-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('AddWorkoutExerciseScreen');

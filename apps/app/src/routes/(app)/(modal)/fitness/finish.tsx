@@ -1,1 +1,3 @@
-export { FinishScreen as default } from '../../../../features/fitness/session/finish-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('FinishScreen');

@@ -1,1 +1,3 @@
-export { LogWorkoutScreen as default } from '../../../../features/fitness/workouts/log-workout-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('LogWorkoutScreen');

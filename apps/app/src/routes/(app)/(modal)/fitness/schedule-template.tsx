@@ -1,1 +1,3 @@
-export { ScheduleTemplateScreen as default } from '../../../../features/fitness/templates/schedule-screens';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('ScheduleTemplateScreen');

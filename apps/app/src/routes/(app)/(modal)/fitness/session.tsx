@@ -1,1 +1,3 @@
-export { SessionScreen as default } from '../../../../features/fitness/session/session-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('SessionScreen');

@@ -1,1 +1,3 @@
-export { TemplateScreen as default } from '../../../../features/fitness/templates/template-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('TemplateScreen');

@@ -1,1 +1,3 @@
-export { WorkoutDetailsScreen as default } from '../../../../features/fitness/workouts/details-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('WorkoutDetailsScreen');

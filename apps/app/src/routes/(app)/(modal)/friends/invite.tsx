@@ -1,1 +1,3 @@
-export { AcceptInviteScreen as default } from '../../../../features/invites/accept-invite-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('AcceptInviteScreen');

@@ -1,1 +1,3 @@
-export { InviteLinksScreen as default } from '../../../../features/invites/invite-links-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('InviteLinksScreen');

@@ -1,1 +1,3 @@
-export { IngredientsScreen as default } from '../../../../features/meals/ingredients-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('IngredientsScreen');

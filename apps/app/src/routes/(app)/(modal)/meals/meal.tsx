@@ -1,1 +1,3 @@
-export { EditMealScreen as default } from '../../../../features/meals/meal-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditMealScreen');

@@ -1,1 +1,3 @@
-export { NewSavedMealScreen as default } from '../../../../features/meals/saved-meal-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('NewSavedMealScreen');

@@ -1,1 +1,3 @@
-export { EditBillScreen as default } from '../../../../features/money/bill-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditBillScreen');

@@ -1,1 +1,3 @@
-export { NewBillScreen as default } from '../../../../features/money/bill-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('NewBillScreen');

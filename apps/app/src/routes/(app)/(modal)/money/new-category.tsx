@@ -1,1 +1,3 @@
-export { NewCategoryScreen as default } from '../../../../features/money/category-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('NewCategoryScreen');

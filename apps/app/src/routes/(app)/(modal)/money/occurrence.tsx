@@ -1,1 +1,3 @@
-export { EditOccurrenceScreen as default } from '../../../../features/money/transaction-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditOccurrenceScreen');

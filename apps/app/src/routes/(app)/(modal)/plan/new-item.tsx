@@ -1,1 +1,3 @@
-export { NewItemScreen as default } from '../../../../features/plan/item-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('NewItemScreen');

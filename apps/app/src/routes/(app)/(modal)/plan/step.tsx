@@ -1,1 +1,3 @@
-export { EditStepScreen as default } from '../../../../features/plan/step-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditStepScreen');

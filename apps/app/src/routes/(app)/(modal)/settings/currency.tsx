@@ -1,1 +1,3 @@
-export { CurrencyScreen as default } from '../../../../features/settings/currency-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('CurrencyScreen');

@@ -1,1 +1,3 @@
-export { TargetsScreen as default } from '../../../../features/settings/targets-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('TargetsScreen');

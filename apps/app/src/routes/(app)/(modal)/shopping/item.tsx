@@ -1,1 +1,3 @@
-export { EditItemScreen as default } from '../../../../features/shopping/item-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('EditShoppingItemScreen');

@@ -1,1 +1,3 @@
-export { NewTitleScreen as default } from '../../../../features/watch/title-form';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('NewTitleScreen');

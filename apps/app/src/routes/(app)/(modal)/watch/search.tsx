@@ -1,1 +1,3 @@
-export { TitleSearchScreen as default } from '../../../../features/watch/title-search-screen';
+import { deferScreen } from '../../../../shell/defer-screen';
+
+export default deferScreen('TitleSearchScreen');
