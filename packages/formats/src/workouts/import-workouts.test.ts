@@ -93,3 +93,14 @@ test('an impossible set is reported, and the rest of its workout kept', async ()
   expect(plan.problems).toEqual([{ location: 'Row 4', message: expect.stringContaining('weight') }]);
   expect(account.readAll(workoutSetEntity)).toHaveLength(2);
 });
+
+test.each([
+  ['"2,000",m', 2],
+  ['2.000,m', 2],
+  ['9.144,m', 0.009144],
+  ['"2,500",km', 2.5],
+])('the distance %s is %d km', async (cells, expectedKilometers) => {
+  await account.importFile(readFixture('fitnotes.csv').replace('2000,m', cells));
+  const { distance } = account.readAll(workoutSetEntity).find((set) => set.distance);
+  expect(distance).toEqual({ value: expect.closeTo(expectedKilometers, 6), unit: 'km' });
+});

@@ -15,6 +15,9 @@ export type Units = Pick<Settings, 'weightUnit' | 'distanceUnit'>;
 
 const SET_KINDS: readonly SetKind[] = ['warmup', 'drop', 'failure'];
 const UNIT_WORD = /(?:^|[^a-z])(kg|lb|km|mi|ft|yd|m)(?:s|les?|eters?|etres?)?\.?$/i;
+const SMALL_DISTANCE_UNITS = ['m', 'ft', 'yd'];
+/** A dot needs a final zero, which apps omit from decimals: "9.144" is ten yards in metres. */
+const GROUPED_THOUSANDS = /^([1-9]\d?)(?:,(?=\d{3}$)|\.(?=\d\d0$))/;
 const SECONDS_PER_UNIT: readonly (readonly [RegExp, number])[] = [
   [/^(?:h|std|u|t|ч)/i, 3600],
   [/^[mм]/i, 60],
@@ -30,6 +33,11 @@ export function readFigure(cell: string): number | null {
   return getMagnitude(number, number.digits.includes('.') ? '.' : ',');
 }
 
+/** `readFigure` for a figure in a small unit, such as metres or seconds, in which "2,000" is two thousand. */
+export function readLargeFigure(cell: string): number | null {
+  return readFigure(cell.replace(GROUPED_THOUSANDS, '$1'));
+}
+
 /** Reads "4848", "1:59:30" or "2h 38m". */
 export function readDurationSec(cell: string): number | null {
   const clockDuration = cell.includes(':') ? parseClockDuration(cell, { decimal: '.', group: ',' }) : null;
@@ -38,7 +46,7 @@ export function readDurationSec(cell: string): number | null {
     return seconds ? Number(count) * seconds : [];
   });
   const seconds =
-    clockDuration ?? (parts.length > 0 ? parts.reduce((sum, part) => sum + part) : readFigure(cell));
+    clockDuration ?? (parts.length > 0 ? parts.reduce((sum, part) => sum + part) : readLargeFigure(cell));
   return seconds === null ? null : Math.round(seconds);
 }
 
@@ -74,16 +82,15 @@ export function readSet(row: CsvRow, table: WorkoutTable, { weightUnit, distance
   const dropFiller = (figure: number | null): number | null =>
     columns.exerciseKind === undefined ? figure || null : figure;
   const weight = dropFiller(readFigure(getCell(row, columns.weight)));
-  const distance = dropFiller(readFigure(getCell(row, columns.distance)));
+  const rowDistanceUnit = findStatedUnit(row, table, 'distance') ?? distanceUnit;
+  const readDistance = SMALL_DISTANCE_UNITS.includes(rowDistanceUnit) ? readLargeFigure : readFigure;
+  const distance = dropFiller(readDistance(getCell(row, columns.distance)));
   const kindInitial = getCell(row, columns.setKind).normalize('NFKC')[0]?.toLowerCase();
   return {
     kind: SET_KINDS.find((kind) => kind[0] === kindInitial) ?? 'normal',
     reps: readFigure(getCell(row, columns.reps)) || null,
     weight: weight === null ? null : buildWeight(weight, findStatedUnit(row, table, 'weight') ?? weightUnit),
-    distance:
-      distance === null
-        ? null
-        : buildDistance(distance, findStatedUnit(row, table, 'distance') ?? distanceUnit),
+    distance: distance === null ? null : buildDistance(distance, rowDistanceUnit),
     durationSec: dropFiller(readDurationSec(getCell(row, columns.seconds))),
     rpe: readFigure(getCell(row, columns.rpe)) || null,
     isCompleted: true,

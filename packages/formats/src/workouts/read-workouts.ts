@@ -10,7 +10,14 @@ import { getCell, iterateCells, unescapeFormula, type CsvRow } from '../text/csv
 import { cleanText } from '../text/words.ts';
 import { filterInSlices } from '../time-slices.ts';
 import { planWorkouts, type LoggedBlock, type LoggedWorkout } from './plan-workouts.ts';
-import { findStatedUnit, readDurationSec, readFigure, readSet, type Units } from './read-set.ts';
+import {
+  findStatedUnit,
+  readDurationSec,
+  readFigure,
+  readLargeFigure,
+  readSet,
+  type Units,
+} from './read-set.ts';
 import { findWorkoutTable, getFormatName, type WorkoutTable } from './workout-columns.ts';
 
 function readText(row: CsvRow, index: number | undefined): string {
@@ -61,7 +68,7 @@ function readWorkout(
     startedAt,
     endedAt: endCell ? readInstant(endCell) : endByDuration,
     rating: readFigure(getCell(row, columns.rating)),
-    calories: readFigure(getCell(row, columns.calories)),
+    calories: readLargeFigure(getCell(row, columns.calories)),
   };
   return { number: row.number, time, fields, blocksByKey: new Map() };
 }
