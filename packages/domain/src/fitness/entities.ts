@@ -99,7 +99,10 @@ const entryOptions = {
     supersetId: referenceType,
   }),
   references: { exerciseId: exerciseEntity },
-  indexes: { exerciseId: ({ exerciseId }: { exerciseId: string }): string => exerciseId },
+  indexes: {
+    exerciseId: ({ exerciseId }: { exerciseId: string }): string => exerciseId,
+    hasNote: ({ note }: { note: string }): string | null => (note === '' ? null : 'true'),
+  },
 };
 
 const setFieldsType = type({

@@ -1,7 +1,7 @@
 import { selectAll, selectRange, type Entity, type Query } from '@all-one/sync';
 import { eventEntity } from '../calendar/entities.ts';
 import { addDays, convertDateToUtcMs, type DateRange } from '../common/index.ts';
-import { workoutEntity } from '../fitness/entities.ts';
+import { workoutEntity, workoutExerciseEntity } from '../fitness/entities.ts';
 import { mealEntryEntity } from '../meals/entities.ts';
 import { transactionEntity } from '../money/entities.ts';
 import { getCompletionKey, planItemEntity, planStepEntity } from '../plan/entities.ts';
@@ -35,8 +35,9 @@ const HISTORY_INDEXES = new Map<Entity, HistoryIndex>([
   [mealEntryEntity, { index: 'date' }],
 ]);
 
-/** Disjoint queries that cover every row of `entity`, newest first, each small enough to load within a frame or two. */
+/** Disjoint queries that cover every searchable row of `entity`, newest first, each small enough to load within a frame or two. */
 export function listPartitions(entity: Entity, today: string): Query[] {
+  if (entity === workoutExerciseEntity) return [selectRange(workoutExerciseEntity, 'hasNote', {})];
   const historyIndex = HISTORY_INDEXES.get(entity);
   if (!historyIndex) return [selectAll(entity)];
   const { index, complementIndex, convertRange } = historyIndex;

@@ -9,6 +9,7 @@ import {
 } from '@all-one/sync';
 import { eventExceptionEntity } from '../calendar/entities.ts';
 import { normalizeText, type NumberSeparators } from '../common/index.ts';
+import { templateExerciseEntity, workoutExerciseEntity, type ExerciseEntry } from '../fitness/entities.ts';
 import type { ModuleName } from '../modules/index.ts';
 import {
   categoryEntity,
@@ -16,15 +17,20 @@ import {
   type Category,
   type MoneyTransaction,
 } from '../money/entities.ts';
-import { createTransactionSearch } from '../money/search.ts';
+import { createSearchByTransaction } from '../money/search.ts';
 import { listPartitions } from './partitions.ts';
 import {
   defineKind,
   describeRecord,
   RECORD_KINDS,
   type DescribedRecord,
+  type RecordDescription,
   type RecordKind,
 } from './record-kinds.ts';
+
+function describeExerciseNote({ name, note }: ExerciseEntry): RecordDescription | null {
+  return note === '' ? null : { title: name, details: [note] };
+}
 
 export const SEARCH_KINDS: readonly RecordKind[] = [
   ...RECORD_KINDS,
@@ -37,6 +43,8 @@ export const SEARCH_KINDS: readonly RecordKind[] = [
         ? null
         : { title: title ?? '', details: [place ?? '', notes ?? ''], date: timing?.startDate ?? date },
   ),
+  defineKind('fitness', 'Template note', templateExerciseEntity, describeExerciseNote),
+  defineKind('fitness', 'Workout note', workoutExerciseEntity, describeExerciseNote),
 ];
 
 type RecordSearch = (query: string) => DescribedRecord[];
@@ -84,9 +92,7 @@ function createRecordSearch(
 ): RecordSearch {
   const records = rows.flatMap((row) => describeRecord(kind, row) ?? []).sort(compareRecords);
   if (kind.entity !== transactionEntity) return createTextSearch(records);
-  const recordsByRow = new Map(records.map((record) => [record.row as MoneyTransaction, record]));
-  const findTransactions = createTransactionSearch([...recordsByRow.keys()], categories, separators);
-  return (query) => findTransactions(query).map((row) => recordsByRow.get(row)!);
+  return createSearchByTransaction(records, ({ row }) => row as MoneyTransaction, categories, separators);
 }
 
 /** Indexes one partition per event-loop task, so that input is never blocked for long, then follows changes. */
@@ -160,7 +166,9 @@ export function searchModule(
   query: string,
 ): DescribedRecord[] {
   if (normalizeText(query) === '') return [];
-  return segments
+  const results = segments
     .filter((segment) => segment.module === module)
-    .flatMap(({ findRecords }) => findRecords(query));
+    .map(({ findRecords }) => findRecords(query));
+  // Over tens of thousands of records, `flat` is many times slower.
+  return ([] as DescribedRecord[]).concat(...results);
 }

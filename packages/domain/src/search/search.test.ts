@@ -1,9 +1,11 @@
 import { createRecord, deleteRecord, editRecord } from '@all-one/sync';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createFitnessDriver, SQUAT } from '../../../../test/support/fitness-records.ts';
 import { planMeal } from '../../../../test/support/meal-records.ts';
 import { createMemoryAccount } from '../../../../test/support/memory-account.ts';
 import { buildPounds, buildSpending, getPersonalBudget } from '../../../../test/support/money-records.ts';
 import { addDays, convertDateToUtcMs } from '../common/index.ts';
+import { templateExerciseEntity, workoutExerciseEntity } from '../fitness/index.ts';
 import { mealEntryEntity } from '../meals/index.ts';
 import { MODULE_NAMES } from '../modules/index.ts';
 import { categoryEntity, transactionEntity } from '../money/index.ts';
@@ -64,6 +66,14 @@ test('a renamed category finds its transactions', async () => {
     editRecord(categoryEntity, { ...getPersonalBudget(account.context), id: 'food' }, { name: 'Dining' }),
   );
   expect(findTitles('dining')).toEqual(['Dining', 'Lunch']);
+});
+
+test.each([workoutExerciseEntity, templateExerciseEntity])('a $name is found by its note', async (entity) => {
+  const fitness = createFitnessDriver(account);
+  await fitness.createTemplate([[SQUAT]]);
+  await fitness.logWorkout(TODAY, [[SQUAT]]);
+  await account.transact(editRecord(entity, account.readAll(entity)[0], { note: 'Sore knee' }));
+  expect((await openSearch())('knee')).toEqual(['Squat']);
 });
 
 test('history is listed newest first', async () => {

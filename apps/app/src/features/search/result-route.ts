@@ -5,7 +5,13 @@ import {
   savedEventEntity,
 } from '@all-one/domain/calendar';
 import { addDays } from '@all-one/domain/common';
-import { exerciseEntity, templateEntity, workoutEntity } from '@all-one/domain/fitness';
+import {
+  exerciseEntity,
+  templateEntity,
+  templateExerciseEntity,
+  workoutEntity,
+  workoutExerciseEntity,
+} from '@all-one/domain/fitness';
 import { mealEntryEntity, mealPlanEntity, savedMealEntity } from '@all-one/domain/meals';
 import { billEntity, budgetEntity, categoryEntity, transactionEntity } from '@all-one/domain/money';
 import { planItemEntity, planStepEntity } from '@all-one/domain/plan';
@@ -30,10 +36,14 @@ function defineRoute<E extends Entity>(
   ];
 }
 
+function defineParentRoute(entity: Entity, pathname: string): [Entity, RouteBuilder] {
+  return defineRoute(entity, ({ parentId }) => ({ pathname, params: { id: parentId! } }));
+}
+
 /** The screen that a search result opens. */
 export const RESULT_ROUTES = new Map([
   defineRoute(planItemEntity, '/plan/item'),
-  defineRoute(planStepEntity, ({ parentId }) => ({ pathname: '/plan/item', params: { id: parentId! } })),
+  defineParentRoute(planStepEntity, '/plan/item'),
   defineRoute(calendarEntity, '/calendar/calendars'),
   defineRoute(savedEventEntity, '/calendar/saved-event'),
   defineRoute(eventEntity, ({ repeat, timing: { startDate } }, today) => {
@@ -53,6 +63,8 @@ export const RESULT_ROUTES = new Map([
   defineRoute(workoutEntity, ({ status }) => ({
     pathname: status === 'active' ? '/fitness/session' : '/fitness/workout',
   })),
+  defineParentRoute(templateExerciseEntity, '/fitness/template'),
+  defineParentRoute(workoutExerciseEntity, '/fitness/workout'),
   defineRoute(mealPlanEntity, '/meals/plans'),
   defineRoute(savedMealEntity, '/meals/saved-meal'),
   defineRoute(mealEntryEntity, '/meals/meal'),

@@ -35,9 +35,19 @@ function listGroupItems(group: ResultGroup, rowCount: number): ResultItem[] {
   return records.length > rowCount ? [...items, { id: `${module}/more`, type: 'more', group }] : items;
 }
 
+/** A component of its own, so that a keystroke redraws only the rows whose record changes. */
+function ResultRow({ record }: { record: DescribedRecord }): ReactNode {
+  const today = useToday();
+  function openResult(): void {
+    Keyboard.dismiss();
+    const { pathname, params } = RESULT_ROUTES.get(record.kind.entity)!(record.row, today);
+    openRecord(pathname, record.row, params);
+  }
+  return <RecordRow record={record} onPress={openResult} />;
+}
+
 function SearchResults({ query }: { query: string }): ReactNode {
   const index = useSearchIndex();
-  const today = useToday();
   const { formatNumber } = useFormatter();
   // One entry for each press of a "More" button.
   const [expansions, setExpansions] = useState<readonly { query: string; module: ModuleName }[]>([]);
@@ -57,15 +67,8 @@ function SearchResults({ query }: { query: string }): ReactNode {
     );
   });
 
-  function openResult({ kind: { entity }, row }: DescribedRecord): void {
-    Keyboard.dismiss();
-    const { pathname, params } = RESULT_ROUTES.get(entity)!(row, today);
-    openRecord(pathname, row, params);
-  }
-
   function renderItem(item: ResultItem): ReactNode {
-    if (item.type === 'record')
-      return <RecordRow record={item.record} onPress={() => openResult(item.record)} />;
+    if (item.type === 'record') return <ResultRow record={item.record} />;
     const { module, records } = item.group;
     const { label } = MODULE_APPEARANCES[module];
     if (item.type === 'more')
