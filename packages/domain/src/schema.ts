@@ -8,7 +8,7 @@ import { settingsEntity } from './settings/index.ts';
 import { friendshipEntity } from './social/index.ts';
 
 /** Every entity that the devices and the server store. */
-export const schema = createSchema([
+export const schema = createSchema(() => [
   lastUsedEntity,
   settingsEntity,
   modulePreferenceEntity,
@@ -16,5 +16,5 @@ export const schema = createSchema([
   muteEntity,
   ...importEntities,
   reminderLeadEntity,
-  ...Object.values(MODULE_ENTITIES).flat(),
+  ...Object.values(MODULE_ENTITIES).flatMap((listEntities) => listEntities()),
 ]);

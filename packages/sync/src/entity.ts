@@ -1,5 +1,6 @@
 import { type, type Type } from 'arktype';
 import { getSpaceOwnerId } from './ids.ts';
+import { memoizeOnce } from './memoize.ts';
 import type { Fields, LiveRecord, RecordRef } from './record.ts';
 
 export interface FieldIssue {
@@ -13,8 +14,11 @@ export type ValidationResult<Values> =
 
 interface EntityOptions<FieldsType extends Type<object>, IndexName extends string> {
   readonly name: string;
-  /** A field added after a release needs a default, and goes at the top level. */
-  readonly fields: FieldsType;
+  /**
+   * A function, because building a type is slow and start-up needs few. A field added after a release
+   * needs a default, and goes at the top level.
+   */
+  readonly fields: () => FieldsType;
   /** A child lives in its parent's space, inherits its access and is deleted with it. */
   readonly parent?: Entity;
   /** Each record is the root of its own space. With neither this nor `parent`, it is private. */
@@ -72,18 +76,35 @@ export function validateWith<T extends Type<object>>(
   return { issues: result.issues.map(({ path, message }) => ({ field: String(path[0] ?? ''), message })) };
 }
 
+const RESERVED_FIELD_NAMES = ['id', 'spaceId', 'parentId', 'ownerId', 'addedBy'];
+
+function listFieldNames(entityName: string, properties: readonly { key: string }[]): ReadonlySet<string> {
+  const fieldNames = new Set(properties.map(({ key }) => key));
+  const reservedName = RESERVED_FIELD_NAMES.find((name) => fieldNames.has(name));
+  if (reservedName) throw new Error(`Entity "${entityName}" declares the reserved field "${reservedName}"`);
+  return fieldNames;
+}
+
+function collectDefaults(properties: readonly { key: string; default?: unknown }[]): Fields {
+  return Object.fromEntries(
+    properties
+      .filter((property) => property.default !== undefined)
+      .map((property) => [property.key, property.default]),
+  );
+}
+
 export function defineEntity<FieldsType extends Type<object>, IndexName extends string = never>(
   options: EntityOptions<FieldsType, IndexName>,
 ): Entity<FieldsType['infer'], FieldsType['inferIn'], IndexName> {
-  const properties: readonly { key: string; default?: unknown }[] = options.fields.props;
-  const fieldNames = new Set(properties.map(({ key }) => key));
-  // Compiled on first use: start-up validates nothing.
-  let strictType: Type<object> | undefined;
+  const getFieldsType = memoizeOnce(options.fields);
+  const getFieldNames = memoizeOnce(() => listFieldNames(options.name, getFieldsType().props));
+  const getDefaults = memoizeOnce(() => collectDefaults(getFieldsType().props));
+  const getStrictType = memoizeOnce((): Type<object> => getFieldsType().onDeepUndeclaredKey('reject'));
 
   function validateFields(input: object): ValidationResult<FieldsType['infer']> {
-    strictType ??= options.fields.onDeepUndeclaredKey('reject');
+    const fieldNames = getFieldNames();
     const declaredEntries = Object.entries(input).filter(([name]) => fieldNames.has(name));
-    const result = validateWith(strictType, Object.fromEntries(declaredEntries));
+    const result = validateWith(getStrictType(), Object.fromEntries(declaredEntries));
     const issue = result.issues ? null : options.findIssue?.(result.values);
     return issue ? { issues: [issue] } : result;
   }
@@ -93,13 +114,15 @@ export function defineEntity<FieldsType extends Type<object>, IndexName extends 
     parent: options.parent ?? null,
     shareable: options.shareable ?? false,
     serverManaged: options.serverManaged ?? false,
-    fieldsType: options.fields,
-    fieldNames,
-    defaults: Object.fromEntries(
-      properties
-        .filter((property) => property.default !== undefined)
-        .map((property) => [property.key, property.default]),
-    ),
+    get fieldsType() {
+      return getFieldsType();
+    },
+    get fieldNames() {
+      return getFieldNames();
+    },
+    get defaults() {
+      return getDefaults();
+    },
     references: options.references ?? {},
     indexes: options.indexes ?? {},
     validateFields,

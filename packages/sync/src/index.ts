@@ -11,7 +11,6 @@ export * from './member.ts';
 export * from './operations.ts';
 export { isCreateOperation, markRevivals } from './prepare.ts';
 export * from './prerequisites.ts';
-export * from './protocol.ts';
 export * from './query.ts';
 export * from './record-layer.ts';
 export * from './record.ts';
@@ -20,3 +19,20 @@ export * from './schema.ts';
 export * from './space-usage.ts';
 export { parseOperations } from './validate.ts';
 export * from './working-set.ts';
+
+// By name, so that their arktype types are built on first use. `export *` builds them at once.
+export {
+  clientMessageType,
+  decodeWireRecord,
+  getOperationKind,
+  operationType,
+  PROTOCOL_VERSION,
+  serverMessageType,
+  SOCKET_PATH,
+  SYNC_PATH,
+  syncConflictType,
+  syncRequestType,
+  syncResponseType,
+  transactionHeaderType,
+} from './protocol.ts';
+export type * from './protocol.ts';

@@ -8,7 +8,7 @@ import { defineEntity, type Row } from './entity.ts';
 export const memberEntity = defineEntity({
   name: 'member',
   serverManaged: true,
-  fields: type({ displayName: 'string <= 200', handle: 'string <= 200', addedAt: 'number.safe' }),
+  fields: () => type({ displayName: 'string <= 200', handle: 'string <= 200', addedAt: 'number.safe' }),
 });
 
 export type Member = Row<typeof memberEntity>;

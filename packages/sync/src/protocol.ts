@@ -1,9 +1,17 @@
 import { type } from 'arktype';
-import { RECORD_ID_PATTERN, SPACE_ID_PATTERN } from './ids.ts';
+import { RECORD_ID_PATTERN } from './ids.ts';
 import { MAX_TRANSACTIONS_PER_REQUEST } from './limits.ts';
+import type { Operation } from './operation-type.ts';
 import type { StoredRecord } from './record.ts';
 
-/** Raise when a change to the types below would break a released client. */
+export {
+  operationType,
+  type CreateOperation,
+  type DeleteOperation,
+  type Operation,
+} from './operation-type.ts';
+
+/** Raise when a change to the types below, or to `operationType`, would break a released client. */
 export const PROTOCOL_VERSION = 1;
 
 export const SYNC_PATH = '/api/sync';
@@ -12,46 +20,6 @@ export const SOCKET_PATH = '/api/sync/socket';
 const recordIdType = type(RECORD_ID_PATTERN);
 const counterType = type('number.safe & number.integer >= 0');
 const fieldsType = type('Record<string, unknown>');
-const targetType = type({ entity: 'string <= 40', spaceId: SPACE_ID_PATTERN, id: recordIdType });
-
-const createOperationType = targetType.merge({
-  type: "'update'",
-  mode: "'create'",
-  parentId: recordIdType.or('null'),
-  fields: fieldsType,
-  /** The app made this record on its own initiative, so it never revives a tombstone. */
-  'automatic?': 'true',
-  /** Set by the store when the device had already seen this id deleted. */
-  'revive?': 'true',
-});
-const editOperationType = targetType.merge({ type: "'update'", mode: "'edit'", fields: fieldsType });
-const restoreOperationType = targetType.merge({ type: "'update'", mode: "'restore'" });
-const eraseOperationType = targetType.merge({ type: "'update'", mode: "'erase'" });
-const deleteOperationType = targetType.merge({
-  type: "'delete'",
-  /** The delete applies only while the record's fields have these values. */
-  'condition?': fieldsType,
-  /** Erases the content at once, leaving nothing to restore. Honoured for the owner only. */
-  'purge?': 'true',
-});
-const linkOperationType = targetType.merge({
-  type: "'link'",
-  field: 'string <= 40',
-  targetId: recordIdType.or('null'),
-});
-
-export const operationType = type.or(
-  createOperationType,
-  editOperationType,
-  restoreOperationType,
-  eraseOperationType,
-  deleteOperationType,
-  linkOperationType,
-);
-
-export type CreateOperation = typeof createOperationType.infer;
-export type DeleteOperation = typeof deleteOperationType.infer;
-export type Operation = typeof operationType.infer;
 
 export type OperationKind = 'create' | 'edit' | 'restore' | 'erase' | 'delete' | 'link';
 

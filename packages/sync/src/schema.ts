@@ -1,6 +1,7 @@
 import { groupBy } from './collections.ts';
 import type { Entity } from './entity.ts';
 import { memberEntity } from './member.ts';
+import { memoizeOnce } from './memoize.ts';
 
 export interface Schema {
   readonly entities: readonly Entity[];
@@ -8,26 +9,29 @@ export interface Schema {
   listChildEntities(name: string): readonly Entity[];
 }
 
-const RESERVED_FIELD_NAMES = ['id', 'spaceId', 'parentId', 'ownerId', 'addedBy'];
-
-export function createSchema(declaredEntities: readonly Entity[]): Schema {
-  const entities = [memberEntity, ...declaredEntities];
+function indexByName(entities: readonly Entity[]): Map<string, Entity> {
   const entitiesByName = new Map<string, Entity>();
   for (const entity of entities) {
     if (entitiesByName.has(entity.name)) throw new Error(`Duplicate entity name "${entity.name}"`);
-    const reservedName = RESERVED_FIELD_NAMES.find((name) => entity.fieldNames.has(name));
-    if (reservedName)
-      throw new Error(`Entity "${entity.name}" declares the reserved field "${reservedName}"`);
     entitiesByName.set(entity.name, entity);
   }
-  const entitiesByParent = groupBy(entities, (entity) => entity.parent?.name);
+  return entitiesByName;
+}
+
+/** Calls `listEntities` on first use. A query brings its own entity, so start-up loads no other module's. */
+export function createSchema(listEntities: () => readonly Entity[]): Schema {
+  const getEntities = memoizeOnce(() => [memberEntity, ...listEntities()]);
+  const getEntitiesByName = memoizeOnce(() => indexByName(getEntities()));
+  const getEntitiesByParent = memoizeOnce(() => groupBy(getEntities(), (entity) => entity.parent?.name));
 
   return {
-    entities,
-    findEntity: (name) => entitiesByName.get(name),
+    get entities() {
+      return getEntities();
+    },
+    findEntity: (name) => getEntitiesByName().get(name),
     listChildEntities(name) {
-      const children = entitiesByParent.get(name) ?? [];
-      return entitiesByName.get(name)?.shareable ? [...children, memberEntity] : children;
+      const children = getEntitiesByParent().get(name) ?? [];
+      return getEntitiesByName().get(name)?.shareable ? [...children, memberEntity] : children;
     },
   };
 }

@@ -9,7 +9,7 @@ test.each([
   ['rule', { findIssue: formatTime }],
   ['index', { indexes: { time: formatTime } }],
 ])('fields on which the %s throws are rejected as invalid', (_kind, options) => {
-  const entity = defineEntity({ name: 'example', fields: type({ time: 'number' }), ...options });
+  const entity = defineEntity({ name: 'example', fields: () => type({ time: 'number' }), ...options });
   expect(() => mergeValidFields(entity, {}, { time: 1e300 })).toThrow(
     expect.objectContaining({ reason: 'invalid' }),
   );

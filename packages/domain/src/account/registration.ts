@@ -4,7 +4,7 @@ import countryToCurrency from 'country-to-currency';
 import { createNameType } from '../common/index.ts';
 import { createDefaultBudget, currencyType } from '../money/index.ts';
 import { createSettings, distanceUnitType, weightUnitType } from '../settings/index.ts';
-import { handleType, profileType } from '../social/index.ts';
+import { handleType } from '../social/index.ts';
 import { newPasswordType } from './credentials.ts';
 
 const displayNameType = createNameType('Enter your name', 60).narrow(
@@ -45,15 +45,6 @@ export const registrationType = profileFormType
   .merge(regionalDefaultsType)
   .merge({ 'password?': newPasswordType });
 export type Registration = typeof registrationType.infer;
-
-export const accountType = type({
-  email: 'string',
-  /** Null until registration is complete. */
-  profile: profileType.or('null'),
-  hasPassword: 'boolean = true',
-  hasSocialIdentity: 'boolean = false',
-});
-export type Account = typeof accountType.infer;
 
 /** The only records that a new account has. */
 export function createInitialRecords(

@@ -25,7 +25,7 @@ export const placeType = createTextType(2000);
 export const calendarEntity = defineEntity({
   name: 'calendar',
   shareable: true,
-  fields: type({ name: createNameType('Enter a name'), color: colorType }),
+  fields: () => type({ name: createNameType('Enter a name'), color: colorType }),
 });
 
 /** Whether the event can show on dates far from its start date. */
@@ -40,15 +40,16 @@ export function isLongRunning({ timing, repeat }: { timing: EventTiming; repeat?
 export const eventEntity = defineEntity({
   name: 'event',
   parent: calendarEntity,
-  fields: type({
-    title: eventTitleType,
-    timing: eventTimingType,
-    repeat: repeatRuleType.or('null').default(null),
-    place: placeType.default(''),
-    notes: noteType.default(''),
-    /** The iCalendar UID of an imported event. */
-    uid: createTextType(1000).or('null').default(null),
-  }),
+  fields: () =>
+    type({
+      title: eventTitleType,
+      timing: eventTimingType,
+      repeat: repeatRuleType.or('null').default(null),
+      place: placeType.default(''),
+      notes: noteType.default(''),
+      /** The iCalendar UID of an imported event. */
+      uid: createTextType(1000).or('null').default(null),
+    }),
   indexes: {
     shortStartDate: (event) => (isLongRunning(event) ? null : event.timing.startDate),
     longRunningStartDate: (event) => (isLongRunning(event) ? event.timing.startDate : null),
@@ -63,37 +64,39 @@ export const eventEntity = defineEntity({
 export const eventExceptionEntity = defineEntity({
   name: 'eventException',
   parent: eventEntity,
-  fields: type({
-    /** The date on which the rule starts the occurrence, in the series' own zone. */
-    date: dateType,
-    isCancelled: 'boolean = false',
-    title: eventTitleType.or('null').default(null),
-    timing: eventTimingType.or('null').default(null),
-    place: placeType.or('null').default(null),
-    notes: noteType.or('null').default(null),
-  }),
+  fields: () =>
+    type({
+      /** The date on which the rule starts the occurrence, in the series' own zone. */
+      date: dateType,
+      isCancelled: 'boolean = false',
+      title: eventTitleType.or('null').default(null),
+      timing: eventTimingType.or('null').default(null),
+      place: placeType.or('null').default(null),
+      notes: noteType.or('null').default(null),
+    }),
   indexes: { latestDate: ({ date, timing }) => (timing && timing.endDate > date ? timing.endDate : date) },
 });
 
 export const savedEventEntity = defineEntity({
   name: 'savedEvent',
-  fields: type({
-    title: eventTitleType,
-    durationMin: createIntegerType(0, MAX_SAVED_EVENT_DAYS * MINUTES_PER_DAY),
-    isAllDay: 'boolean = false',
-    /** The usual start time. */
-    startTime: timeType.or('null').default(null),
-    repeat: repeatRuleType.or('null').default(null),
-    calendarSpaceId: spaceIdType.or('null').default(null),
-    place: placeType.default(''),
-    notes: noteType.default(''),
-  }),
+  fields: () =>
+    type({
+      title: eventTitleType,
+      durationMin: createIntegerType(0, MAX_SAVED_EVENT_DAYS * MINUTES_PER_DAY),
+      isAllDay: 'boolean = false',
+      /** The usual start time. */
+      startTime: timeType.or('null').default(null),
+      repeat: repeatRuleType.or('null').default(null),
+      calendarSpaceId: spaceIdType.or('null').default(null),
+      place: placeType.default(''),
+      notes: noteType.default(''),
+    }),
 });
 
 /** One member's own state about a calendar. Its id is the calendar's space id. */
 export const calendarPreferenceEntity = defineEntity({
   name: 'calendarPreference',
-  fields: type({ isHidden: 'boolean = false' }),
+  fields: () => type({ isHidden: 'boolean = false' }),
 });
 
 const CALENDAR_VIEWS = ['month', 'week', 'day', 'agenda'] as const;
@@ -102,7 +105,7 @@ export const calendarViewType = type.enumerated(...CALENDAR_VIEWS);
 /** One record per user. */
 export const calendarSettingsEntity = defineEntity({
   name: 'calendarSettings',
-  fields: type({ view: calendarViewType.default('month') }),
+  fields: () => type({ view: calendarViewType.default('month') }),
 });
 
 export const calendarEntities = [

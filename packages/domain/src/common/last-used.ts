@@ -15,7 +15,7 @@ import { spaceIdType } from './field-types.ts';
 /** The budget, calendar, plan or list that new records go to. Its id is that entity's name. */
 export const lastUsedEntity = defineEntity({
   name: 'lastUsed',
-  fields: type({ targetSpaceId: spaceIdType }),
+  fields: () => type({ targetSpaceId: spaceIdType }),
 });
 
 export function selectLastUsed(shareableEntity: Entity): Query<typeof lastUsedEntity> {

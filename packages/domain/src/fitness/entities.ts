@@ -26,40 +26,42 @@ export const ratingType = type('1 <= number.integer <= 5').configure({
 
 export const exerciseEntity = defineEntity({
   name: 'exercise',
-  fields: type({
-    name: workoutNameType,
-    kind: exerciseKindType,
-    /** Zero turns the rest timer off. Null takes the default of the exercise's kind. */
-    restSec: createIntegerType(0, 3600).or('null').default(null),
-    /** A merged exercise stays as an alias, so sets that an offline device logs against it merge too. */
-    mergedIntoId: referenceType,
-  }),
+  fields: () =>
+    type({
+      name: workoutNameType,
+      kind: exerciseKindType,
+      /** Zero turns the rest timer off. Null takes the default of the exercise's kind. */
+      restSec: createIntegerType(0, 3600).or('null').default(null),
+      /** A merged exercise stays as an alias, so sets that an offline device logs against it merge too. */
+      mergedIntoId: referenceType,
+    }),
 });
 
 export const templateEntity = defineEntity({
   name: 'workoutTemplate',
-  fields: type({ name: workoutNameType }),
+  fields: () => type({ name: workoutNameType }),
 });
 
 export const workoutEntity = defineEntity({
   name: 'workout',
-  fields: type({
-    name: workoutNameType,
-    status: "'planned' | 'active' | 'done'",
-    templateId: referenceType,
-    /** The planned date. With `repeatRule`, the date on which the series starts. */
-    scheduledFor: dateType.or('null').default(null),
-    repeatRule: repeatRuleType.or('null').default(null),
-    /** The local date of `startedAt` where the workout took place. Null while planned. */
-    date: dateType.or('null').default(null),
-    startedAt: timestampType.or('null').default(null),
-    endedAt: timestampType.or('null').default(null),
-    calories: caloriesType.or('null').default(null),
-    /** Required to finish. Among done workouts, only an imported one lacks it. */
-    rating: ratingType.or('null').default(null),
-    note: noteType.default(''),
-    rest: type({ startedAt: timestampType, endsAt: timestampType }).or('null').default(null),
-  }),
+  fields: () =>
+    type({
+      name: workoutNameType,
+      status: "'planned' | 'active' | 'done'",
+      templateId: referenceType,
+      /** The planned date. With `repeatRule`, the date on which the series starts. */
+      scheduledFor: dateType.or('null').default(null),
+      repeatRule: repeatRuleType.or('null').default(null),
+      /** The local date of `startedAt` where the workout took place. Null while planned. */
+      date: dateType.or('null').default(null),
+      startedAt: timestampType.or('null').default(null),
+      endedAt: timestampType.or('null').default(null),
+      calories: caloriesType.or('null').default(null),
+      /** Required to finish. Among done workouts, only an imported one lacks it. */
+      rating: ratingType.or('null').default(null),
+      note: noteType.default(''),
+      rest: type({ startedAt: timestampType, endsAt: timestampType }).or('null').default(null),
+    }),
   references: { templateId: templateEntity },
   indexes: {
     openStatus: ({ status }) => (status === 'done' ? null : status),
@@ -71,7 +73,7 @@ export const workoutEntity = defineEntity({
 export const workoutSkipEntity = defineEntity({
   name: 'workoutSkip',
   parent: workoutEntity,
-  fields: type({ date: dateType }),
+  fields: () => type({ date: dateType }),
   indexes: { date: ({ date }) => date },
 });
 
@@ -82,22 +84,24 @@ export const workoutSkipEntity = defineEntity({
 export const startedOccurrenceEntity = defineEntity({
   name: 'workoutOccurrence',
   parent: workoutEntity,
-  fields: type({ planId: recordIdType, date: dateType }),
+  fields: () => type({ planId: recordIdType, date: dateType }),
   references: { planId: workoutEntity },
   indexes: { date: ({ date }) => date },
 });
 
+const entryFieldsType = type({
+  exerciseId: recordIdType,
+  /** `name` and `kind` are copies, so that history outlives a deleted exercise. */
+  name: workoutNameType,
+  kind: exerciseKindType,
+  order: orderType,
+  note: noteType.default(''),
+  /** Sibling entries with the same value form a superset. */
+  supersetId: referenceType,
+});
+
 const entryOptions = {
-  fields: type({
-    exerciseId: recordIdType,
-    /** `name` and `kind` are copies, so that history outlives a deleted exercise. */
-    name: workoutNameType,
-    kind: exerciseKindType,
-    order: orderType,
-    note: noteType.default(''),
-    /** Sibling entries with the same value form a superset. */
-    supersetId: referenceType,
-  }),
+  fields: (): typeof entryFieldsType => entryFieldsType,
   references: { exerciseId: exerciseEntity },
   indexes: {
     exerciseId: ({ exerciseId }: { exerciseId: string }): string => exerciseId,
@@ -126,7 +130,7 @@ export const workoutExerciseEntity = defineEntity({
 export const workoutSetEntity = defineEntity({
   name: 'workoutSet',
   parent: workoutExerciseEntity,
-  fields: setFieldsType,
+  fields: () => setFieldsType,
 });
 export const templateExerciseEntity = defineEntity({
   name: 'templateExercise',
@@ -136,7 +140,7 @@ export const templateExerciseEntity = defineEntity({
 export const templateSetEntity = defineEntity({
   name: 'templateSet',
   parent: templateExerciseEntity,
-  fields: setFieldsType,
+  fields: () => setFieldsType,
 });
 
 /** Workouts and templates hold the same tree of exercises and sets, so one set of commands edits both. */

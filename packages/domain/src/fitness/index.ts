@@ -16,4 +16,17 @@ export * from './sets.ts';
 export * from './start-workout.ts';
 export * from './summaries.ts';
 export * from './templates.ts';
-export * from './workouts.ts';
+
+// By name, so that their arktype types are built on first use. `export *` builds them at once.
+export {
+  deleteWorkout,
+  finishFormType,
+  finishWorkout,
+  getWorkoutDurationSec,
+  logFormType,
+  logPastRun,
+  logPastWorkout,
+  updateWorkoutDetails,
+  workoutDetailsFormType,
+} from './workouts.ts';
+export type * from './workouts.ts';

@@ -9,7 +9,7 @@ export const mealSlotType = type.enumerated(...MEAL_SLOTS);
 export const mealPlanEntity = defineEntity({
   name: 'mealPlan',
   shareable: true,
-  fields: type({ name: createNameType('Enter a name') }),
+  fields: () => type({ name: createNameType('Enter a name') }),
 });
 
 /** What a meal is, apart from when it is eaten. The figures are for one person. */
@@ -26,16 +26,17 @@ const mealDetailsType = type({
 export const mealEntryEntity = defineEntity({
   name: 'mealEntry',
   parent: mealPlanEntity,
-  fields: mealDetailsType.merge({
-    date: dateType,
-    slot: mealSlotType,
-    /** User ids, chosen as a whole. Null means every member of the plan. */
-    eaterIds: recordIdType.array().atLeastLength(1).or('null').default(null),
-  }),
+  fields: () =>
+    mealDetailsType.merge({
+      date: dateType,
+      slot: mealSlotType,
+      /** User ids, chosen as a whole. Null means every member of the plan. */
+      eaterIds: recordIdType.array().atLeastLength(1).or('null').default(null),
+    }),
   indexes: { date: ({ date }) => date },
 });
 
-export const savedMealEntity = defineEntity({ name: 'savedMeal', fields: mealDetailsType });
+export const savedMealEntity = defineEntity({ name: 'savedMeal', fields: () => mealDetailsType });
 
 export const mealEntities = [mealPlanEntity, mealEntryEntity, savedMealEntity];
 

@@ -1,4 +1,11 @@
-import { defineEntity, upsertRecord, type CommandContext, type Operation, type Row } from '@all-one/sync';
+import {
+  defineEntity,
+  upsertRecord,
+  type CommandContext,
+  type Entity,
+  type Operation,
+  type Row,
+} from '@all-one/sync';
 import { type } from 'arktype';
 import { calendarEntities } from '../calendar/entities.ts';
 import { fitnessEntities } from '../fitness/entities.ts';
@@ -8,15 +15,15 @@ import { planEntities } from '../plan/entities.ts';
 import { shoppingEntities } from '../shopping/entities.ts';
 import { watchEntities } from '../watch/entities.ts';
 
-/** Every module, in display order. */
+/** Every module, in display order. Functions, so that listing the names loads no module. */
 export const MODULE_ENTITIES = {
-  plan: planEntities,
-  calendar: calendarEntities,
-  money: moneyEntities,
-  fitness: fitnessEntities,
-  meals: mealEntities,
-  shopping: shoppingEntities,
-  watch: watchEntities,
+  plan: (): readonly Entity[] => planEntities,
+  calendar: (): readonly Entity[] => calendarEntities,
+  money: (): readonly Entity[] => moneyEntities,
+  fitness: (): readonly Entity[] => fitnessEntities,
+  meals: (): readonly Entity[] => mealEntities,
+  shopping: (): readonly Entity[] => shoppingEntities,
+  watch: (): readonly Entity[] => watchEntities,
 };
 
 export type ModuleName = keyof typeof MODULE_ENTITIES;
@@ -25,7 +32,7 @@ export const MODULE_NAMES = Object.keys(MODULE_ENTITIES) as readonly ModuleName[
 /** Its id is the module's name. */
 export const modulePreferenceEntity = defineEntity({
   name: 'modulePreference',
-  fields: type({ isHidden: 'boolean = false' }),
+  fields: () => type({ isHidden: 'boolean = false' }),
 });
 
 export function listVisibleModules(preferences: readonly Row<typeof modulePreferenceEntity>[]): ModuleName[] {

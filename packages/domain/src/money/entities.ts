@@ -17,13 +17,14 @@ import { currencyType } from './currency.ts';
 export const budgetEntity = defineEntity({
   name: 'budget',
   shareable: true,
-  fields: type({
-    name: createNameType('Enter a name'),
-    /** Applies to new transactions and limits. Existing ones keep their own. */
-    currency: currencyType,
-    /** Payday. Month 2027-01 runs from this day of January to the day before it in February. */
-    monthStartDay: createIntegerType(1, 28).default(1),
-  }),
+  fields: () =>
+    type({
+      name: createNameType('Enter a name'),
+      /** Applies to new transactions and limits. Existing ones keep their own. */
+      currency: currencyType,
+      /** Payday. Month 2027-01 runs from this day of January to the day before it in February. */
+      monthStartDay: createIntegerType(1, 28).default(1),
+    }),
 });
 
 export const categoryAppearanceType = type({
@@ -35,14 +36,14 @@ export const categoryAppearanceType = type({
 export const categoryEntity = defineEntity({
   name: 'category',
   parent: budgetEntity,
-  fields: categoryAppearanceType.merge({ order: orderType }),
+  fields: () => categoryAppearanceType.merge({ order: orderType }),
 });
 
 /** Applies from `month` until the category's next limit. A null amount means no limit. */
 export const categoryLimitEntity = defineEntity({
   name: 'categoryLimit',
   parent: categoryEntity,
-  fields: type({ month: monthType, amount: amountType.or('null') }),
+  fields: () => type({ month: monthType, amount: amountType.or('null') }),
 });
 
 const paymentType = type({
@@ -55,11 +56,12 @@ const paymentType = type({
 export const billEntity = defineEntity({
   name: 'bill',
   parent: budgetEntity,
-  fields: type({
-    name: createNameType('Enter a name'),
-    /** The last date on which it can occur. */
-    endDate: dateType.or('null').default(null),
-  }),
+  fields: () =>
+    type({
+      name: createNameType('Enter a name'),
+      /** The last date on which it can occur. */
+      endDate: dateType.or('null').default(null),
+    }),
 });
 
 export const billScheduleType = paymentType.merge({
@@ -71,7 +73,7 @@ export const billScheduleType = paymentType.merge({
 export const billTermsEntity = defineEntity({
   name: 'billTerms',
   parent: billEntity,
-  fields: billScheduleType.merge({ effectiveDate: dateType }),
+  fields: () => billScheduleType.merge({ effectiveDate: dateType }),
   references: { categoryId: categoryEntity },
 });
 
@@ -79,18 +81,19 @@ export const billTermsEntity = defineEntity({
 export const billExceptionEntity = defineEntity({
   name: 'billException',
   parent: billEntity,
-  fields: type({ date: dateType }),
+  fields: () => type({ date: dateType }),
 });
 
 export const transactionEntity = defineEntity({
   name: 'transaction',
   parent: budgetEntity,
-  fields: paymentType.merge({
-    date: dateType,
-    note: noteType.default(''),
-    /** Set when it replaces an occurrence of this bill. */
-    billId: recordIdType.or('null').default(null),
-  }),
+  fields: () =>
+    paymentType.merge({
+      date: dateType,
+      note: noteType.default(''),
+      /** Set when it replaces an occurrence of this bill. */
+      billId: recordIdType.or('null').default(null),
+    }),
   references: { categoryId: categoryEntity, billId: billEntity },
   indexes: { date: ({ date }) => date },
 });

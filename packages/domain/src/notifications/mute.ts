@@ -8,7 +8,7 @@ import {
 import { type } from 'arktype';
 
 /** Whether the user is told of changes to a shared item. Its id is that item's space id. */
-export const muteEntity = defineEntity({ name: 'mute', fields: type({ isMuted: 'boolean' }) });
+export const muteEntity = defineEntity({ name: 'mute', fields: () => type({ isMuted: 'boolean' }) });
 
 export function getMuteRef(userId: string, itemSpaceId: string): RecordRef {
   return { spaceId: userId, id: itemSpaceId };

@@ -44,23 +44,24 @@ const statusType = type({
  */
 export const planItemEntity = defineEntity({
   name: 'planItem',
-  fields: planItemDetailsType.merge(statusType).merge({
-    repeat: repeatType.or('null').default(null),
-    /**
-     * Set by the untick that deletes the next occurrence, and cleared by the tick that revives it. It
-     * outlasts a concurrent tick, which cannot revive a record whose deletion it has not seen.
-     */
-    isReopened: 'boolean = false',
-    /** The `completedAt` of the tick that brought this occurrence. Only undoing that tick deletes it. */
-    previousCompletedAt: timestampType.or('null').default(null),
-  }),
+  fields: () =>
+    planItemDetailsType.merge(statusType).merge({
+      repeat: repeatType.or('null').default(null),
+      /**
+       * Set by the untick that deletes the next occurrence, and cleared by the tick that revives it. It
+       * outlasts a concurrent tick, which cannot revive a record whose deletion it has not seen.
+       */
+      isReopened: 'boolean = false',
+      /** The `completedAt` of the tick that brought this occurrence. Only undoing that tick deletes it. */
+      previousCompletedAt: timestampType.or('null').default(null),
+    }),
   indexes: { completion: (item) => (item.isReopened ? OPEN_COMPLETION_KEY : getCompletionKey(item)) },
 });
 
 export const planStepEntity = defineEntity({
   name: 'planStep',
   parent: planItemEntity,
-  fields: planTextType.merge(statusType).merge({ order: orderType }),
+  fields: () => planTextType.merge(statusType).merge({ order: orderType }),
   indexes: { completion: getCompletionKey },
 });
 

@@ -1,4 +1,3 @@
-export * from './custom-repeat.ts';
 export * from './describe-rule.ts';
 export * from './move-series.ts';
 export * from './occurrence-dates.ts';
@@ -6,3 +5,14 @@ export * from './rule-options.ts';
 export { getRuleEndDate } from './rule-parts.ts';
 export * from './rule-type.ts';
 export * from './series-bounds.ts';
+
+// By name, so that their arktype types are built on first use. `export *` builds them at once.
+export {
+  buildCustomRule,
+  convertToCustomRepeat,
+  getMonthPattern,
+  getMonthPatternDays,
+  listMonthPatterns,
+  validateCustomRepeat,
+} from './custom-repeat.ts';
+export type * from './custom-repeat.ts';

@@ -16,7 +16,7 @@ export type LeadFields = typeof leadFieldsType.infer;
  */
 export const reminderLeadEntity = defineEntity({
   name: 'reminderLead',
-  fields: leadFieldsType,
+  fields: () => leadFieldsType,
 });
 
 export type ReminderLead = Row<typeof reminderLeadEntity>;

@@ -20,12 +20,13 @@ const SETTINGS_ID = 'settings';
 /** One record per user. The currency is not here: it is that of the user's own budget. */
 export const settingsEntity = defineEntity({
   name: 'settings',
-  fields: type({
-    weightUnit: weightUnitType.default('kg'),
-    distanceUnit: distanceUnitType.default('km'),
-    kcalTarget: createIntegerType(1, 20_000).or('null').default(null),
-    proteinTarget: createIntegerType(1, 1000).or('null').default(null),
-  }),
+  fields: () =>
+    type({
+      weightUnit: weightUnitType.default('kg'),
+      distanceUnit: distanceUnitType.default('km'),
+      kcalTarget: createIntegerType(1, 20_000).or('null').default(null),
+      proteinTarget: createIntegerType(1, 1000).or('null').default(null),
+    }),
 });
 
 export type Settings = FieldsOf<typeof settingsEntity>;

@@ -9,14 +9,14 @@ const aisleIdType = recordIdType.or('null');
 export const shoppingListEntity = defineEntity({
   name: 'shoppingList',
   shareable: true,
-  fields: type({ name: createNameType('Enter a name'), groupsByAisle: 'boolean = true' }),
+  fields: () => type({ name: createNameType('Enter a name'), groupsByAisle: 'boolean = true' }),
 });
 
 /** The position of an aisle that was moved in one list. Its id is the aisle's. */
 export const aislePositionEntity = defineEntity({
   name: 'aislePosition',
   parent: shoppingListEntity,
-  fields: type({ order: orderType }),
+  fields: () => type({ order: orderType }),
 });
 
 /** What one planned meal contributed to an item. */
@@ -31,27 +31,29 @@ const itemSourceType = type({
 export const shoppingItemEntity = defineEntity({
   name: 'shoppingItem',
   parent: shoppingListEntity,
-  fields: type({
-    name: createNameType('Enter an item'),
-    quantity: quantityType.default(''),
-    checked: 'boolean = false',
-    note: noteType.default(''),
-    /** Null leaves the aisle to the built-in word list. */
-    aisleId: aisleIdType.default(null),
-    /** Written with `quantity`, whose breakdown it is, so that both win or lose a merge together. */
-    sources: itemSourceType.array().or('null').default(null),
-  }),
+  fields: () =>
+    type({
+      name: createNameType('Enter an item'),
+      quantity: quantityType.default(''),
+      checked: 'boolean = false',
+      note: noteType.default(''),
+      /** Null leaves the aisle to the built-in word list. */
+      aisleId: aisleIdType.default(null),
+      /** Written with `quantity`, whose breakdown it is, so that both win or lose a merge together. */
+      sources: itemSourceType.array().or('null').default(null),
+    }),
 });
 
 /** What one user has bought before, on any list. Its id derives from its name. */
 export const productEntity = defineEntity({
   name: 'shoppingProduct',
-  fields: type({
-    name: createNameType('Enter an item'),
-    useCount: 'number.integer >= 0 = 0',
-    /** The user's correction of the built-in word list. */
-    aisleId: aisleIdType.default(null),
-  }),
+  fields: () =>
+    type({
+      name: createNameType('Enter an item'),
+      useCount: 'number.integer >= 0 = 0',
+      /** The user's correction of the built-in word list. */
+      aisleId: aisleIdType.default(null),
+    }),
 });
 
 export const shoppingEntities = [shoppingListEntity, aislePositionEntity, shoppingItemEntity, productEntity];

@@ -31,7 +31,7 @@ const UNITS_BY_SPELLING = new Map(UNITS.flatMap((unit) => unit.map((spelling) =>
 
 /** Regular expression sources, without capturing groups. */
 export const UNIT_PATTERN = `(?:${[...UNITS_BY_SPELLING.keys()].join('|')})`;
-export const NUMBER_PATTERN = String.raw`(?:(?:\d+ )?\d+/[1-9]\d*|(?:\d+ ?)?[¼½¾⅓⅔⅛]|\d+(?:[.,]\d+)?)`;
+export const NUMBER_PATTERN = /(?:(?:\d+ )?\d+\/[1-9]\d*|(?:\d+ ?)?[¼½¾⅓⅔⅛]|\d+(?:[.,]\d+)?)/.source;
 
 const NUMERIC_TERM = new RegExp(String.raw`^(${NUMBER_PATTERN}) ?(\D*?)\.?$`);
 

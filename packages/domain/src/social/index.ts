@@ -29,13 +29,14 @@ export type Profile = typeof profileType.infer;
 export const friendshipEntity = defineEntity({
   name: 'friendship',
   serverManaged: true,
-  fields: type({
-    // A declined request stays "outgoing" for its sender, because a decline is silent.
-    status: "'outgoing' | 'incoming' | 'accepted'",
-    displayName: 'string <= 200',
-    handle: handleType,
-    createdAt: timestampType,
-  }),
+  fields: () =>
+    type({
+      // A declined request stays "outgoing" for its sender, because a decline is silent.
+      status: "'outgoing' | 'incoming' | 'accepted'",
+      displayName: 'string <= 200',
+      handle: handleType,
+      createdAt: timestampType,
+    }),
   indexes: { status: ({ status }) => status },
 });
 

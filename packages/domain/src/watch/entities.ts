@@ -24,31 +24,32 @@ export const episodeType = type({
 export const watchListEntity = defineEntity({
   name: 'watchList',
   shareable: true,
-  fields: type({ name: createNameType('Enter a name') }),
+  fields: () => type({ name: createNameType('Enter a name') }),
 });
 
 /** Its id is its `externalId`. It copies the catalogue's facts, so that it is complete offline. */
 export const watchItemEntity = defineEntity({
   name: 'watchItem',
   parent: watchListEntity,
-  fields: type({
-    externalId: externalIdType,
-    title: createNameType('Enter a title'),
-    year: yearTextType.default(''),
-    type: titleKindType,
-    posterUrl: posterUrlType.or('null').default(null),
-    runtime: createTextType(20).or('null').default(null),
-    rating: createTextType(20).or('null').default(null),
-    ratingSource: createTextType(100).or('null').default(null),
-    voteCount: 'number.integer >= 0 | null = null',
-    watched: 'boolean = false',
-    /** Written together with `watched`. Null for a watched title means that the date is unknown. */
-    watchedOn: dateType.or('null').default(null),
-    /** The episode of a series that was watched last. */
-    lastEpisode: episodeType.or('null').default(null),
-    note: noteType.default(''),
-    order: orderType,
-  }),
+  fields: () =>
+    type({
+      externalId: externalIdType,
+      title: createNameType('Enter a title'),
+      year: yearTextType.default(''),
+      type: titleKindType,
+      posterUrl: posterUrlType.or('null').default(null),
+      runtime: createTextType(20).or('null').default(null),
+      rating: createTextType(20).or('null').default(null),
+      ratingSource: createTextType(100).or('null').default(null),
+      voteCount: 'number.integer >= 0 | null = null',
+      watched: 'boolean = false',
+      /** Written together with `watched`. Null for a watched title means that the date is unknown. */
+      watchedOn: dateType.or('null').default(null),
+      /** The episode of a series that was watched last. */
+      lastEpisode: episodeType.or('null').default(null),
+      note: noteType.default(''),
+      order: orderType,
+    }),
   indexes: { watchedOn: ({ watched, watchedOn }) => (watched ? watchedOn : null) },
 });
 
@@ -56,7 +57,8 @@ export const watchItemEntity = defineEntity({
 export const watchRatingEntity = defineEntity({
   name: 'watchRating',
   parent: watchItemEntity,
-  fields: type({ stars: type.enumerated(0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5, null).as<number | null>() }),
+  fields: () =>
+    type({ stars: type.enumerated(0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5, null).as<number | null>() }),
 });
 
 export const watchEntities = [watchListEntity, watchItemEntity, watchRatingEntity];

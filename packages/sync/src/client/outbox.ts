@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { generateId } from '../ids.ts';
 import { MAX_TRANSACTION_LENGTH, MAX_TRANSACTIONS_PER_REQUEST } from '../limits.ts';
+import { memoizeOnce } from '../memoize.ts';
 import { operationType, transactionHeaderType, type Transaction } from '../protocol.ts';
 import type { DeviceStorage, StorageWrites } from './device-storage.ts';
 import { salvageValues } from './stored-values.ts';
@@ -16,8 +17,8 @@ export interface DraftTransaction extends Omit<Transaction, 'number'> {
 }
 
 const stateType = type({ id: 'string', lastNumber: 'number' });
-const queuedType = transactionHeaderType.merge({ operations: operationType.array() });
-const deferredType = queuedType.omit('number').merge({ deferringTabId: 'string' });
+const getQueuedType = memoizeOnce(() => transactionHeaderType.merge({ operations: operationType.array() }));
+const getDeferredType = memoizeOnce(() => getQueuedType().omit('number').merge({ deferringTabId: 'string' }));
 
 function createState(): typeof stateType.infer {
   return { id: generateId(), lastNumber: 0 };
@@ -55,8 +56,10 @@ export class Outbox {
   /** Skips damaged entries, which the caller notices by `entryCount`. Returns false if the state is lost. */
   async reloadEntries(storage: DeviceStorage): Promise<boolean> {
     const [state] = await salvageValues(storage, STATE_KEY, stateType.allows);
-    const queue = await salvageValues(storage, QUEUED_PREFIX, queuedType.allows);
-    const deferred = await salvageValues(storage, DEFERRED_PREFIX, deferredType.allows);
+    const queue = await salvageValues(storage, QUEUED_PREFIX, (value) => getQueuedType().allows(value));
+    const deferred = await salvageValues(storage, DEFERRED_PREFIX, (value) =>
+      getDeferredType().allows(value),
+    );
     this.state = state ?? { ...createState(), lastNumber: queue.at(-1)?.number ?? 0 };
     this.queue = queue;
     this.deferredById = new Map(deferred.map((draft) => [draft.id, draft]));

@@ -1,4 +1,5 @@
 import type { AppServices } from '../app-services';
+import { runAfterStartUp } from '../start-up';
 import { createHttpAccounts } from './http-accounts';
 import { createHttpInvites } from './http-invites';
 import { createHttpTitleCatalog } from './http-title-catalog';
@@ -8,6 +9,7 @@ import { createSentryMonitoring } from './sentry-monitoring';
 import { observeServerConfig } from './server-config';
 import { getServerUrl } from './server-url';
 import { SessionManager } from './session-manager';
+import { prepareValidation } from './synced-store';
 import { createSystemClock } from './system-clock';
 
 export function createRealServices(): AppServices {
@@ -17,6 +19,7 @@ export function createRealServices(): AppServices {
   const serverConfig = observeServerConfig(serverUrl);
   const clock = createSystemClock();
   enableOfflineStart();
+  runAfterStartUp(prepareValidation);
 
   return {
     accounts: createHttpAccounts(serverUrl, sessions, serverConfig),

@@ -1,16 +1,13 @@
-import { accountType, signedInDeviceType, type ServerConfig } from '@all-one/domain/account';
-import { profileType } from '@all-one/domain/social';
+import { accountType, type ServerConfig } from '@all-one/domain/account';
 import type { Observable } from '@all-one/sync';
-import { type, type Type } from 'arktype';
+import type { Type } from 'arktype';
 import { ApiError, type Accounts } from '../accounts';
 import { createAuthenticatedSender, type ApiRequest } from './api-client';
 import { createSignInMethods } from './http-sign-in';
+import { deviceListType, profileSearchType } from './response-types';
 import { startRevocationQueue } from './revocation-queue';
 import { runOnEveryConnection } from './run-on-every-connection';
 import type { SessionManager } from './session-manager';
-
-const profileSearchType = type({ profile: profileType.or('null') });
-const deviceListType = type({ devices: signedInDeviceType.array() });
 
 export function createHttpAccounts(
   serverUrl: string,

@@ -1,17 +1,14 @@
-import { buildInviteUrl, invitePreviewType, inviteTokenType, openInviteType } from '@all-one/domain/invites';
-import { type } from 'arktype';
+import { buildInviteUrl, invitePreviewType } from '@all-one/domain/invites';
 import type { Invites } from '../invites';
 import { createAuthenticatedSender } from './api-client';
+import { createdInviteType, inviteListType } from './response-types';
 import { getWebAppUrl } from './web-app-url';
-
-const listResponseType = type({ invites: openInviteType.array() });
-const creationResponseType = type({ id: 'string', token: inviteTokenType });
 
 export function createHttpInvites(serverUrl: string, getSessionToken: () => string): Invites {
   const sendAsUser = createAuthenticatedSender(serverUrl, getSessionToken);
   return {
     async listInvites() {
-      return (await sendAsUser({ method: 'GET', path: '/api/invites', responseType: listResponseType }))
+      return (await sendAsUser({ method: 'GET', path: '/api/invites', responseType: inviteListType }))
         .invites;
     },
     async createInvite(spaceId) {
@@ -19,7 +16,7 @@ export function createHttpInvites(serverUrl: string, getSessionToken: () => stri
         method: 'POST',
         path: '/api/invites',
         body: { spaceId },
-        responseType: creationResponseType,
+        responseType: createdInviteType,
       });
       return { id, url: buildInviteUrl(getWebAppUrl(), token) };
     },

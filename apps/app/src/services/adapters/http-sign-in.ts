@@ -1,5 +1,4 @@
 import { accountType, type SocialProvider } from '@all-one/domain/account';
-import { type } from 'arktype';
 import { ApiError, type Accounts } from '../accounts';
 import { storeTransientValue, takeTransientValue } from '../transient-storage';
 import { sendApiRequest } from './api-client';
@@ -10,12 +9,10 @@ import {
   openProviderPage,
   type NativePrompt,
 } from './provider-prompts';
+import { nonceResponseType, redirectResponseType } from './response-types';
 import type { SessionManager } from './session-manager';
 
 const VERIFIER_KEY = 'handoff-verifier';
-
-const nonceResponseType = type({ nonce: 'string' });
-const redirectResponseType = type({ url: /^https?:/, verifier: 'string' });
 
 type SignInMethods = Pick<
   Accounts,

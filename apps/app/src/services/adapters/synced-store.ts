@@ -1,4 +1,5 @@
 import { schema } from '@all-one/domain/schema';
+import { operationType } from '@all-one/sync';
 import { createNetworkTransport, SyncClient } from '@all-one/sync/client';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
@@ -19,6 +20,12 @@ export async function openSyncedStore(
     getTime: Date.now,
     transport: createNetworkTransport(serverUrl, getToken),
   });
+}
+
+/** Builds the types that every write needs, so that the first tap does not wait for them. */
+export function prepareValidation(): void {
+  void schema.entities;
+  operationType.allows({});
 }
 
 /** Reports the moments at which an open connection may be dead, or a failed one may work. */
