@@ -1,6 +1,6 @@
 import { transactionEntity } from '@all-one/domain/money';
 import { expect, setOffline, setServerReachable, test } from './support/fixtures.ts';
-import { getField, getRow, getVisibleText, openTab, tapButton } from './support/interactions.ts';
+import { getButton, getField, getRow, getVisibleText, openTab, tapButton } from './support/interactions.ts';
 
 test('screens and pickers that were never visited open offline', async ({ page }) => {
   await page.goto('/');
@@ -57,4 +57,12 @@ test("every module's empty list shows a prompt and an add button", async ({ page
     await expect(emptyState, path).toContainText(/\w+ \w+.*\./);
     await expect(emptyState.getByRole('button').first(), path).toBeVisible();
   }
+});
+
+test('icons are drawn, each with its own shape', async ({ page }) => {
+  await page.goto('/');
+  const captureButton = (name) => getButton(page, name).screenshot();
+  await expect
+    .poll(async () => (await captureButton('Your week')).equals(await captureButton('Search everything')))
+    .toBe(false);
 });

@@ -3,10 +3,14 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
 import type { ColorName } from '@all-one/domain/common';
+import { getLoadedFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from './theme/theme';
 import { radius } from './theme/tokens';
+
+// The icon library loads its font only if Expo's font loader is registered, which its first use does.
+getLoadedFonts();
 
 export type IconName = MaterialDesignIconsIconName;
 
