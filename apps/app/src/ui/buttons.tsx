@@ -6,9 +6,6 @@ import { Icon, type IconName } from './icon';
 import { usePalette } from './theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
 
-/** Paper keeps a label on one line, so a larger one would be truncated. */
-const MAX_LABEL_FONT_SCALE = 1.5;
-
 /** Something the user can do, as a button or a menu entry shows it. */
 export interface Action {
   readonly label: string;
@@ -31,13 +28,17 @@ export function Button({
   ...props
 }: Action & Omit<ComponentProps<typeof PaperButton>, 'children'>): ReactNode {
   const palette = usePalette();
-  const maxFontScale = use(MaxFontScaleContext) ?? MAX_LABEL_FONT_SCALE;
+  const maxFontScale = use(MaxFontScaleContext);
+  // Paper would size the icon like the label's text, where it is too small.
+  const renderIcon = icon
+    ? ({ color }: { color: string }): ReactNode => <Icon name={icon} size={20} color={color} />
+    : undefined;
   const destructiveColors =
     mode === 'contained' ? { buttonColor: palette.error } : { textColor: palette.error };
   return (
     <PaperButton
       mode={mode}
-      icon={loading ? renderSpinner : (icon as string | undefined)}
+      icon={loading ? renderSpinner : renderIcon}
       style={[styles.button, style]}
       contentStyle={styles.buttonContent}
       labelStyle={styles.buttonLabel}

@@ -3,8 +3,11 @@ import { Dimensions } from 'react-native';
 
 const LARGE_FONT_SCALE = 1.4;
 
-/** The `maxFontSizeMultiplier` of the controls in a bar that cannot wrap, such as a screen's header. */
-export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+/** Buttons, segments and fields keep their text on one line, where larger text would be cut off. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
+
+/** Lowers the `maxFontSizeMultiplier` of the controls in a bar that cannot wrap, such as a screen's header. */
+export const MaxFontScaleContext = createContext(MAX_CONTROL_FONT_SCALE);
 
 function subscribeToDimensions(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', listener);

@@ -1,6 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton, type Action } from './buttons';
+import { MAX_CONTROL_FONT_SCALE } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { HStack } from './layout';
 import { usePalette } from './theme/theme';
@@ -31,6 +32,7 @@ function InputBar({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.mutedText}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         cursorColor={palette.accent}
         style={[styles.input, props.multiline && styles.multilineInput, { color: palette.text }]}
         onFocus={(event) => {

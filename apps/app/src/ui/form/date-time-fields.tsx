@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../services';
+import { useIsLargeText } from '../font-scale';
 import { useFormatter } from '../formatter-context';
 import type { IconName } from '../icon';
+import { spacing } from '../theme/tokens';
 import { DateTimePicker, type PickerProps } from './date-time/picker';
 import { PickerButton } from './picker-button';
 import { useField, type FieldProps } from './use-validated-form';
@@ -83,3 +86,27 @@ export function TimeField<Values>(props: DateTimeFieldProps<Values>): ReactNode 
     <PickerField {...props} mode="time" icon="clock-outline" defaultValue="09:00" formatValue={formatTime} />
   );
 }
+
+/** A date field beside its time field, or above it when the text is large. */
+export function DateTimeRow({
+  dateField,
+  timeField,
+}: {
+  dateField: ReactNode;
+  timeField: ReactNode;
+}): ReactNode {
+  const isSideBySide = !useIsLargeText();
+  return (
+    <View style={[styles.fields, isSideBySide && styles.row]}>
+      <View style={isSideBySide && styles.date}>{dateField}</View>
+      {timeField && <View style={isSideBySide && styles.time}>{timeField}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  date: { flex: 4 },
+  time: { flex: 3 },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { IconButton } from '../buttons';
+import { MAX_CONTROL_FONT_SCALE } from '../font-scale';
 import { Icon, type IconName } from '../icon';
 import { HStack, VStack } from '../layout';
 import { Text } from '../text';
@@ -48,10 +49,18 @@ export function PickerButton({
         >
           <HStack gap="sm">
             <VStack fill>
-              <Text variant="bodySmall" tone={error ? 'error' : 'mutedText'}>
+              <Text
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                variant="bodySmall"
+                tone={error ? 'error' : 'mutedText'}
+              >
                 {label}
               </Text>
-              <Text variant="bodyLarge" tone={valueText === null ? 'mutedText' : 'text'}>
+              <Text
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                variant="bodyLarge"
+                tone={valueText === null ? 'mutedText' : 'text'}
+              >
                 {valueText ?? 'None'}
               </Text>
             </VStack>

@@ -5,13 +5,12 @@ import {
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { useIsLargeText } from '../font-scale';
+import { MAX_CONTROL_FONT_SCALE, useIsLargeText } from '../font-scale';
 import { HStack } from '../layout';
 import { Text, type TextTone } from '../text';
 import { usePalette } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 
-const MAX_FONT_SCALE = 1.5;
 const BORDER_WIDTH = 2;
 const TEXT_INSET = spacing.lg - BORDER_WIDTH;
 
@@ -73,8 +72,8 @@ export function TextInput({
             variant="bodySmall"
             tone={stateTone ?? 'mutedText'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.label}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={[styles.label, { backgroundColor: palette.panel }]}
           >
             {label}
           </Text>
@@ -85,7 +84,7 @@ export function TextInput({
           placeholder={showsLabel ? undefined : label}
           placeholderTextColor={palette.mutedText}
           cursorColor={palette.accent}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -101,7 +100,7 @@ export function TextInput({
           <Text
             variant="bodyLarge"
             tone="mutedText"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.suffix}
           >
             {suffix}
@@ -116,7 +115,16 @@ export function TextInput({
 
 const styles = StyleSheet.create({
   field: { borderRadius: radius.md, borderWidth: BORDER_WIDTH },
-  label: { position: 'absolute', top: 6, left: TEXT_INSET, right: TEXT_INSET, pointerEvents: 'none' },
+  // It covers the lines of a long note that have scrolled under it.
+  label: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    paddingTop: 6,
+    left: TEXT_INSET,
+    right: TEXT_INSET,
+    pointerEvents: 'none',
+  },
   input: {
     flex: 1,
     minWidth: 0,

@@ -9,12 +9,11 @@ import {
 } from '@all-one/domain/calendar';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../../../services';
 import {
   BooleanField,
   DateField,
-  spacing,
+  DateTimeRow,
   Text,
   TimeField,
   useFieldValue,
@@ -27,15 +26,6 @@ import { formatZoneName } from './format-zone-name';
 /** The pickers always hold a value, so only a draft's texts can be invalid. */
 export function getDraft(form: Form<EventDraft>): EventDraft {
   return form.getValues() as EventDraft;
-}
-
-function DateTimeRow({ dateField, timeField }: { dateField: ReactNode; timeField: ReactNode }): ReactNode {
-  return (
-    <View style={styles.row}>
-      <View style={styles.date}>{dateField}</View>
-      {timeField && <View style={styles.time}>{timeField}</View>}
-    </View>
-  );
 }
 
 /** Says when an event in another zone starts on the viewer's clock. */
@@ -106,9 +96,3 @@ export function TimingFields({ form }: { form: Form<EventDraft> }): ReactNode {
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  date: { flex: 6 },
-  time: { flex: 5 },
-});

@@ -120,7 +120,11 @@ export const SetRow = memo(function SetRow({
           marker={
             <SetMarker set={set} setNumber={setNumber} label={label} onPress={() => onOpenOptions(set.id)} />
           }
-          previous={<Text tone="mutedText">{(previousSet && formatSet(previousSet)) || '–'}</Text>}
+          previous={
+            <Text tone="mutedText" maxFontSizeMultiplier={1.4}>
+              {(previousSet && formatSet(previousSet)) || '–'}
+            </Text>
+          }
           renderFigure={renderFigure}
           checkbox={
             <Checkbox

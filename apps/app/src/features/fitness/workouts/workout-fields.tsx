@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import {
   DateField,
+  DateTimeRow,
   FieldGroup,
   HStack,
   Icon,
@@ -19,7 +20,6 @@ import {
   useField,
   useFormatter,
   usePalette,
-  VStack,
   type FieldProps,
   type Form,
   type TextFieldProps,
@@ -99,14 +99,10 @@ export function TimingFields<Values extends Pick<WorkoutDetails, 'date' | 'time'
 }): ReactNode {
   return (
     <>
-      <HStack gap="sm" style={styles.start}>
-        <VStack style={styles.date}>
-          <DateField form={form} name="date" label="Date" />
-        </VStack>
-        <VStack fill>
-          <TimeField form={form} name="time" label="Start" />
-        </VStack>
-      </HStack>
+      <DateTimeRow
+        dateField={<DateField form={form} name="date" label="Date" />}
+        timeField={<TimeField form={form} name="time" label="Start" />}
+      />
       <DurationField form={form} name="durationSec" label="Duration" />
     </>
   );
@@ -114,6 +110,4 @@ export function TimingFields<Values extends Pick<WorkoutDetails, 'date' | 'time'
 
 const styles = StyleSheet.create({
   star: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  start: { alignItems: 'flex-start' },
-  date: { flex: 1.3 },
 });
