@@ -81,7 +81,10 @@ function BillList({ budget }: { budget: Budget }): ReactNode {
     <ItemList
       items={items}
       renderItem={(item) => <BillRow item={item} category={getCategoryLabel(item.latestTerms, categories)} />}
-      empty={{ icon: 'autorenew', message: 'Add rent, subscriptions and pay just once.' }}
+      empty={{
+        icon: 'autorenew',
+        message: 'Enter rent, a subscription or your salary once, and it repeats.',
+      }}
       addAction={{ label: 'Add bill or income', onPress: () => router.navigate('/money/new-bill') }}
     />
   );

@@ -8,11 +8,13 @@ import {
   type Budget,
   type TrendPoint,
 } from '@all-one/domain/money';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useToday } from '../../services';
 import {
   ChipGroup,
+  EmptyState,
   HStack,
   Screen,
   ScrollBody,
@@ -66,6 +68,19 @@ function BudgetTrend({ budget }: { budget: Budget }): ReactNode {
     to: getBudgetMonthRange(budget, lastMonth).to,
   });
   if (!ledger) return null;
+  if (ledger.entries.length === 0) {
+    return (
+      <EmptyState
+        icon="chart-box-outline"
+        message="Record some spending, and each month gets a bar here."
+        action={{
+          label: 'Add transaction',
+          icon: 'plus',
+          onPress: () => router.navigate('/money/new-transaction'),
+        }}
+      />
+    );
+  }
 
   const points = computeTrend(budget, { ...ledger, transactions: ledger.entries }, lastMonth, categoryId);
   const options = sortByOrder(ledger.categories).map(({ id, name, icon, color }) => ({

@@ -1,6 +1,7 @@
 import { lastImportEntity, type ImportModule } from '@all-one/domain/imports';
 import { selectAll } from '@all-one/sync';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../services';
 import {
   AccentProvider,
@@ -11,6 +12,7 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
+  spacing,
   SummaryPanel,
   Text,
   VStack,
@@ -84,12 +86,12 @@ export function ImportScreen(): ReactNode {
         {(Object.keys(IMPORT_KINDS) as ImportModule[]).map((module) => (
           <ImportKindRow key={module} module={module} />
         ))}
-        <ListRow
-          tone="mutedText"
-          title="You see a preview first"
-          subtitle="Files are read on this device. They can be up to 20 MB, or 500 MB for a backup."
-        />
+        <View style={styles.notice}>
+          <Notice message="You see a preview first. Files are read on this device. They can be up to 20 MB, or 500 MB for a backup." />
+        </View>
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { padding: spacing.lg } });
