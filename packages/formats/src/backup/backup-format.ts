@@ -27,10 +27,12 @@ function isBackedUp(entity: Entity): boolean {
   return !entity.serverManaged && (entity.parent ?? entity) !== lastImportEntity;
 }
 
-/** Parents first. */
+/** Parents first. The roots of spaces lead, since confirming one replays all of a restore that is still queued. */
 export const BACKUP_ENTITIES = schema.entities
   .filter(isBackedUp)
-  .sort((left, right) => getDepth(left) - getDepth(right));
+  .sort(
+    (left, right) => Number(right.shareable) - Number(left.shareable) || getDepth(left) - getDepth(right),
+  );
 
 /** Compound ids join user ids, space ids and record ids with these separators. The result keeps them. */
 export function splitCompoundId(id: string): string[] {

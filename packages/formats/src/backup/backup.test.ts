@@ -66,3 +66,14 @@ test.each([0, 2])('a backup reformatted with an indent of %i restores', async (i
 
   expect(listTransactionLines(target)).toEqual(['2027-01-05 -280 GBP Café']);
 });
+
+test('a workout is restored as one item with its exercises and sets', async () => {
+  const [source, target] = [await createTransferAccount(), await createTransferAccount()];
+  await source.importFile('Date,Exercise,Weight (kg),Reps\n2027-01-05,Squat,80,5');
+  const { text } = await exportBackup(source.environment);
+
+  const { changes } = await target.planFile(text);
+
+  const entityNames = changes.map(({ operations }) => operations.map(({ entity }) => entity));
+  expect(entityNames).toContainEqual(['workout', 'workoutExercise', 'workoutSet']);
+});

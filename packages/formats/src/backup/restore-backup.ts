@@ -1,4 +1,5 @@
 import { createInitialRecords } from '@all-one/domain/account';
+import { schema } from '@all-one/domain/schema';
 import {
   authorizeOperation,
   editRecord,
@@ -8,6 +9,7 @@ import {
   type CreateOperation,
   type Entity,
   type Fields,
+  type Operation,
 } from '@all-one/sync';
 import { dequal } from 'dequal/lite';
 import { ImportError } from '../import-error.ts';
@@ -112,6 +114,24 @@ function planRemoval(plan: PlanBuilder, stored: CreateOperation): void {
   });
 }
 
+type RecordAdder = (entity: Entity, creation: CreateOperation, parentKey: string | null) => void;
+
+/**
+ * A new record below the root of its space is one item with its descendants, such as a workout with its sets.
+ * Queued transactions then do not depend on each other, so confirming one does not replay the rest.
+ */
+function createRecordAdder(plan: PlanBuilder): RecordAdder {
+  const itemOperationsByKey = new Map<string | null, Operation[]>();
+  return (entity, creation, parentKey) => {
+    const parentOperations = itemOperationsByKey.get(parentKey);
+    const operations = parentOperations ?? [creation];
+    if (parentOperations) plan.addDescendant(parentOperations, creation);
+    else plan.addItem(summarizeRecord(creation), operations);
+    if (!entity.shareable && schema.listChildEntities(entity.name).length > 0)
+      itemOperationsByKey.set(serializeKey(creation), operations);
+  };
+}
+
 async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Promise<void> {
   const { userId } = plan.environment.context;
   const storedByKey = await readAccount(plan);
@@ -119,6 +139,7 @@ async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Pro
   if (replaceableKeys.size === 0)
     plan.notices.push('This account is already in use, so only what it lacks is added.');
   const restoredKeys = new Set<string>();
+  const addRecord = createRecordAdder(plan);
 
   function planRecord(entity: Entity, record: unknown): void {
     const ownRecord = replaceUserId(record, ownerId, userId);
@@ -133,9 +154,9 @@ async function planRestore(plan: PlanBuilder, { ownerId, records }: Backup): Pro
 
     const key = serializeKey(creation);
     const stored = storedByKey.get(key);
-    const summary = summarizeRecord(creation);
-    if (!stored) plan.addItem(summary, [creation]);
-    else if (!replaceableKeys.has(key) || dequal(stored.fields, creation.fields)) plan.addExisting(summary);
+    if (!stored) addRecord(entity, creation, parentKey);
+    else if (!replaceableKeys.has(key) || dequal(stored.fields, creation.fields))
+      plan.addExisting(summarizeRecord(creation));
     else planReplacement(plan, entity, stored, creation);
     restoredKeys.add(key);
   }

@@ -90,6 +90,12 @@ export class PlanBuilder implements ImportPlan {
     this.addChange({ kind: 'add', summary, operations, undoOperations: [undoCreation(operations[0]!)] });
   }
 
+  /** `itemOperations` is the array that `addItem` was given. */
+  addDescendant(itemOperations: Operation[], creation: Operation): void {
+    validateOperation(creation);
+    itemOperations.push(creation);
+  }
+
   /** Maps `items`. One that `read` refuses becomes a problem and is omitted, as is an undefined result. */
   readItems<Item, Result>(
     items: Iterable<Item>,
