@@ -7,7 +7,7 @@ import {
   eventExceptionEntity,
   getDefaultCalendarSpaceId,
 } from '@all-one/domain/calendar';
-import { addDays } from '@all-one/domain/common';
+import { addDays, pickFields } from '@all-one/domain/common';
 import {
   buildBlocks,
   exerciseEntity,
@@ -21,7 +21,6 @@ import { findNextOccurrence, PRESET_RULES } from '@all-one/domain/recurrence';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createTransferAccount, NOW } from '../../../test/support/transfer.ts';
-import { pickFields } from './import/record-fields.ts';
 import { exportCalendar, exportTransactions, exportWorkouts } from './index.ts';
 
 const dateArbitrary = fc.nat(1000).map((dayCount) => addDays('2024-01-31', dayCount));

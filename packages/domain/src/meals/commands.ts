@@ -7,7 +7,7 @@ import {
   type Operation,
   type RecordRef,
 } from '@all-one/sync';
-import { addDays, normalizeText, setLastUsed } from '../common/index.ts';
+import { addDays, normalizeText, pickFields, setLastUsed } from '../common/index.ts';
 import {
   mealEntryEntity,
   mealPlanEntity,
@@ -55,8 +55,7 @@ export function copyMeal(
   changes: Partial<MealEntryFields>,
   plan: RecordRef = { spaceId: entry.spaceId, id: entry.parentId! },
 ): Operation {
-  const { date, slot, eaterIds } = entry;
-  const fields = { ...pickMealDetails(entry), date, slot, eaterIds, ...changes };
+  const fields = { ...pickFields(mealEntryEntity, entry), ...changes };
   return createRecord(context, mealEntryEntity, fields, { parent: plan });
 }
 

@@ -8,7 +8,7 @@ import {
   type Operation,
   type RecordRef,
 } from '@all-one/sync';
-import { setLastUsed } from '../common/index.ts';
+import { pickFields, setLastUsed } from '../common/index.ts';
 import {
   shoppingItemEntity,
   shoppingListEntity,
@@ -115,8 +115,7 @@ export function updateShoppingItem(
 }
 
 export function moveItemToList(context: CommandContext, item: ShoppingItem, list: RecordRef): Operation[] {
-  const { name, quantity, checked, note, aisleId, sources } = item;
-  const fields = { name, quantity, checked, note, aisleId, sources };
+  const fields = pickFields(shoppingItemEntity, item);
   return [
     createRecord(context, shoppingItemEntity, fields, { parent: list }),
     deleteRecord(shoppingItemEntity, item, { purge: true }),

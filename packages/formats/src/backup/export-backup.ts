@@ -1,6 +1,6 @@
+import { pickFields } from '@all-one/domain/common';
 import { buildExportFile, type ExportFile } from '../export-file.ts';
 import type { TransferEnvironment } from '../import/import-plan.ts';
-import { pickFields } from '../import/record-fields.ts';
 import { mapInSlices, yieldIfDue } from '../time-slices.ts';
 import { BACKUP_ENTITIES, BACKUP_FORMAT, BACKUP_VERSION, readOwnedRows } from './backup-format.ts';
 

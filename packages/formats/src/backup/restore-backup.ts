@@ -1,4 +1,5 @@
 import { createInitialRecords } from '@all-one/domain/account';
+import { pickFields } from '@all-one/domain/common';
 import { schema } from '@all-one/domain/schema';
 import {
   authorizeOperation,
@@ -15,7 +16,7 @@ import { dequal } from 'dequal/lite';
 import { ImportError } from '../import-error.ts';
 import type { ItemSummary } from '../import/import-plan.ts';
 import { undoCreation, type ImportSource, type PlanBuilder } from '../import/plan-builder.ts';
-import { pickFields, validateFields } from '../import/record-fields.ts';
+import { validateFields } from '../import/record-fields.ts';
 import { forEachInSlices } from '../time-slices.ts';
 import {
   BACKUP_ENTITIES,

@@ -10,7 +10,7 @@ import {
   type Series,
   type StoredSeries,
 } from '@all-one/domain/calendar';
-import { MAX_NAME_LENGTH } from '@all-one/domain/common';
+import { MAX_NAME_LENGTH, pickFields } from '@all-one/domain/common';
 import {
   compareStrings,
   createRecord,
@@ -26,7 +26,7 @@ import { hashValues } from '../import/derived-ids.ts';
 import { chooseDestination } from '../import/destination.ts';
 import type { ItemSummary } from '../import/import-plan.ts';
 import type { ImportSource, PlanBuilder } from '../import/plan-builder.ts';
-import { pickFields, validateFields } from '../import/record-fields.ts';
+import { validateFields } from '../import/record-fields.ts';
 import { truncateText } from '../text/words.ts';
 import { indexInSlices } from '../time-slices.ts';
 import { parseIcs, reportAsDamaged, type IcsFile } from './parse-ics.ts';
