@@ -2,7 +2,7 @@ import { eventEntity } from '@all-one/domain/calendar';
 import { workoutSetEntity } from '@all-one/domain/fitness';
 import { mealEntryEntity } from '@all-one/domain/meals';
 import { transactionEntity } from '@all-one/domain/money';
-import { planItemEntity } from '@all-one/domain/plan';
+import { addPlanItem, planItemEntity } from '@all-one/domain/plan';
 import { shoppingItemEntity } from '@all-one/domain/shopping';
 import { watchItemEntity } from '@all-one/domain/watch';
 import { screen } from '@testing-library/react-native';
@@ -64,6 +64,13 @@ test('Calendar shows a later occurrence of a repeating event', async () => {
   await pressControl('radio', 'Weekly');
   await pressButton('Save');
   expect(screen.getByRole('button', { name: /January 20, 1 event/ })).toBeOnTheScreen();
+});
+
+test('Calendar announces a deadline apart from events', async () => {
+  const values = { type: 'task', title: 'Pay rent', date: '2027-01-20', time: null, rule: null };
+  await phone.store.transact([addPlanItem(phone.context, values, TODAY)]);
+  await phone.openUrl('/calendar');
+  expect(screen.getByRole('button', { name: /January 20, 0 events, 1 other item/ })).toBeOnTheScreen();
 });
 
 test('Fitness starts a workout and logs a set', async () => {

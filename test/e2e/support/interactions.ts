@@ -74,9 +74,9 @@ export async function swipeRow(locator) {
 }
 
 export async function dragHandleTo(handle, target) {
-  const from = await getCenter(handle);
   // The sortable list measures its rows and tracks a drag in animation frames, which a busy machine delays.
   await waitForFrames(handle.page(), 20);
+  const from = await getCenter(handle);
   await dragTouch(
     handle.page(),
     from,

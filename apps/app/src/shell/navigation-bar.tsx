@@ -2,9 +2,8 @@ import { MODULE_NAMES, type ModuleName } from '@all-one/domain/modules';
 import { router, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useVisibleModules } from '../services';
-import { AccentProvider, Icon, radius, spacing, Text, usePalette, type IconName } from '../ui';
+import { AccentProvider, Icon, radius, spacing, Text, Touchable, usePalette, type IconName } from '../ui';
 import { getModuleName } from './route-accent';
 
 interface Tab {
@@ -68,8 +67,8 @@ function TabButton({
 }): ReactNode {
   const palette = usePalette();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="tab"
       aria-selected={isSelected}
       onPress={() => openTab(tab.href)}
@@ -97,7 +96,7 @@ function TabButton({
           {tab.label}
         </Text>
       </>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

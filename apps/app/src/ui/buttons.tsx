@@ -1,10 +1,15 @@
-import { use, type ComponentProps, type ReactNode } from 'react';
+import { memo, use, type ComponentProps, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import { Button as PaperButton } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { MaxFontScaleContext } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { usePalette } from './theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
+import { Touchable } from './touchable';
+
+// Paper's buttons are slow to render, and most renders of their parents change only `onPress`.
+const MemoizedButton = memo(PaperButton);
 
 /** Something the user can do, as a button or a menu entry shows it. */
 export interface Action {
@@ -25,10 +30,12 @@ export function Button({
   loading,
   mode = 'text',
   style,
+  onPress,
   ...props
 }: Action & Omit<ComponentProps<typeof PaperButton>, 'children'>): ReactNode {
   const palette = usePalette();
   const maxFontScale = use(MaxFontScaleContext);
+  const handlePress = useLatestCallback(onPress);
   // Paper would size the icon like the label's text, where it is too small.
   const renderIcon = icon
     ? ({ color }: { color: string }): ReactNode => <Icon name={icon} size={20} color={color} />
@@ -36,8 +43,9 @@ export function Button({
   const destructiveColors =
     mode === 'contained' ? { buttonColor: palette.error } : { textColor: palette.error };
   return (
-    <PaperButton
+    <MemoizedButton
       mode={mode}
+      onPress={handlePress}
       icon={loading ? renderSpinner : renderIcon}
       style={[styles.button, style]}
       contentStyle={styles.buttonContent}
@@ -47,7 +55,7 @@ export function Button({
       {...props}
     >
       {label}
-    </PaperButton>
+    </MemoizedButton>
   );
 }
 
@@ -60,18 +68,19 @@ export function IconButton({
   onPress,
 }: Action & { icon: IconName; isMuted?: boolean; disabled?: boolean }): ReactNode {
   const palette = usePalette();
+  const handlePress = useLatestCallback(onPress);
   const color = isMuted ? palette.outline : palette.text;
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={handlePress}
       style={[styles.iconButton, disabled && styles.disabled]}
     >
       <Icon name={icon} size={isMuted ? 20 : 24} color={isDestructive ? palette.error : color} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

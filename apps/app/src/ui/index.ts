@@ -37,4 +37,5 @@ export * from './text';
 export * from './theme/palette';
 export * from './theme/theme';
 export * from './theme/tokens';
+export * from './touchable';
 export * from './use-exclusive-action';

@@ -11,19 +11,28 @@ interface StackProps extends ViewProps {
 }
 
 export function VStack({ gap, fill, style, ...props }: StackProps): ReactNode {
-  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} {...props} />;
+  return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
 }
 
 /** `spread` pushes the children apart, and wraps them when large text leaves no room. */
 export function HStack({
+  gap,
+  fill,
   wrap,
   spread,
   style,
   ...props
 }: StackProps & { wrap?: boolean; spread?: boolean }): ReactNode {
   return (
-    <VStack
-      style={[styles.row, (wrap || spread) && styles.wrap, spread && styles.spread, style]}
+    <View
+      style={[
+        styles.row,
+        gap && gapStyles[gap],
+        fill && styles.fill,
+        (wrap || spread) && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
       {...props}
     />
   );
@@ -46,6 +55,9 @@ export function SectionHeader({ title, children }: { title: string; children?: R
   );
 }
 
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1, minWidth: 0 },

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './icon';
 import { HStack, VStack } from './layout';
 import { MODULE_APPEARANCES } from './modules';
@@ -9,6 +8,7 @@ import { Text } from './text';
 import type { AccentName } from './theme/palette';
 import { AccentProvider, useAccentTheme } from './theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
+import { Touchable } from './touchable';
 
 interface ModuleCardProps {
   readonly module: Exclude<AccentName, 'home'>;
@@ -35,7 +35,7 @@ export function ModuleCard({
   return (
     <AccentProvider accent={module}>
       <View role="region" aria-label={title} style={[styles.card, { backgroundColor: palette.accentPanel }]}>
-        <TouchableRipple role="button" onPress={onOpen ?? (() => router.navigate(`/${module}`))}>
+        <Touchable role="button" onPress={onOpen ?? (() => router.navigate(`/${module}`))}>
           <View style={styles.pressable}>
             <HStack gap="sm" style={styles.heading}>
               <Icon
@@ -53,7 +53,7 @@ export function ModuleCard({
             </HStack>
             {summary && <View style={styles.summary}>{summary}</View>}
           </View>
-        </TouchableRipple>
+        </Touchable>
         {children}
       </View>
     </AccentProvider>

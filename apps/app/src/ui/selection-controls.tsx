@@ -1,7 +1,7 @@
 import type { ColorName } from '@all-one/domain/common';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { MaxFontScaleContext } from './font-scale';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
@@ -9,6 +9,7 @@ import { HStack } from './layout';
 import { Text } from './text';
 import { usePalette } from './theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
+import { Touchable } from './touchable';
 
 // Paper's own chips, segments and check boxes are under 44 points and drop their checked state on the web.
 
@@ -44,6 +45,7 @@ export function Chip({
   onPress,
 }: ChipProps): ReactNode {
   const palette = usePalette();
+  const handlePress = useLatestCallback(onPress);
   const { solid, container } = color
     ? palette.named[color]
     : { solid: palette.accent, container: palette.accentContainer };
@@ -51,12 +53,12 @@ export function Chip({
     ? { backgroundColor: container, borderColor: solid }
     : { backgroundColor: palette.panel, borderColor: palette.panel };
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role={role}
       aria-label={isRemovable ? `Remove ${label}` : undefined}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={onPress}
+      onPress={handlePress}
       style={[styles.chip, colors]}
     >
       <HStack gap="sm" style={styles.chipContent}>
@@ -66,7 +68,7 @@ export function Chip({
         </Text>
         {isRemovable && <Icon name="close" size={18} />}
       </HStack>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -95,9 +97,9 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <TouchableRipple
+          <Touchable
             key={String(option.value)}
-            borderless
+            isRounded
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
@@ -111,7 +113,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             >
               {option.label}
             </Text>
-          </TouchableRipple>
+          </Touchable>
         );
       })}
     </View>
@@ -143,8 +145,8 @@ export function Checkbox({
     onChange(!isChecked);
   }
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
@@ -152,7 +154,7 @@ export function Checkbox({
       style={styles.checkbox}
     >
       <CheckIcon isChecked={isChecked} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

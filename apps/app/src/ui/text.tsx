@@ -1,5 +1,6 @@
+import { getOrInsert } from '@all-one/sync';
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { fonts, usePalette } from './theme/theme';
 
 /** Text that is large already grows less, as in the systems' own type scales, so that a figure keeps to one line. */
@@ -10,6 +11,13 @@ const MAX_FONT_SCALES: Readonly<Record<string, number>> = {
 };
 
 export type TextTone = 'text' | 'mutedText' | 'accent' | 'warning' | 'error';
+
+const colorStyles = new Map<string, TextStyle>();
+
+/** React Native for Web resolves a created style once, and an inline one in every render. */
+function getColorStyle(color: string): TextStyle {
+  return getOrInsert(colorStyles, color, () => StyleSheet.create({ text: { color } }).text);
+}
 
 /** Text in one of the theme's variants, with tabular figures and a colour from the palette. */
 export function Text({
@@ -22,7 +30,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[variantStyles[variant], styles.text, { color: palette[tone] }, style]}
+      style={[variantStyles[variant], styles.text, getColorStyle(palette[tone]), style]}
       {...props}
     />
   );

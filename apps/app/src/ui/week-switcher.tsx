@@ -1,12 +1,11 @@
 import { addDays, getWeekStart, type DateRange } from '@all-one/domain/common';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../services';
 import { useFormatter } from './formatter-context';
 import { PeriodSwitcher } from './period-switcher';
+import type { DateSelector } from './use-selected-date';
 
-/** Steps the `date` parameter of the screen's address. */
-export function WeekSwitcher({ week }: { week: DateRange }): ReactNode {
+export function WeekSwitcher({ week, onSelect }: { week: DateRange; onSelect: DateSelector }): ReactNode {
   const today = useToday();
   const { formatDate } = useFormatter();
   const year = week.to.slice(0, 4);
@@ -15,8 +14,8 @@ export function WeekSwitcher({ week }: { week: DateRange }): ReactNode {
     <PeriodSwitcher
       unit="week"
       title={today.startsWith(year) ? title : `${title} ${year}`}
-      onStep={(direction) => router.setParams({ date: addDays(week.from, 7 * direction) })}
-      onReset={week.from === getWeekStart(today) ? undefined : () => router.setParams({ date: undefined })}
+      onStep={(direction) => onSelect(addDays(week.from, 7 * direction))}
+      onReset={week.from === getWeekStart(today) ? undefined : () => onSelect(undefined)}
     />
   );
 }

@@ -12,6 +12,8 @@ export interface Bar {
 export interface BarColumn {
   readonly date: string;
   readonly itemCount: number;
+  /** Those among them that belong to other modules. */
+  readonly readOnlyCount: number;
   /** The items of this date that found no lane. */
   readonly hiddenCount: number;
 }
@@ -23,7 +25,12 @@ export function layOutBars(
   laneCount: number,
 ): { bars: Bar[]; columns: BarColumn[] } {
   const dates = listDates(range);
-  const columns = dates.map((date) => ({ date, itemCount: 0, usedLanes: new Set<number>() }));
+  const columns = dates.map((date) => ({
+    date,
+    itemCount: 0,
+    readOnlyCount: 0,
+    usedLanes: new Set<number>(),
+  }));
   const laneIndexes = Array.from({ length: laneCount }, (_, index) => index);
   const itemsInRange = items.filter((item) => overlapsRange(item, range));
   const bars: Bar[] = [];
@@ -35,7 +42,10 @@ export function layOutBars(
     const laneIndex = laneIndexes.find((index) =>
       spannedColumns.every(({ usedLanes }) => !usedLanes.has(index)),
     );
-    for (const column of spannedColumns) column.itemCount += 1;
+    for (const column of spannedColumns) {
+      column.itemCount += 1;
+      if (item.isReadOnly) column.readOnlyCount += 1;
+    }
     if (laneIndex === undefined) return;
     for (const column of spannedColumns) column.usedLanes.add(laneIndex);
     bars.push({ item, laneIndex, firstColumn, lastColumn });
@@ -49,9 +59,10 @@ export function layOutBars(
   singleDayItems.filter(({ isReadOnly }) => isReadOnly).forEach(placeItem);
   return {
     bars,
-    columns: columns.map(({ date, itemCount, usedLanes }) => ({
+    columns: columns.map(({ date, itemCount, readOnlyCount, usedLanes }) => ({
       date,
       itemCount,
+      readOnlyCount,
       hiddenCount: itemCount - usedLanes.size,
     })),
   };

@@ -9,7 +9,7 @@ import {
 } from '@all-one/domain/add-line';
 import { MAX_NAME_LENGTH } from '@all-one/domain/common';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommandContext, useServices, useToday, useVisibleModules } from '../../services';
 import {
@@ -88,21 +88,35 @@ function useLineOptions(currency: string | undefined): LineOptions | null {
   return { today, separators, parseDates, currency, currencySymbol };
 }
 
+function useVisibleKinds(): LineKind[] {
+  const visibleModules = useVisibleModules();
+  return LINE_KINDS.filter((kind) => visibleModules?.includes(kind));
+}
+
+function interpretText(
+  text: string,
+  chosenKind: LineKind | null,
+  kinds: readonly LineKind[],
+  options: LineOptions | null,
+): InterpretedLine | null {
+  if (text.trim() === '' || !options) return null;
+  const kind =
+    chosenKind ?? detectLineKinds(text, options).find((candidate) => kinds.includes(candidate)) ?? kinds[0];
+  return kind ? interpretLine(kind, text, options) : null;
+}
+
 export function AddLineScreen(): ReactNode {
   const [text, setText] = useState('');
+  // A typed letter is shown before the line is interpreted.
+  const previewedText = useDeferredValue(text);
   const [chosenKind, setChosenKind] = useState<LineKind | null>(null);
-  const visibleModules = useVisibleModules();
+  const kinds = useVisibleKinds();
   const targets = useLineTargets();
   const { closeScreen, discardSheet } = useDiscardGuard(text.trim() !== '');
   const submitLine = useSubmitLine(targets, closeScreen);
   const lineOptions = useLineOptions(targets?.budget.currency);
 
-  const kinds = LINE_KINDS.filter((kind) => visibleModules?.includes(kind));
-  const options = text.trim() === '' ? null : lineOptions;
-  const kind =
-    options &&
-    (chosenKind ?? detectLineKinds(text, options).find((candidate) => kinds.includes(candidate)) ?? kinds[0]);
-  const line = kind ? interpretLine(kind, text, options) : null;
+  const line = interpretText(previewedText, chosenKind, kinds, lineOptions);
   const kindOptions = kinds.map((value) => ({
     value,
     label: LINE_KIND_DETAILS[value].label,
@@ -124,7 +138,7 @@ export function AddLineScreen(): ReactNode {
             label="Add anything"
             value={text}
             onChangeText={changeText}
-            onAdd={() => submitLine(line)}
+            onAdd={() => submitLine(interpretText(text, chosenKind, kinds, lineOptions))}
             maxLength={MAX_NAME_LENGTH}
             autoFocus
           />

@@ -1,11 +1,11 @@
 import type { LineKind, LineTargets } from '@all-one/domain/add-line';
 import { calendarEntity } from '@all-one/domain/calendar';
-import { listKnownMeals, mealPlanEntity, savedMealEntity, selectMealHistory } from '@all-one/domain/meals';
+import { mealPlanEntity } from '@all-one/domain/meals';
 import { budgetEntity, type Budget, type Category } from '@all-one/domain/money';
 import { shoppingListEntity } from '@all-one/domain/shopping';
-import { selectAll } from '@all-one/sync';
-import { useCurrentItem, useQuery, useToday } from '../../services';
+import { useCurrentItem } from '../../services';
 import type { ShareableItem } from '../../ui';
+import { useKnownMeals } from '../../ui/meals/use-known-meals';
 import { useEntrySuggestions } from '../../ui/money/use-entry-suggestions';
 import { useShoppingTarget } from '../../ui/shopping/list-hooks';
 
@@ -23,8 +23,7 @@ export function useLineTargets(): LoadedTargets | undefined {
   const lists = useCurrentItem(shoppingListEntity);
   const shopping = useShoppingTarget(lists?.currentItem);
   const { categories, earlierNotes } = useEntrySuggestions(budget?.spaceId);
-  const savedMeals = useQuery(selectAll(savedMealEntity));
-  const mealHistory = useQuery(selectMealHistory(useToday()));
+  const knownMeals = useKnownMeals();
   if (!budget || !calendars || !mealPlans || !lists || !shopping) return undefined;
 
   const calendar = calendars.currentItem;
@@ -36,7 +35,7 @@ export function useLineTargets(): LoadedTargets | undefined {
     calendar,
     mealPlan,
     shopping,
-    knownMeals: listKnownMeals(savedMeals ?? [], mealHistory ?? []),
+    knownMeals,
     destinations: { money: budget, calendar, meals: mealPlan, shopping: lists.currentItem },
   };
 }

@@ -31,7 +31,8 @@ import {
   type Option,
 } from '../../ui';
 import { PlanCalendarSwitch } from '../../ui/plan/plan-calendar-switch';
-import { createEvent, showDate, ViewActionsProvider } from './view-actions-provider';
+import { useSelectedDate, type DateSelector } from '../../ui/use-selected-date';
+import { createEvent, ViewActionsProvider } from './view-actions-provider';
 import { AgendaView } from './views/agenda-view';
 import { MonthView } from './views/month-view';
 import { TimeView } from './views/time-view';
@@ -50,12 +51,12 @@ function formatPeriodTitle(unit: PeriodUnit, date: string, { formatDate }: Forma
   return `${formatDate(from, 'shortMonth')} – ${formatDate(to, 'shortMonth')} ${to.slice(0, 4)}`;
 }
 
-function CalendarMenu({ date }: { date: string }): ReactNode {
+function CalendarMenu({ date, onSelectDate }: { date: string; onSelectDate: DateSelector }): ReactNode {
   const [isPickingDate, setIsPickingDate] = useState(false);
 
   function goToDate(pickedDate: string): void {
     setIsPickingDate(false);
-    showDate(pickedDate);
+    onSelectDate(pickedDate);
   }
 
   return (
@@ -95,11 +96,10 @@ function CalendarBody({ view }: { view: CalendarView }): ReactNode {
   const formatter = useFormatter();
   const { transact } = useMutations();
   const today = useToday();
-  // Without a date in the address, the selection moves on at midnight.
-  const date = useValidParam('date', viewableDateType) ?? today;
+  const [date, selectDate] = useSelectedDate(viewableDateType);
   const unit = view === 'agenda' ? 'month' : view;
   const showsToday = unit === 'week' ? getWeekStart(date) === getWeekStart(today) : date === today;
-  const onStep = (direction: -1 | 1): void => showDate(stepPeriod(unit, date, direction, today));
+  const onStep = (direction: -1 | 1): void => selectDate(stepPeriod(unit, date, direction, today));
   const viewProps = { date, onStep, addAction: { label: 'New event', onPress: () => createEvent({ date }) } };
 
   function selectView(selectedView: CalendarView): void {
@@ -108,23 +108,23 @@ function CalendarBody({ view }: { view: CalendarView }): ReactNode {
   }
 
   return (
-    <>
+    <ViewActionsProvider onSelectDate={selectDate}>
       <HStack gap="xs" style={styles.toolbar}>
         <VStack fill>
           <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={selectView} />
         </VStack>
-        <CalendarMenu date={date} />
+        <CalendarMenu date={date} onSelectDate={selectDate} />
       </HStack>
       <PeriodSwitcher
         unit={unit}
         title={formatPeriodTitle(unit, date, formatter)}
         onStep={onStep}
-        onReset={showsToday ? undefined : () => router.setParams({ date: undefined })}
+        onReset={showsToday ? undefined : () => selectDate(undefined)}
       />
       {view === 'month' && <MonthView {...viewProps} />}
       {view === 'agenda' && <AgendaView {...viewProps} />}
       {unit !== 'month' && <TimeView unit={unit} {...viewProps} />}
-    </>
+    </ViewActionsProvider>
   );
 }
 
@@ -141,7 +141,7 @@ export function CalendarScreen(): ReactNode {
   const view = useCalendarView();
   return (
     <Screen variant="tab" title="Calendar" headerActions={<PlanCalendarSwitch current="calendar" />}>
-      <ViewActionsProvider>{view && <CalendarBody view={view} />}</ViewActionsProvider>
+      {view && <CalendarBody view={view} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isOccurrence, type CalendarView } from '@all-one/domain/calendar';
+import { isOccurrence } from '@all-one/domain/calendar';
 import { isLayerItem } from '@all-one/domain/layers';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,10 +6,6 @@ import { openOccurrence } from '../../ui/calendar/open-occurrence';
 import { openLayerItem } from './use-layer-items';
 import { useOccurrenceActions } from './use-occurrence-actions';
 import { ViewActionsContext, type ViewActions } from './views/view-actions';
-
-export function showDate(date: string, view?: CalendarView): void {
-  router.setParams(view ? { date, view } : { date });
-}
 
 export const createEvent: ViewActions['createEvent'] = (start) =>
   router.navigate({ pathname: '/calendar/new-event', params: { ...start, returnTo: 'calendar' } });
@@ -20,10 +16,16 @@ const openItem: ViewActions['openItem'] = (item) => {
 };
 
 /** Connects the views' items to the records behind them. */
-export function ViewActionsProvider({ children }: { children: ReactNode }): ReactNode {
+export function ViewActionsProvider({
+  onSelectDate,
+  children,
+}: {
+  onSelectDate: (date: string) => void;
+  children: ReactNode;
+}): ReactNode {
   const { deleteOccurrence, moveOccurrence, scopeSheet } = useOccurrenceActions();
   const actions: ViewActions = {
-    showDate,
+    showDate: (date, view) => (view ? router.setParams({ date, view }) : onSelectDate(date)),
     createEvent,
     openItem,
     deleteItem: (item) => {

@@ -14,6 +14,7 @@ import { TemplateSection } from './templates/template-section';
 import { WorkoutRow } from './workouts/workout-row';
 
 const INITIAL_WORKOUT_COUNT = 10;
+const ESTIMATED_HEADER_HEIGHT = 400;
 
 type HistoryItem = Workout | { readonly id: string; readonly month: string };
 
@@ -62,6 +63,7 @@ export function FitnessScreen(): ReactNode {
         <ItemList
           items={insertMonthHeaders(history.workouts)}
           renderItem={renderHistoryItem}
+          estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
           header={
             <>
               <WeekPanel />

@@ -1,6 +1,5 @@
 import { addDays } from '@all-one/domain/common';
 import { MEAL_SLOTS, type MealDay, type MealEntry, type MealSlot } from '@all-one/domain/meals';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSettings, useToday } from '../../services';
@@ -23,8 +22,9 @@ import { SwipeRow } from '../../ui/list/swipe-row';
 import { useNutritionLabel } from '../../ui/meals/nutrients';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
 import { useMealDays } from '../../ui/meals/use-meal-days';
+import { useSelectedDate } from '../../ui/use-selected-date';
 import { CopyDaySheet } from './copy-day-sheet';
-import { useDateParam, useDeleteMeal, useEatersLabel, usePlanLabel } from './meal-hooks';
+import { useDeleteMeal, useEatersLabel, usePlanLabel } from './meal-hooks';
 import { MealMenu } from './meal-menu';
 import { openIngredients, openMeal, openNewMeal, openTargets } from './meal-navigation';
 import { NutrientTotal } from './nutrient-total';
@@ -85,7 +85,7 @@ function DayBody({ day }: { day: MealDay }): ReactNode {
 export function MealDayScreen(): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
-  const date = useDateParam();
+  const [date, selectDate] = useSelectedDate();
   const day = useMealDays({ from: date, to: date })?.[0];
   const [isCopying, setIsCopying] = useState(false);
   const isEmpty = !day?.entries.length;
@@ -107,8 +107,8 @@ export function MealDayScreen(): ReactNode {
       <PeriodSwitcher
         unit="day"
         title={formatDate(date, 'long')}
-        onStep={(direction) => router.setParams({ date: addDays(date, direction) })}
-        onReset={date === today ? undefined : () => router.setParams({ date: undefined })}
+        onStep={(direction) => selectDate(addDays(date, direction))}
+        onReset={date === today ? undefined : () => selectDate(undefined)}
       />
       {day && <DayBody day={day} />}
       {day && isCopying && <CopyDaySheet day={day} onDismiss={() => setIsCopying(false)} />}

@@ -1,19 +1,14 @@
 import {
   applySuggestion,
   findLink,
-  listKnownMeals,
   MEAL_SLOTS,
-  savedMealEntity,
-  selectMealHistory,
   suggestMeals,
-  type KnownMeal,
   type MealDetails,
   type MealEntryFields,
 } from '@all-one/domain/meals';
-import { selectAll } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { useQuery, useSession, useToday } from '../../services';
+import { useSession } from '../../services';
 import {
   Button,
   ChoiceField,
@@ -26,6 +21,7 @@ import {
   VStack,
   type Form,
 } from '../../ui';
+import { useKnownMeals } from '../../ui/meals/use-known-meals';
 import { SLOT_APPEARANCES } from '../../ui/meals/slot-appearance';
 import { SuggestionStrip } from '../../ui/suggestion-strip';
 import { ChipChecklist } from './chip-checklist';
@@ -100,12 +96,6 @@ export function EatersField({ form, spaceId }: EntryFormProps & { spaceId: strin
       onChange={selectEaters}
     />
   );
-}
-
-function useKnownMeals(): KnownMeal[] {
-  const savedMeals = useQuery(selectAll(savedMealEntity));
-  const entries = useQuery(selectMealHistory(useToday()));
-  return listKnownMeals(savedMeals ?? [], entries ?? []);
 }
 
 export function MealSuggestions({

@@ -1,8 +1,7 @@
 import type { MealDay, MealEntry, MealSlot } from '@all-one/domain/meals';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { Icon, radius, spacing, Text, useFormatter, usePalette, VStack } from '../../ui';
+import { Icon, radius, spacing, Text, Touchable, useFormatter, usePalette, VStack } from '../../ui';
 import { SwipeContext } from '../../ui/list/swipe-context';
 import { SwipeRow } from '../../ui/list/swipe-row';
 import { useDeleteMeal, useEatersLabel } from './meal-hooks';
@@ -20,8 +19,8 @@ function MealTile({ entry, cellLabel, isEaten }: MealTileProps): ReactNode {
   const swipe = use(SwipeContext);
   const eatersLabel = useEatersLabel(entry);
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="button"
       aria-label={[entry.name, cellLabel, eatersLabel].filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
@@ -39,7 +38,7 @@ function MealTile({ entry, cellLabel, isEaten }: MealTileProps): ReactNode {
           </Text>
         )}
       </VStack>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -59,15 +58,15 @@ export function SlotCell({ day, slot }: { day: MealDay; slot: MealSlot }): React
   const entries = day.entries.filter((entry) => entry.slot === slot);
   if (entries.length === 0) {
     return (
-      <TouchableRipple
-        borderless
+      <Touchable
+        isRounded
         role="button"
         aria-label={`Add ${cellLabel}`}
         onPress={() => openNewMeal(day.date, slot)}
         style={[styles.tile, styles.emptyTile, { borderColor: palette.divider }]}
       >
         <Icon name="plus" size={18} color={palette.outline} />
-      </TouchableRipple>
+      </Touchable>
     );
   }
   // Swipe gestures are slow to mount, so tiles are reused across weeks. The count in the key keeps

@@ -1,7 +1,6 @@
 import { MEAL_SLOTS, type MealDay, type MealSlot } from '@all-one/domain/meals';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useSettings, useToday } from '../../services';
 import {
   Button,
@@ -12,6 +11,7 @@ import {
   ScrollBody,
   spacing,
   Text,
+  Touchable,
   useFormatter,
   VStack,
 } from '../../ui';
@@ -30,7 +30,7 @@ function DayHeader({ day: { date, totals } }: { day: MealDay }): ReactNode {
   const hasNoTargets = settings?.kcalTarget === null && settings.proteinTarget === null;
   return (
     <HStack>
-      <TouchableRipple borderless role="button" onPress={() => openDay(date)} style={styles.dayButton}>
+      <Touchable isRounded role="button" onPress={() => openDay(date)} style={styles.dayButton}>
         <HStack wrap style={styles.dayContent}>
           <HStack style={styles.dayLabel}>
             <Text variant="titleSmall" tone={isToday ? 'accent' : 'text'} style={isToday && styles.today}>
@@ -48,7 +48,7 @@ function DayHeader({ day: { date, totals } }: { day: MealDay }): ReactNode {
             </HStack>
           )}
         </HStack>
-      </TouchableRipple>
+      </Touchable>
       {hasFigures && hasNoTargets && <Button compact label="Set a target" onPress={openTargets} />}
     </HStack>
   );

@@ -13,8 +13,9 @@ import { useCommandContext, useCurrentItem, useQuery, useToday } from '../../ser
 import { ChipGroup, FloatingButton, Notice, Screen, spacing, useMutations, useSharingLabel } from '../../ui';
 import { useMealDays } from '../../ui/meals/use-meal-days';
 import { useShareableItemOptions } from '../../ui/sharing/shareable-item-chooser';
+import { useSelectedDate } from '../../ui/use-selected-date';
 import { WeekSwitcher } from '../../ui/week-switcher';
-import { useDateParam, useStoreCopies } from './meal-hooks';
+import { useStoreCopies } from './meal-hooks';
 import { openNewMeal } from './meal-navigation';
 import { WeekActions } from './week-actions';
 import { WeekGrid } from './week-grid';
@@ -49,7 +50,8 @@ function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan 
   const context = useCommandContext();
   const { transact } = useMutations();
   const today = useToday();
-  const week = getWeekRange(useDateParam());
+  const [selectedDate, selectDate] = useSelectedDate();
+  const week = getWeekRange(selectedDate);
   const sharingLabel = useSharingLabel(plan?.spaceId);
   const planOptions = useShareableItemOptions(plans);
   const [showsAllPlans, setShowsAllPlans] = useState(true);
@@ -73,7 +75,7 @@ function WeekView({ plans, plan }: { plans: readonly MealPlan[]; plan: MealPlan 
         <WeekActions plan={plan} showsAllPlans={showsAllPlans} week={week} entries={entries ?? []} />
       }
     >
-      <WeekSwitcher week={week} />
+      <WeekSwitcher week={week} onSelect={selectDate} />
       {plans.length > 1 && (
         <View style={styles.inset}>
           <ChipGroup

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import {
   FieldGroup,
   HStack,
   Icon,
   MIN_TOUCH_SIZE,
   radius,
+  Touchable,
   useField,
   usePalette,
   type FieldProps,
@@ -47,9 +47,9 @@ export function IconField<Values>({ form, name, label }: FieldProps<Values>): Re
     <FieldGroup label={label}>
       <HStack wrap gap="sm" role="radiogroup" aria-label={label}>
         {CATEGORY_ICONS.map((icon) => (
-          <TouchableRipple
+          <Touchable
             key={icon}
-            borderless
+            isRounded
             role="radio"
             aria-label={icon.replace('-outline', '').replaceAll('-', ' ')}
             aria-checked={icon === value}
@@ -57,7 +57,7 @@ export function IconField<Values>({ form, name, label }: FieldProps<Values>): Re
             style={[styles.option, { backgroundColor: icon === value ? palette.accent : palette.panel }]}
           >
             <Icon name={icon} color={icon === value ? palette.background : palette.text} />
-          </TouchableRipple>
+          </Touchable>
         ))}
       </HStack>
     </FieldGroup>

@@ -5,28 +5,17 @@ import {
   type Category,
   type MoneyTransaction,
 } from '@all-one/domain/money';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSession, useToday } from '../../services';
-import {
-  ItemList,
-  SectionHeader,
-  Text,
-  useFormatter,
-  useOtherMembers,
-  type Action,
-  type EmptyStateProps,
-} from '../../ui';
+import { ItemList, SectionHeader, Text, useFormatter, useOtherMembers, type ListLayoutProps } from '../../ui';
 import { getCategoryLabel } from '../../ui/money/category-label';
 import { TransactionRow } from '../../ui/money/transaction-row';
 
-interface LedgerListProps {
+interface LedgerListProps extends ListLayoutProps {
   readonly spaceId: string;
   /** Undefined while loading. */
   readonly entries: readonly MoneyTransaction[] | undefined;
   readonly categories: readonly Category[];
-  readonly header?: ReactElement;
-  readonly empty: EmptyStateProps;
-  readonly addAction?: Action;
 }
 
 /** The name of each member of a shared budget, by user id. Empty for a private one. */

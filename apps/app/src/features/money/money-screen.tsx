@@ -1,8 +1,15 @@
 import { addMonths, setLastUsed } from '@all-one/domain/common';
-import { budgetEntity, getBudgetMonth, type Budget, type MoneyTransaction } from '@all-one/domain/money';
+import {
+  budgetEntity,
+  getBudgetMonth,
+  getBudgetMonthRange,
+  selectTransactions,
+  type Budget,
+  type MoneyTransaction,
+} from '@all-one/domain/money';
 import type { RecordRef } from '@all-one/sync';
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useCommandContext, useCurrentItem, useToday } from '../../services';
 import {
   Button,
@@ -17,6 +24,7 @@ import {
 } from '../../ui';
 import { getCategoryLabel, UNCATEGORISED } from '../../ui/money/category-label';
 import { useBudgetMonth } from '../../ui/money/use-ledger';
+import { usePrefetch } from '../../ui/use-prefetch';
 import { CurrentBudget } from './current-budget';
 import { formatBudgetMonth } from './format-budget-month';
 import { LedgerList } from './ledger-list';
@@ -24,8 +32,13 @@ import { MoneyMenu } from './money-menu';
 import { MonthOverview } from './month-overview';
 import { UpcomingBills } from './upcoming-bills';
 
+const ESTIMATED_OVERVIEW_HEIGHT = 400;
+
 function MonthLedger({ budget, month }: { budget: Budget; month: string }): ReactNode {
   const data = useBudgetMonth(budget, month);
+  usePrefetch([selectTransactions(budget, getBudgetMonthRange(budget, addMonths(month, -1)))]);
+  // Swipeable rows are slow to mount, so another month's figures are shown first.
+  const listedEntries = useDeferredValue(data?.entries);
   const [filterId, setFilterId] = useState<string | null>(null);
   if (!data) return null;
 
@@ -40,8 +53,10 @@ function MonthLedger({ budget, month }: { budget: Budget; month: string }): Reac
   return (
     <LedgerList
       spaceId={budget.spaceId}
-      entries={data.entries.filter(matchesFilter)}
+      entries={listedEntries?.filter(matchesFilter)}
       categories={data.categories}
+      scrollResetKey={month}
+      estimatedHeaderSize={ESTIMATED_OVERVIEW_HEIGHT}
       header={
         <>
           <MonthOverview

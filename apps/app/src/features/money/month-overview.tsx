@@ -7,7 +7,6 @@ import {
 import { groupBy } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import {
   Button,
   DonutChart,
@@ -17,6 +16,7 @@ import {
   spacing,
   SummaryPanel,
   Text,
+  Touchable,
   useFormatter,
   usePalette,
   VStack,
@@ -115,7 +115,7 @@ function CategoryBar({
 
   return (
     <View role="group" aria-label={name}>
-      <TouchableRipple
+      <Touchable
         role="button"
         accessibilityHint={selectedId ? 'Shows every category' : 'Shows only this category'}
         onPress={() => onToggle(id)}
@@ -131,7 +131,7 @@ function CategoryBar({
           </VStack>
           {selectedId !== null && <Icon name="close-circle" />}
         </HStack>
-      </TouchableRipple>
+      </Touchable>
     </View>
   );
 }
@@ -149,8 +149,9 @@ function CategoryBars({
   );
   return (
     <VStack>
-      {visibleCategories.map((summary) => (
-        <CategoryBar key={summary.category?.id ?? ''} summary={summary} currency={currency} {...filter} />
+      {/* Keyed by position, so that another month reuses the bars. */}
+      {visibleCategories.map((summary, index) => (
+        <CategoryBar key={index} summary={summary} currency={currency} {...filter} />
       ))}
       {filter.selectedId === null && visibleCategories.length < categories.length && (
         <Button label={`Show all ${categories.length} categories`} onPress={() => setIsExpanded(true)} />

@@ -5,7 +5,7 @@ import {
   type transactionEntity,
 } from '@all-one/domain/money';
 import type { FieldsOf } from '@all-one/sync';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Chip, HStack, TextField, useFieldValue, VStack, type Form } from '../../ui';
 
 export type TransactionForm = Form<FieldsOf<typeof transactionEntity>>;
@@ -18,7 +18,7 @@ export function NoteField({
   form: TransactionForm;
   earlierNotes: readonly NoteSuggestion[];
 }): ReactNode {
-  const note = useFieldValue(form, 'note');
+  const note = useDeferredValue(useFieldValue(form, 'note'));
   const [suggestedCategoryId, setSuggestedCategoryId] = useState<string | null>(null);
   const suggestions = note ? suggestNotes(earlierNotes, note) : [];
 

@@ -2,8 +2,7 @@ import { MS_PER_DAY } from '@all-one/domain/common';
 import { sortByCompletion, type PlanEntry } from '@all-one/domain/plan';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { Button, HStack, Icon, MIN_TOUCH_SIZE, spacing, Text } from '../../ui';
+import { Button, HStack, Icon, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
 import { useItemEntries } from '../../ui/plan/use-plan-entries';
 
 interface DonePeriod {
@@ -43,14 +42,14 @@ export function useDoneSection(endTime: number): DoneSection {
 
 export function DoneToggle({ isExpanded, onPress }: { isExpanded: boolean; onPress: () => void }): ReactNode {
   return (
-    <TouchableRipple role="button" aria-expanded={isExpanded} onPress={onPress} style={styles.toggle}>
+    <Touchable role="button" aria-expanded={isExpanded} onPress={onPress} style={styles.toggle}>
       <HStack gap="xs" style={styles.line}>
         <Text variant="titleSmall" tone="mutedText">
           Done
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
       </HStack>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

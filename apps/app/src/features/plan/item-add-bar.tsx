@@ -41,11 +41,11 @@ export function ItemAddBar({ type }: { type: PlanItemType }): ReactNode {
       text={text}
       onChangeText={setText}
       onAdd={addItem}
-      renderEndControl={(values) => (
+      renderEndControl={(readValues) => (
         <IconButton
           icon="square-edit-outline"
           label="Add with details"
-          onPress={() => continueInForm(values)}
+          onPress={() => continueInForm(readValues())}
         />
       )}
     />

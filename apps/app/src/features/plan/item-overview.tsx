@@ -13,7 +13,6 @@ import { formatCount } from '@all-one/domain/common';
 import { editRecord } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useLocalTime } from '../../services';
 import {
   Checkbox,
@@ -28,6 +27,7 @@ import {
   spacing,
   SummaryPanel,
   Text,
+  Touchable,
   useFormatter,
   useMutations,
   VStack,
@@ -120,16 +120,11 @@ export function ItemOverview({ entry }: { entry: PlanEntry }): ReactNode {
         </Text>
       </HStack>
       {item.notes !== '' && (
-        <TouchableRipple
-          role="button"
-          accessibilityHint="Edits the notes"
-          onPress={editNotes}
-          style={styles.notes}
-        >
+        <Touchable role="button" accessibilityHint="Edits the notes" onPress={editNotes} style={styles.notes}>
           <Text variant="bodyLarge" tone="mutedText" numberOfLines={12}>
             {item.notes}
           </Text>
-        </TouchableRipple>
+        </Touchable>
       )}
       <HStack wrap gap="sm" style={styles.inset}>
         <DeadlineChip entry={entry} />

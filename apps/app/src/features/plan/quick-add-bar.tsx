@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH } from '@all-one/domain/common';
 import type { DatedLine } from '@all-one/domain/date-phrases';
 import type { ItemFormValues } from '@all-one/domain/plan';
 import { describeRule } from '@all-one/domain/recurrence';
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useToday } from '../../services';
 import { AddBar, Chip, FieldMessage, HStack, useFormatter, VStack } from '../../ui';
@@ -18,7 +18,16 @@ interface QuickAddBarProps {
   readonly allowsRepeat: boolean;
   /** Resolves with whether the values were stored. */
   readonly onAdd: (values: QuickAddValues) => Promise<boolean>;
-  readonly renderEndControl?: (values: QuickAddValues) => ReactNode;
+  readonly renderEndControl?: (readValues: () => QuickAddValues) => ReactNode;
+}
+
+function getScheduleKey({ date, time, rule }: DatedLine): string {
+  return [date, time, rule].join();
+}
+
+function buildValues(text: string, line: DatedLine | null): QuickAddValues {
+  const { title, date, time, rule } = line ?? { title: text.trim(), date: null, time: null, rule: null };
+  return { title, date, time, rule };
 }
 
 function DateChip({ line, onDismiss }: { line: DatedLine; onDismiss: () => void }): ReactNode {
@@ -50,15 +59,21 @@ export function QuickAddBar({
   const [dismissedKey, setDismissedKey] = useState<string | null>(null);
   if (text === '' && dismissedKey !== null) setDismissedKey(null);
 
-  const parsedLine = parseLine?.(text, { allowsRepeat }) ?? null;
-  const scheduleKey = parsedLine && [parsedLine.date, parsedLine.time, parsedLine.rule].join();
-  const line = scheduleKey === dismissedKey ? null : parsedLine;
-  const { title, date, time, rule } = line ?? { title: text.trim(), date: null, time: null, rule: null };
-  const values = { title, date, time, rule };
-  const error = title.length > MAX_NAME_LENGTH ? `Use at most ${MAX_NAME_LENGTH} characters` : undefined;
+  // A typed letter is shown before the line is parsed.
+  const previewedText = useDeferredValue(text);
+
+  function findDatedLine(input: string): DatedLine | null {
+    const parsedLine = parseLine?.(input, { allowsRepeat });
+    return parsedLine && getScheduleKey(parsedLine) !== dismissedKey ? parsedLine : null;
+  }
+
+  const line = findDatedLine(previewedText);
+  const isTooLong = buildValues(previewedText, line).title.length > MAX_NAME_LENGTH;
+  const readValues = (): QuickAddValues => buildValues(text, findDatedLine(text));
 
   async function submitLine(): Promise<void> {
-    if (title === '' || error) return;
+    const values = readValues();
+    if (values.title === '' || values.title.length > MAX_NAME_LENGTH) return;
     // Cleared before the write, so that the next line can be typed at once.
     onChangeText('');
     inputRef.current?.focus();
@@ -66,19 +81,19 @@ export function QuickAddBar({
   }
 
   function dismissDate(): void {
-    setDismissedKey(scheduleKey);
+    setDismissedKey(line && getScheduleKey(line));
     inputRef.current?.focus();
   }
 
   return (
     <>
       {line && <DateChip line={line} onDismiss={dismissDate} />}
-      <FieldMessage error={error} />
+      <FieldMessage error={isTooLong ? `Use at most ${MAX_NAME_LENGTH} characters` : undefined} />
       <HStack gap="xs">
         <VStack fill>
           <AddBar ref={inputRef} label={label} value={text} onChangeText={onChangeText} onAdd={submitLine} />
         </VStack>
-        {renderEndControl?.(values)}
+        {renderEndControl?.(readValues)}
       </HStack>
     </>
   );

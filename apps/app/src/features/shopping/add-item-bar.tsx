@@ -10,7 +10,14 @@ import {
   type ShoppingItem,
   type ShoppingTarget,
 } from '@all-one/domain/shopping';
-import { useEffect, useState, type ComponentRef, type ReactNode, type RefObject } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useCommandContext } from '../../services';
 import { AddBar, Text, useMutations } from '../../ui';
@@ -41,6 +48,7 @@ export function AddItemBar({ target, inputRef, onAdded }: AddItemBarProps): Reac
   const [status, setStatus] = useState('');
   const [isEditing, setIsEditing] = useState(false);
   const { name: typedName = '', quantity = '' } = parseItem(text) ?? {};
+  const searchedName = useDeferredValue(typedName);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () => setIsEditing(false));
@@ -81,7 +89,7 @@ export function AddItemBar({ target, inputRef, onAdded }: AddItemBarProps): Reac
       )}
       {(isEditing || text !== '') && (
         <SuggestionStrip
-          suggestions={suggestProducts(target.products, target.items, typedName)}
+          suggestions={suggestProducts(target.products, target.items, searchedName)}
           onSelect={({ name }) => addItems(text, [{ name, quantity }])}
         />
       )}

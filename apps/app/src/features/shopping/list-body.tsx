@@ -4,7 +4,8 @@ import {
   type ShoppingItem,
   type ShoppingList,
 } from '@all-one/domain/shopping';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Button, HStack, ItemList, SectionHeader, useOtherMembers, VStack, type Action } from '../../ui';
 import { SwipeRow } from '../../ui/list/swipe-row';
 import { ShoppingItemRow, useDeleteShoppingItem } from '../../ui/shopping/shopping-item-row';
@@ -53,10 +54,12 @@ const EditableItemRow = memo(function EditableItemRow(props: {
 });
 
 export function ListBody(props: ListBodyProps): ReactNode {
-  const { list, items, addAction, onUncheckAll, onClearChecked } = props;
+  const { list, items, addAction } = props;
+  // These change with every tick, which would render every row again.
+  const onUncheckAll = useLatestCallback(props.onUncheckAll);
+  const onClearChecked = useLatestCallback(props.onClearChecked);
   const members = useOtherMembers(list.spaceId);
-  const [isTouching, setIsTouching] = useState(false);
-  const checkedIds = useDebouncedCheckedIds(items, isTouching);
+  const { checkedIds, setIsTouching } = useDebouncedCheckedIds(items);
 
   function renderRow(row: Header | ShoppingItem): ReactNode {
     if ('title' in row) {

@@ -9,7 +9,6 @@ import {
 import { validateWith } from '@all-one/sync';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import {
   Chip,
   FormSheet,
@@ -22,6 +21,7 @@ import {
   radius,
   spacing,
   Text,
+  Touchable,
   useMutations,
   usePalette,
   useValidatedForm,
@@ -42,8 +42,8 @@ export function NextEpisodeButton({ item }: { item: WatchItem }): ReactNode {
   }
 
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="button"
       // Voice control finds a button by its visible text.
       aria-label={`${badgeText}: mark ${formatEpisode(nextEpisode)} of ${item.title} watched`}
@@ -54,7 +54,7 @@ export function NextEpisodeButton({ item }: { item: WatchItem }): ReactNode {
         <Text variant="labelMedium">{badgeText}</Text>
         <Icon name="plus" size={16} color={palette.accent} />
       </HStack>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,7 @@
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { HStack, MIN_TOUCH_SIZE, radius, spacing, Text } from '../../ui';
+import { HStack, MIN_TOUCH_SIZE, radius, spacing, Text, Touchable } from '../../ui';
 
 // Both licences require a credit with a link.
 const CREDITS = [
@@ -14,11 +13,11 @@ export function SourceCredits(): ReactNode {
   return (
     <HStack wrap style={styles.credits}>
       {CREDITS.map(({ label, url }) => (
-        <TouchableRipple key={url} borderless role="link" onPress={() => openURL(url)} style={styles.link}>
+        <Touchable key={url} isRounded role="link" onPress={() => openURL(url)} style={styles.link}>
           <Text variant="bodySmall" tone="mutedText" style={styles.label}>
             {label}
           </Text>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </HStack>
   );

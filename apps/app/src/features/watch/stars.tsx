@@ -10,7 +10,6 @@ import {
 import type { Member } from '@all-one/sync';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useCommandContext, useRecord, useSession } from '../../services';
 import {
   Avatar,
@@ -20,6 +19,7 @@ import {
   playSelectionHaptic,
   radius,
   Text,
+  Touchable,
   useMutations,
   useOtherMembers,
   usePalette,
@@ -86,9 +86,9 @@ export function StarsField({ item }: { item: WatchItem }): ReactNode {
     <FieldGroup label="Your stars">
       <HStack role="radiogroup" aria-label="Your stars">
         {STAR_NUMBERS.map((starNumber) => (
-          <TouchableRipple
+          <Touchable
             key={starNumber}
-            borderless
+            isRounded
             role="radio"
             aria-label={formatCount(starNumber, 'star')}
             aria-checked={stars === starNumber}
@@ -96,7 +96,7 @@ export function StarsField({ item }: { item: WatchItem }): ReactNode {
             style={styles.star}
           >
             <Icon name={getStarIcon(starNumber, stars ?? 0)} size={38} color={palette.accent} />
-          </TouchableRipple>
+          </Touchable>
         ))}
       </HStack>
       {stars !== null && (

@@ -1,5 +1,5 @@
 import { moveRecord } from '@all-one/domain/common';
-import { watchItemEntity, type WatchItem } from '@all-one/domain/watch';
+import { listUpNext, watchItemEntity, type WatchFilter, type WatchItem } from '@all-one/domain/watch';
 import type { ReactNode } from 'react';
 import { useMutations } from '../../ui';
 import { LongReorderableList } from '../../ui/list/reorderable-list';
@@ -18,12 +18,20 @@ function renderRow(item: WatchItem, dragHandle: ReactNode): ReactNode {
   );
 }
 
-/** `items` are in their manual order. */
-export function UpNextView({ items }: { items: readonly WatchItem[] }): ReactNode {
+/** The titles that match `filter`, in their manual order. */
+export function UpNextView({
+  matchingItems,
+  filter,
+}: {
+  matchingItems: readonly WatchItem[];
+  filter: WatchFilter;
+}): ReactNode {
   const { transact } = useMutations();
+  const items = listUpNext(matchingItems);
   return (
     <LongReorderableList
       items={items}
+      scrollResetKey={filter}
       getLabel={({ title }) => title}
       renderItem={renderRow}
       onMove={(fromIndex, toIndex) => transact(moveRecord(watchItemEntity, items, fromIndex, toIndex))}

@@ -1,14 +1,13 @@
 import { formatCount } from '@all-one/domain/common';
 import {
   filterItems,
-  listUpNext,
   NO_WATCH_FILTER,
   selectListItems,
   watchListEntity,
   type WatchItem,
   type WatchList,
 } from '@all-one/domain/watch';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../services';
 import {
@@ -52,8 +51,13 @@ function ListView({ list }: { list: WatchList }): ReactNode {
   const [isFinding, setIsFinding] = useState(false);
   usePosterPrefetch(items);
 
-  const viewItems = items?.filter(({ watched }) => watched === showsWatched) ?? [];
-  const matchingItems = filterItems(viewItems, filter);
+  // Rows are slow to mount, so a chip or a typed letter is shown before them.
+  const appliedFilter = useDeferredValue(filter);
+  const viewItems = useMemo(
+    () => items?.filter(({ watched }) => watched === showsWatched) ?? [],
+    [items, showsWatched],
+  );
+  const matchingItems = useMemo(() => filterItems(viewItems, appliedFilter), [viewItems, appliedFilter]);
   const addAction: Action = { label: 'Add', icon: 'plus', onPress: () => openRecord('/watch/search', list) };
   const pickAction: Action = {
     label: 'Pick one for me',
@@ -113,7 +117,7 @@ function ListView({ list }: { list: WatchList }): ReactNode {
           {showsWatched ? (
             <WatchedView items={matchingItems} />
           ) : (
-            <UpNextView items={listUpNext(matchingItems)} />
+            <UpNextView matchingItems={matchingItems} filter={appliedFilter} />
           )}
           <FloatingButton {...addAction} />
         </>

@@ -1,9 +1,10 @@
-import { dateType, getWeekRange } from '@all-one/domain/common';
+import { getWeekRange } from '@all-one/domain/common';
 import type { ModuleName } from '@all-one/domain/modules';
 import { shiftWeek } from '@all-one/domain/week';
 import type { ComponentType, ReactNode } from 'react';
-import { useToday, useVisibleModules } from '../../services';
-import { EmptyState, Screen, ScrollBody, useValidParam, VStack } from '../../ui';
+import { useVisibleModules } from '../../services';
+import { EmptyState, Screen, ScrollBody, VStack } from '../../ui';
+import { useSelectedDate } from '../../ui/use-selected-date';
 import { WeekSwitcher } from '../../ui/week-switcher';
 import { TasksCard, WatchedCard, WorkoutsCard } from './activity-cards';
 import { NutritionCard } from './nutrition-card';
@@ -20,14 +21,14 @@ const CARDS: readonly [ModuleName, ComponentType<WeekCardProps>][] = [
 ];
 
 export function YourWeekScreen(): ReactNode {
-  const today = useToday();
-  const week = getWeekRange(useValidParam('date', dateType) ?? today);
+  const [date, selectDate] = useSelectedDate();
+  const week = getWeekRange(date);
   const previousWeek = shiftWeek(week, -1);
   const modules = useVisibleModules();
   const cards = modules && CARDS.filter(([module]) => modules.includes(module));
   return (
     <Screen title="Your week">
-      <WeekSwitcher week={week} />
+      <WeekSwitcher week={week} onSelect={selectDate} />
       <ScrollBody padded>
         <VStack gap="md">
           {cards?.map(([module, Card]) => (

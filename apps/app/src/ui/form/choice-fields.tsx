@@ -1,7 +1,6 @@
 import { COLOR_NAMES, type ColorName } from '@all-one/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../icon';
 import { HStack, VStack } from '../layout';
 import { ListRow } from '../list/list-row';
@@ -9,6 +8,7 @@ import { ChipGroup, SegmentedControl, type Option } from '../selection-controls'
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+import { Touchable } from '../touchable';
 import { FieldMessage } from './text-input';
 import { useField, type FieldProps } from './use-validated-form';
 
@@ -82,9 +82,9 @@ export function ColorField<Values>({ form, name, label }: FieldProps<Values>): R
     <FieldGroup label={label} error={error}>
       <HStack wrap gap="sm" role="radiogroup" aria-label={label}>
         {COLOR_NAMES.map((color) => (
-          <TouchableRipple
+          <Touchable
             key={color}
-            borderless
+            isRounded
             role="radio"
             aria-label={color}
             aria-checked={color === value}
@@ -92,7 +92,7 @@ export function ColorField<Values>({ form, name, label }: FieldProps<Values>): R
             style={[styles.swatch, { backgroundColor: palette.named[color].solid }]}
           >
             <Icon name="check" color={color === value ? palette.background : 'transparent'} />
-          </TouchableRipple>
+          </Touchable>
         ))}
       </HStack>
     </FieldGroup>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { IconButton } from '../buttons';
 import { MAX_CONTROL_FONT_SCALE } from '../font-scale';
 import { Icon, type IconName } from '../icon';
@@ -8,6 +7,7 @@ import { HStack, VStack } from '../layout';
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
+import { Touchable } from '../touchable';
 import { FieldMessage } from './text-input';
 
 interface PickerButtonProps {
@@ -41,7 +41,7 @@ export function PickerButton({
   return (
     <View>
       <HStack style={[styles.field, { backgroundColor: palette.panel }]}>
-        <TouchableRipple
+        <Touchable
           role="button"
           aria-label={`${label}: ${valueText ?? 'None'}`}
           onPress={openPicker}
@@ -66,7 +66,7 @@ export function PickerButton({
             </VStack>
             {!isClearable && <Icon name={icon} />}
           </HStack>
-        </TouchableRipple>
+        </Touchable>
         {isClearable && <IconButton icon="close" label={`Clear ${label.toLowerCase()}`} onPress={onClear} />}
       </HStack>
       <FieldMessage error={error} />

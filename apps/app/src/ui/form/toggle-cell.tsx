@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Text } from '../text';
 import { usePalette } from '../theme/theme';
 import { MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+import { Touchable } from '../touchable';
 
 interface ToggleCellProps {
   readonly role: 'radio' | 'checkbox';
@@ -19,8 +19,8 @@ interface ToggleCellProps {
 export function ToggleCell({ label, text, isSelected, style, ...props }: ToggleCellProps): ReactNode {
   const palette = usePalette();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       aria-label={label}
       aria-checked={isSelected}
       style={[
@@ -34,7 +34,7 @@ export function ToggleCell({ label, text, isSelected, style, ...props }: ToggleC
       <Text variant="labelLarge" style={isSelected && { color: palette.background }}>
         {text}
       </Text>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

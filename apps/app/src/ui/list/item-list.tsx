@@ -1,4 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { dequal } from 'dequal/lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FloatingButton, type Action } from '../buttons';
@@ -6,6 +7,7 @@ import { EmptyState, type EmptyStateProps } from '../empty-state';
 import { KEYBOARD_SCROLL_PROPS } from '../keyboard';
 import { ScrollBody } from '../screen';
 import { FAB_CLEARANCE } from '../theme/tokens';
+import { useScrollReset } from './use-scroll-reset';
 
 /** A row, or anything else with a stable id, such as a section header. */
 export interface ListItem {
@@ -13,15 +15,23 @@ export interface ListItem {
   readonly spaceId?: string;
 }
 
-interface ItemListProps<Item> {
-  /** Undefined while loading, which shows neither rows nor the empty state. */
-  readonly items: readonly Item[] | undefined;
-  readonly renderItem: (item: Item) => ReactNode;
+export interface ListLayoutProps {
   readonly header?: ReactElement;
+  /** Spares the first render the rows that a tall header pushes out of view. */
+  readonly estimatedHeaderSize?: number;
+  /** A change scrolls back to the top. */
+  readonly scrollResetKey?: string;
   readonly footer?: ReactElement;
   readonly empty: EmptyStateProps;
   /** The empty state's button, and the floating button once there are rows. */
   readonly addAction?: Action;
+}
+
+interface ItemListProps<Item> extends ListLayoutProps {
+  /** Undefined while loading, which shows neither rows nor the empty state. */
+  readonly items: readonly Item[] | undefined;
+  /** Called again for the items whose value has changed, or for all when it changes itself. */
+  readonly renderItem: (item: Item) => ReactNode;
 }
 
 /** Ids are unique only within a space. */
@@ -34,10 +44,13 @@ export function ItemList<Item extends ListItem>({
   items,
   renderItem,
   header,
+  estimatedHeaderSize,
+  scrollResetKey,
   footer,
   empty,
   addAction,
 }: ItemListProps<Item>): ReactNode {
+  const listRef = useScrollReset(scrollResetKey);
   if (items?.length === 0) {
     return (
       <ScrollBody>
@@ -50,13 +63,16 @@ export function ItemList<Item extends ListItem>({
   return (
     <>
       <LegendList
+        ref={listRef}
         data={items ?? []}
+        itemsAreEqual={dequal}
         keyExtractor={getItemKey}
         renderItem={({ item }) => renderItem(item)}
         extraData={renderItem}
         // A recycled row would keep its swipe state.
         recycleItems={false}
         estimatedItemSize={58}
+        estimatedHeaderSize={estimatedHeaderSize}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         {...KEYBOARD_SCROLL_PROPS}

@@ -1,11 +1,11 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useIsLargeText } from '../font-scale';
 import { HStack, VStack } from '../layout';
 import { CheckIcon } from '../selection-controls';
 import { Text, type TextTone } from '../text';
 import { spacing } from '../theme/tokens';
+import { Touchable } from '../touchable';
 import { SwipeContext } from './swipe-context';
 
 export interface ListRowProps {
@@ -93,7 +93,7 @@ export function ListRow({
     <HStack>
       {startControl && <View style={styles.startControl}>{startControl}</View>}
       {onPress ? (
-        <TouchableRipple
+        <Touchable
           {...containerProps}
           role={selection?.role ?? 'button'}
           aria-checked={selection?.isSelected}
@@ -101,7 +101,7 @@ export function ListRow({
           onLongPress={onLongPress}
         >
           {content}
-        </TouchableRipple>
+        </Touchable>
       ) : (
         <View {...containerProps} accessible>
           {content}

@@ -1,21 +1,19 @@
 import { AnimatedLegendList } from '@legendapp/list/reanimated';
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { IconButton } from '../buttons';
+import useLatestCallback from 'use-latest-callback';
 import { playSelectionHaptic } from '../haptics';
 import { KEYBOARD_SCROLL_PROPS } from '../keyboard';
-import { ActionSheet } from '../sheet/action-sheet';
 import { FAB_CLEARANCE } from '../theme/tokens';
 import { getItemKey, type ListItem } from './item-list';
+import { MoveContext, MoveHandle, type MoveHandler } from './move-handle';
+import { useGrowingCount } from './use-growing-count';
+import { useScrollReset } from './use-scroll-reset';
 
 /** How many of a long list's first rows can be dragged. */
 const MAX_DRAGGABLE_COUNT = 30;
-/** About one screen of them is rendered first, and the others in the background. */
-const INITIAL_DRAGGABLE_COUNT = 7;
-
-type MoveHandler = (fromIndex: number, toIndex: number) => void;
 
 interface ReorderableListProps<Item> {
   readonly items: readonly Item[];
@@ -30,60 +28,27 @@ interface ReorderableListProps<Item> {
   readonly followsEnd?: boolean;
 }
 
-/** Pressing the handle opens a menu that does the same as dragging, for keyboards and screen readers. */
-function MoveHandle({
-  label,
-  index,
-  itemCount,
+type RowsProps<Item> = Pick<ReorderableListProps<Item>, 'items' | 'getLabel' | 'renderItem' | 'onMove'>;
+
+function MovableRow<Item extends ListItem>({
+  item,
+  getLabel,
+  renderItem,
   isDraggable,
-  onMove,
-}: {
-  label: string;
-  index: number;
-  itemCount: number;
-  isDraggable?: boolean;
-  onMove: MoveHandler;
+  isOnlyRow,
+}: Pick<RowsProps<Item>, 'getLabel' | 'renderItem'> & {
+  item: Item;
+  isDraggable: boolean;
+  isOnlyRow: boolean;
 }): ReactNode {
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const lastIndex = itemCount - 1;
-  const button = (
-    <IconButton
-      icon={isDraggable ? 'drag-horizontal-variant' : 'swap-vertical'}
-      label={`Reorder ${label}`}
-      disabled={itemCount < 2}
-      onPress={() => setIsMenuOpen(true)}
-    />
-  );
-  return (
-    <>
-      {isDraggable ? (
-        <Sortable.Handle>
-          <View style={styles.handle}>{button}</View>
-        </Sortable.Handle>
-      ) : (
-        button
-      )}
-      {isMenuOpen && (
-        <ActionSheet
-          title={label}
-          onDismiss={() => setIsMenuOpen(false)}
-          actions={[
-            index > 1 && { label: 'Move to top', icon: 'arrow-collapse-up', onPress: () => onMove(index, 0) },
-            index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => onMove(index, index - 1) },
-            index < lastIndex && {
-              label: 'Move down',
-              icon: 'arrow-down',
-              onPress: () => onMove(index, index + 1),
-            },
-            index < lastIndex - 1 && {
-              label: 'Move to bottom',
-              icon: 'arrow-collapse-down',
-              onPress: () => onMove(index, lastIndex),
-            },
-          ]}
-        />
-      )}
-    </>
+  return renderItem(
+    item,
+    <MoveHandle
+      itemKey={getItemKey(item)}
+      label={getLabel(item)}
+      isDraggable={isDraggable}
+      disabled={isOnlyRow}
+    />,
   );
 }
 
@@ -95,27 +60,15 @@ function DraggableRows<Item extends ListItem>({
   onMove,
   rowCount,
   scrollRef,
-}: ReorderableListProps<Item> & {
-  rowCount?: number;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
-}): ReactNode {
+}: RowsProps<Item> & { rowCount?: number; scrollRef: AnimatedRef<Animated.ScrollView> }): ReactNode {
+  const rowProps = { getLabel, renderItem, isDraggable: true, isOnlyRow: items.length === 1 };
+  const moveItem = useLatestCallback(onMove);
   return (
     <Sortable.Grid
       customHandle
       data={items.slice(0, rowCount)}
       keyExtractor={getItemKey}
-      renderItem={({ item, index }) =>
-        renderItem(
-          item,
-          <MoveHandle
-            isDraggable
-            label={getLabel(item)}
-            index={index}
-            itemCount={items.length}
-            onMove={onMove}
-          />,
-        )
-      }
+      renderItem={({ item }) => <MovableRow item={item} {...rowProps} />}
       scrollableRef={scrollRef}
       overDrag="vertical"
       dragActivationDelay={120}
@@ -125,7 +78,7 @@ function DraggableRows<Item extends ListItem>({
       itemEntering={null}
       itemExiting={null}
       onDragStart={playSelectionHaptic}
-      onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+      onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
     />
   );
 }
@@ -148,52 +101,57 @@ export function ReorderableList<Item extends ListItem>({
       }}
     >
       {header}
-      <DraggableRows {...props} scrollRef={scrollRef} />
+      <MoveContext value={props}>
+        <DraggableRows {...props} scrollRef={scrollRef} />
+      </MoveContext>
       {footer}
     </Animated.ScrollView>
   );
 }
 
 /** For any length: the first rows are dragged, and the rest are virtualised and move by their menu. */
-export function LongReorderableList<Item extends ListItem>(
-  props: Pick<ReorderableListProps<Item>, 'items' | 'getLabel' | 'renderItem' | 'onMove'>,
-): ReactNode {
-  const { items, getLabel, renderItem, onMove } = props;
+export function LongReorderableList<Item extends ListItem>({
+  scrollResetKey,
+  ...props
+}: RowsProps<Item> & { scrollResetKey: unknown }): ReactNode {
+  const { items, getLabel, renderItem } = props;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const draggableCount = useDeferredValue(MAX_DRAGGABLE_COUNT, INITIAL_DRAGGABLE_COUNT);
+  const listRef = useScrollReset(scrollResetKey);
+  // Sortable mounts its rows in one synchronous render, which a transition cannot split.
+  const draggableCount = useGrowingCount(MAX_DRAGGABLE_COUNT, scrollResetKey);
 
-  function renderLaterRow({ item, index }: { item: Item; index: number }): ReactNode {
-    return renderItem(
-      item,
-      <MoveHandle
-        label={getLabel(item)}
-        index={draggableCount + index}
-        itemCount={items.length}
-        onMove={onMove}
-      />,
+  function renderLaterRow({ item }: { item: Item }): ReactNode {
+    return (
+      <MovableRow
+        item={item}
+        getLabel={getLabel}
+        renderItem={renderItem}
+        isDraggable={false}
+        isOnlyRow={false}
+      />
     );
   }
 
   return (
-    <AnimatedLegendList
-      refScrollView={scrollRef}
-      ListHeaderComponent={<DraggableRows {...props} rowCount={draggableCount} scrollRef={scrollRef} />}
-      data={items.slice(draggableCount)}
-      keyExtractor={getItemKey}
-      renderItem={renderLaterRow}
-      extraData={renderLaterRow}
-      recycleItems={false}
-      {...KEYBOARD_SCROLL_PROPS}
-      style={styles.longList}
-      contentContainerStyle={styles.content}
-    />
+    <MoveContext value={props}>
+      <AnimatedLegendList
+        ref={listRef}
+        refScrollView={scrollRef}
+        ListHeaderComponent={<DraggableRows {...props} rowCount={draggableCount} scrollRef={scrollRef} />}
+        data={draggableCount === MAX_DRAGGABLE_COUNT ? items.slice(draggableCount) : []}
+        keyExtractor={getItemKey}
+        renderItem={renderLaterRow}
+        extraData={renderLaterRow}
+        recycleItems={false}
+        {...KEYBOARD_SCROLL_PROPS}
+        style={styles.longList}
+        contentContainerStyle={styles.content}
+      />
+    </MoveContext>
   );
 }
 
 const styles = StyleSheet.create({
-  // In a browser, a finger that moves before the drag activates would otherwise scroll the list.
-  handle: { touchAction: 'none' },
-
   longList: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: FAB_CLEARANCE },
 });

@@ -1,12 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { playSelectionHaptic } from '../haptics';
 import { Icon, type IconName } from '../icon';
@@ -62,7 +57,6 @@ export function SwipeRow({
   const palette = usePalette();
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function handleRelease(): void {
     playSelectionHaptic();
@@ -95,7 +89,13 @@ export function SwipeRow({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.clip}>
         {isSwiping && <SwipeAction icon={icon} label={isCompact ? undefined : label} />}
-        <Animated.View style={[{ backgroundColor: palette.background }, slideStyle]}>
+        <Animated.View
+          // A row at rest has no animated style, which is slow to mount.
+          style={[
+            { backgroundColor: palette.background },
+            isSwiping && { transform: [{ translateX: offset }] },
+          ]}
+        >
           <SwipeContext value={{ label, onDelete, isSwiping }}>{children}</SwipeContext>
         </Animated.View>
       </View>

@@ -55,6 +55,15 @@ const NEUTRALS = {
   },
 } as const;
 
+interface NamedColor {
+  /** For fills and icons. */
+  readonly solid: string;
+  /** A wash on which `text` is readable. */
+  readonly container: string;
+  /** The same for a small shape, where `container` is too faint to tell colours apart. */
+  readonly strongContainer: string;
+}
+
 export interface Palette extends Readonly<Record<keyof typeof NEUTRALS.light, string>> {
   readonly accent: string;
   /** A faint wash of the accent, for the summary panel at the top of a screen. */
@@ -64,8 +73,7 @@ export interface Palette extends Readonly<Record<keyof typeof NEUTRALS.light, st
   /** A translucent wash, which shows on the background and on a panel alike. */
   readonly accentOverlay: string;
   readonly errorContainer: string;
-  /** `solid` is for fills and icons; `container` is a wash on which `text` is readable. */
-  readonly named: Readonly<Record<ColorName, { readonly solid: string; readonly container: string }>>;
+  readonly named: Readonly<Record<ColorName, NamedColor>>;
 }
 
 /** Blends in sRGB. colord's own `mix` works in CIELAB, where a tint of blue drifts to lavender. */
@@ -83,7 +91,11 @@ export function buildPalette(scheme: ColorScheme, accentName: AccentName): Palet
     blendColors(neutrals.background, color, ratio);
   const namedEntries = Object.entries(NAMED_COLORS).map(([name, pair]) => [
     name,
-    { solid: pair[scheme], container: mixIntoBackground(pair[scheme], 0.16) },
+    {
+      solid: pair[scheme],
+      container: mixIntoBackground(pair[scheme], 0.16),
+      strongContainer: mixIntoBackground(pair[scheme], 0.24),
+    },
   ]);
   return {
     ...neutrals,

@@ -1,9 +1,16 @@
 import { calendarEntity, type CalendarItem } from '@all-one/domain/calendar';
 import { countDaysBetween } from '@all-one/domain/common';
 import { selectAll } from '@all-one/sync';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useQuery, useToday } from '../../../services';
-import { IMPORT_ACTION, ItemList, ListRow, SectionHeader, useFormatter, type Action } from '../../../ui';
+import {
+  IMPORT_ACTION,
+  ItemList,
+  ListRow,
+  SectionHeader,
+  useFormatter,
+  type ListLayoutProps,
+} from '../../../ui';
 import { CalendarItemRow } from '../../../ui/calendar/calendar-item-row';
 import { SwipeRow } from '../../../ui/list/swipe-row';
 import { useViewActions } from './view-actions';
@@ -43,12 +50,9 @@ function renderEntry(entry: ListEntry): ReactNode {
   );
 }
 
-interface DayListProps {
+interface DayListProps extends Omit<ListLayoutProps, 'empty'> {
   /** Undefined while loading. */
   readonly days: readonly DayItems[] | undefined;
-  readonly header?: ReactElement;
-  readonly footer?: ReactElement;
-  readonly addAction: Action;
 }
 
 /** Items under their dates. A swipe deletes one. */

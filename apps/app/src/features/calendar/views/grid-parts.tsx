@@ -7,6 +7,7 @@ import { formatSpanTimes } from '../../../ui/calendar/format-span';
 
 /** A grid's cells cannot widen, so its text stops growing here. The lists show the same items at any size. */
 const MAX_FONT_SCALE = 1.3;
+const BAR_MARGIN = 1;
 
 export function useGridFontScale(): number {
   return Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_FONT_SCALE);
@@ -65,20 +66,17 @@ export function ItemSurface({
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactNode {
-  const { background, named } = usePalette();
-  const { solid } = named[item.color];
-  // Stronger than the palette's container, which is too faint to tell colours apart at this size.
-  const tint = `${solid}3D`;
+  const { solid, strongContainer } = usePalette().named[item.color];
   return (
-    <View style={[styles.surface, { backgroundColor: background }]}>
-      <View style={[styles.tint, { backgroundColor: tint, borderColor: solid }, style]}>{children}</View>
+    <View style={[styles.surface, { backgroundColor: strongContainer, borderColor: solid }, style]}>
+      {children}
     </View>
   );
 }
 
-export function BarSurface({ item }: { item: CalendarItem }): ReactNode {
+export function BarSurface({ item, style }: { item: CalendarItem; style?: ViewStyle }): ReactNode {
   return (
-    <ItemSurface item={item} style={styles.bar}>
+    <ItemSurface item={item} style={[styles.bar, style]}>
       <GridText numberOfLines={1} style={styles.barTitle}>
         {item.title}
       </GridText>
@@ -94,10 +92,9 @@ export function getBarStyle(
   return {
     position: 'absolute',
     top: laneIndex * laneHeight,
-    height: laneHeight,
+    height: laneHeight - 2 * BAR_MARGIN,
     left: `${(firstColumn / columnCount) * 100}%`,
-    width: `${((lastColumn - firstColumn + 1) / columnCount) * 100}%`,
-    padding: 1,
+    right: `${(1 - (lastColumn + 1) / columnCount) * 100}%`,
   };
 }
 
@@ -112,9 +109,8 @@ const styles = StyleSheet.create({
   text: { lineHeight: 13, letterSpacing: -0.1 },
   dayNumber: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
   mutedNumber: { fontWeight: '400' },
-  surface: { flex: 1, borderRadius: 4, overflow: 'hidden' },
-  tint: { flex: 1, paddingLeft: 3 },
-  bar: { justifyContent: 'center' },
+  surface: { flex: 1, paddingLeft: 3, borderRadius: 4, overflow: 'hidden' },
+  bar: { justifyContent: 'center', margin: BAR_MARGIN },
   // Wider than any bar, so that a title is clipped instead of giving up two letters for an ellipsis.
   barTitle: { width: 1000, maxWidth: 1000, textAlign: 'left' },
 });

@@ -8,8 +8,7 @@ import {
 import { formatCount, getMonth, getWeekStart, listDates } from '@all-one/domain/common';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { HStack, radius, spacing, useFormatter, usePalette } from '../../../ui';
+import { HStack, radius, spacing, Touchable, useFormatter, usePalette } from '../../../ui';
 import { BarSurface, DayNumber, getBarStyle, GridText, useGridFontScale } from './grid-parts';
 import { PeriodSwipe } from './period-swipe';
 
@@ -29,9 +28,16 @@ interface DayCellProps extends BarColumn {
   readonly onPress: (date: string) => void;
 }
 
+/** `otherCount` is of the layers' items: deadlines, workouts, bills and meals. */
+function describeCounts(eventCount: number, otherCount: number): string {
+  const events = formatCount(eventCount, 'event');
+  return otherCount === 0 ? events : `${events}, ${formatCount(otherCount, 'other item')}`;
+}
+
 const DayCell = memo(function DayCell({
   date,
   itemCount,
+  readOnlyCount,
   hiddenCount,
   isInMonth,
   isSelected,
@@ -42,10 +48,10 @@ const DayCell = memo(function DayCell({
   const palette = usePalette();
   const { formatDate } = useFormatter();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="button"
-      aria-label={`${formatDate(date, 'long')}, ${formatCount(itemCount, 'event')}${isSelected ? ', selected' : ''}`}
+      aria-label={`${formatDate(date, 'long')}, ${describeCounts(itemCount - readOnlyCount, readOnlyCount)}${isSelected ? ', selected' : ''}`}
       onPress={() => onPress(date)}
       style={[
         styles.cell,
@@ -54,7 +60,7 @@ const DayCell = memo(function DayCell({
       ]}
     >
       <DayNumber date={date} size={numberSize} isMuted={!isInMonth} />
-    </TouchableRipple>
+    </Touchable>
   );
 });
 
@@ -107,9 +113,11 @@ const WeekRow = memo(function WeekRow({
       ))}
       <View aria-hidden style={[styles.bars, { top: barsTop }]}>
         {bars.map((bar) => (
-          <View key={`${bar.laneIndex}/${bar.firstColumn}`} style={getBarStyle(bar, 7, LANE_HEIGHT * scale)}>
-            <BarSurface item={bar.item} />
-          </View>
+          <BarSurface
+            key={`${bar.laneIndex}/${bar.firstColumn}`}
+            item={bar.item}
+            style={getBarStyle(bar, 7, LANE_HEIGHT * scale)}
+          />
         ))}
         {columns.map(
           ({ hiddenCount }, weekday) =>

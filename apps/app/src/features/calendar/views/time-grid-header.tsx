@@ -2,15 +2,14 @@ import { getWeekRange, layOutBars, type CalendarItem } from '@all-one/domain/cal
 import { listDates, type DateRange } from '@all-one/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { HStack, MIN_TOUCH_SIZE, radius, useFormatter, usePalette, VStack } from '../../../ui';
+import { HStack, MIN_TOUCH_SIZE, radius, Touchable, useFormatter, usePalette, VStack } from '../../../ui';
 import { BarSurface, DayNumber, describeItem, getBarStyle, GridText } from './grid-parts';
 import { GUTTER_WIDTH } from './time-grid-metrics';
 import { useViewActions } from './view-actions';
 
-/** Seven days share the row, and each opens its day view, whose lanes have the full touch size. */
-const WEEK_LANE_HEIGHT = 26;
-const MAX_LANE_COUNT = 3;
+/** Each lane has the full touch size. A week fills its lanes more often, so it has fewer. */
+const MAX_DAY_LANE_COUNT = 3;
+const MAX_WEEK_LANE_COUNT = 2;
 
 /** The days of `date`'s week. Each opens its day view. */
 export function WeekStrip({ date, marksDate }: { date: string; marksDate: boolean }): ReactNode {
@@ -20,9 +19,9 @@ export function WeekStrip({ date, marksDate }: { date: string; marksDate: boolea
   return (
     <HStack style={styles.strip}>
       {listDates(getWeekRange(date)).map((day) => (
-        <TouchableRipple
+        <Touchable
           key={day}
-          borderless
+          isRounded
           role="button"
           // Voice control finds a button by its visible text.
           aria-label={`${formatDate(day, 'shortWeekday')} ${Number(day.slice(8))} ${formatDate(day, 'monthYear')}`}
@@ -35,7 +34,7 @@ export function WeekStrip({ date, marksDate }: { date: string; marksDate: boolea
             </GridText>
             <DayNumber date={day} size={30} />
           </>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </HStack>
   );
@@ -45,8 +44,8 @@ export function WeekStrip({ date, marksDate }: { date: string; marksDate: boolea
 export function AllDayRow({ items, range }: { items: readonly CalendarItem[]; range: DateRange }): ReactNode {
   const formatter = useFormatter();
   const { openItem, showDate } = useViewActions();
-  const { bars, columns } = layOutBars(items, range, MAX_LANE_COUNT);
-  const laneHeight = columns.length === 1 ? MIN_TOUCH_SIZE : WEEK_LANE_HEIGHT;
+  const laneCount = range.from === range.to ? MAX_DAY_LANE_COUNT : MAX_WEEK_LANE_COUNT;
+  const { bars, columns } = layOutBars(items, range, laneCount);
   if (bars.length === 0) return null;
   return (
     <View style={styles.allDayRow}>
@@ -54,31 +53,31 @@ export function AllDayRow({ items, range }: { items: readonly CalendarItem[]; ra
         All day
       </GridText>
       <VStack fill>
-        <View style={{ height: (Math.max(...bars.map(({ laneIndex }) => laneIndex)) + 1) * laneHeight }}>
+        <View style={{ height: (Math.max(...bars.map(({ laneIndex }) => laneIndex)) + 1) * MIN_TOUCH_SIZE }}>
           {bars.map((bar) => (
-            <TouchableRipple
+            <Touchable
               key={bar.item.key}
               role="button"
               aria-label={describeItem(bar.item, bar.item.startDate, formatter)}
               onPress={() => openItem(bar.item)}
-              style={getBarStyle(bar, columns.length, laneHeight)}
+              style={[getBarStyle(bar, columns.length, MIN_TOUCH_SIZE), styles.bar]}
             >
               <BarSurface item={bar.item} />
-            </TouchableRipple>
+            </Touchable>
           ))}
         </View>
         <HStack>
           {columns.map(({ date, hiddenCount }) => (
             <VStack key={date} fill>
               {hiddenCount > 0 && (
-                <TouchableRipple
+                <Touchable
                   role="button"
                   aria-label={`Show ${hiddenCount} more`}
                   onPress={() => showDate(date, 'agenda')}
-                  style={[styles.more, { height: laneHeight }]}
+                  style={styles.more}
                 >
                   <GridText tone="accent">{`+${hiddenCount}`}</GridText>
-                </TouchableRipple>
+                </Touchable>
               )}
             </VStack>
           ))}
@@ -93,5 +92,6 @@ const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 3, borderRadius: radius.md },
   allDayRow: { flexDirection: 'row', paddingBottom: 2 },
   allDayLabel: { width: GUTTER_WIDTH, paddingTop: 6, textAlign: 'center' },
-  more: { alignItems: 'center', justifyContent: 'center' },
+  bar: { height: MIN_TOUCH_SIZE },
+  more: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

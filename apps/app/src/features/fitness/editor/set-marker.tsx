@@ -1,8 +1,7 @@
 import type { SetEntry } from '@all-one/domain/fitness';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, radius, Text, useFormatter } from '../../../ui';
+import { MIN_TOUCH_SIZE, radius, Text, Touchable, useFormatter } from '../../../ui';
 import { getSetMarker } from '../labels';
 
 interface SetMarkerProps {
@@ -16,8 +15,8 @@ interface SetMarkerProps {
 export function SetMarker({ set, setNumber, label, onPress }: SetMarkerProps): ReactNode {
   const { formatNumber } = useFormatter();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      isRounded
       role="button"
       aria-label={`${label} options`}
       onPress={onPress}
@@ -29,7 +28,7 @@ export function SetMarker({ set, setNumber, label, onPress }: SetMarkerProps): R
         </Text>
         {set.rpe !== null && <Text variant="labelSmall" tone="mutedText">{`@${formatNumber(set.rpe)}`}</Text>}
       </>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -6,7 +6,6 @@ import {
 } from '@all-one/domain/fitness';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import {
   AccentProvider,
   ConfirmSheet,
@@ -15,6 +14,7 @@ import {
   openRecord,
   spacing,
   Text,
+  Touchable,
   usePalette,
   VStack,
 } from '../../../ui';
@@ -29,7 +29,7 @@ function ActiveWorkoutBar({ workout }: { workout: Workout }): ReactNode {
   const restSec = useClockValue((now) => getRemainingRestSec(workout, now));
   const clockText = restSec > 0 ? `Rest ${formatClockDuration(restSec)}` : formatClockDuration(elapsedSec);
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={`Resume ${workout.name}, ${clockText}`}
       onPress={() => openRecord('/fitness/session', workout)}
@@ -45,7 +45,7 @@ function ActiveWorkoutBar({ workout }: { workout: Workout }): ReactNode {
         <Text variant="titleSmall">{clockText}</Text>
         <Icon name="chevron-up" color={palette.text} />
       </HStack>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -6,7 +6,6 @@ import {
 } from '@all-one/domain/fitness';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import {
   DateField,
   DateTimeRow,
@@ -17,6 +16,7 @@ import {
   ParsedField,
   radius,
   TimeField,
+  Touchable,
   useField,
   useFormatter,
   usePalette,
@@ -37,9 +37,9 @@ function RatingField<Values>({ form, name, label }: FieldProps<Values>): ReactNo
         {RATINGS.map((rating) => {
           const isFilled = rating <= (value ?? 0);
           return (
-            <TouchableRipple
+            <Touchable
               key={rating}
-              borderless
+              isRounded
               role="radio"
               aria-label={`${rating} of 5`}
               aria-checked={rating === value}
@@ -51,7 +51,7 @@ function RatingField<Values>({ form, name, label }: FieldProps<Values>): ReactNo
                 size={40}
                 color={isFilled ? palette.accent : palette.outline}
               />
-            </TouchableRipple>
+            </Touchable>
           );
         })}
       </HStack>
