@@ -1,6 +1,6 @@
 import { groupBy } from '@all-one/sync';
 import type { ExerciseBlock } from './blocks.ts';
-import type { ExerciseEntry, Workout } from './entities.ts';
+import type { Workout } from './entities.ts';
 import { compareWorkouts } from './queries.ts';
 import { listLoggedSets } from './sets.ts';
 
@@ -12,14 +12,6 @@ export interface Performance {
 
 /** By exercise id, newest first. */
 export type ExerciseHistory = ReadonlyMap<string, readonly Performance[]>;
-
-export function filterEntriesByWorkouts(
-  entries: readonly ExerciseEntry[],
-  workouts: readonly Workout[],
-): ExerciseEntry[] {
-  const workoutIds = new Set<string | null>(workouts.map(({ id }) => id));
-  return entries.filter(({ parentId }) => workoutIds.has(parentId));
-}
 
 /** Leaves out the blocks that have no logged set or belong to none of `workouts`. */
 export function buildHistory(

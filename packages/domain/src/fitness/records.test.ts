@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { buildLift, buildRun, RUNNING, SQUAT, test } from '../../../../test/support/fitness-account.ts';
-import { findBestSets, listPersonalRecords } from './index.ts';
+import { findBestSets, listPersonalRecords, readBestSets } from './index.ts';
 
 async function listRecords(account, exercise, earlierSets, sets) {
   await account.logWorkout('2027-01-04', [[exercise, ...earlierSets]]);
@@ -38,4 +38,21 @@ test('only the best set of a workout holds a record', async ({ account }) => {
     [{ reps: 11 }, { reps: 13 }, { reps: 12 }],
   );
   expect(records).toMatchObject([{ set: { reps: 13 } }]);
+});
+
+test('the best earlier set is found among more entries than one batch', async ({ account }) => {
+  const buildEntries = (weights) => weights.map((weight) => [SQUAT, buildLift(weight, 5)]);
+  await account.logWorkout('2027-01-02', buildEntries([120, ...Array(59).fill(60)]));
+  await account.logWorkout('2027-01-04', buildEntries(Array(60).fill(80)));
+  const workout = await account.logWorkout('2027-01-10', buildEntries([100]));
+  const bestSets = await readBestSets(account.store, [SQUAT.id], workout);
+  expect(bestSets.get(SQUAT.id)[0]).toMatchObject({ metric: 'weight', value: 120 });
+});
+
+test('the best earlier sets leave out the workout itself and later ones', async ({ account }) => {
+  await account.logWorkout('2027-01-02', [[SQUAT, buildLift(80, 5)]]);
+  const workout = await account.logWorkout('2027-01-04', [[SQUAT, buildLift(90, 5)]]);
+  await account.logWorkout('2027-01-10', [[SQUAT, buildLift(100, 5)]]);
+  const bestSets = await readBestSets(account.store, [SQUAT.id], workout);
+  expect(bestSets.get(SQUAT.id)[0]).toMatchObject({ metric: 'weight', value: 80 });
 });

@@ -24,6 +24,8 @@ export interface BestSet {
   readonly set: SetEntry;
 }
 
+export type BestSetsByExercise = ReadonlyMap<string, readonly BestSet[]>;
+
 export interface PersonalRecord extends BestSet {
   readonly exerciseName: string;
 }
@@ -47,8 +49,7 @@ function listBestSets(sets: readonly SetEntry[]): BestSet[] {
   });
 }
 
-/** By exercise id. */
-export function findBestSets(history: ExerciseHistory): Map<string, BestSet[]> {
+export function findBestSets(history: ExerciseHistory): BestSetsByExercise {
   return new Map(
     [...history].map(([exerciseId, performances]) => [
       exerciseId,
@@ -57,10 +58,20 @@ export function findBestSets(history: ExerciseHistory): Map<string, BestSet[]> {
   );
 }
 
+/** Combines the results of `findBestSets` for parts of a history. */
+export function mergeBestSets(results: readonly BestSetsByExercise[]): BestSetsByExercise {
+  const merged = new Map<string, BestSet[]>();
+  for (const [exerciseId, bestSets] of results.flatMap((result) => [...result])) {
+    const candidates = [...(merged.get(exerciseId) ?? []), ...bestSets];
+    merged.set(exerciseId, listBestSets(candidates.map(({ set }) => set)));
+  }
+  return merged;
+}
+
 /** The sets of a workout that beat `earlierBests`. An exercise's first performance has nothing to beat. */
 export function listPersonalRecords(
   blocks: readonly ExerciseBlock[],
-  earlierBests: ReadonlyMap<string, readonly BestSet[]>,
+  earlierBests: BestSetsByExercise,
 ): PersonalRecord[] {
   return [...groupBy(blocks, ({ exerciseId }) => exerciseId)].flatMap(([exerciseId, exerciseBlocks]) =>
     listBestSets(exerciseBlocks.flatMap(listWorkingSets)).flatMap((best) => {

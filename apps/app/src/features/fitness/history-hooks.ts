@@ -1,37 +1,31 @@
 import {
   buildBlocks,
   buildHistory,
-  compareWorkouts,
   exerciseEntity,
-  filterEntriesByWorkouts,
-  findBestSets,
   listPersonalRecords,
+  readBestSets,
+  readRecentHistory,
   selectDoneWorkouts,
   selectExerciseEntries,
   selectSets,
   WORKOUT_CONTENT,
+  type BestSetsByExercise,
   type ExerciseBlock,
   type ExerciseHistory,
   type PersonalRecord,
   type Workout,
 } from '@all-one/domain/fitness';
 import { selectAll } from '@all-one/sync';
-import { useMemo } from 'react';
-import { useQuery } from '../../services';
+import { useFocusEffect } from 'expo-router';
+import { startTransition, useCallback, useMemo, useState } from 'react';
+import { useQuery, useSession } from '../../services';
+import { runAfterPaint } from '../../ui/run-after-paint';
 
-// The memos keep a tick or a keystroke from recomputing years of history.
-
-/** What was logged for `exerciseIds` in `workouts`. Undefined while loading. */
-export function useExerciseHistory(
-  exerciseIds: readonly string[],
-  workouts: readonly Workout[] | undefined,
-): ExerciseHistory | undefined {
+/** All that was logged for one exercise. Undefined while loading. */
+export function useExerciseHistory(exerciseId: string): ExerciseHistory | undefined {
   const exercises = useQuery(selectAll(exerciseEntity));
-  const allEntries = useQuery(exercises && selectExerciseEntries(exercises, exerciseIds));
-  const entries = useMemo(
-    () => allEntries && workouts && filterEntriesByWorkouts(allEntries, workouts),
-    [allEntries, workouts],
-  );
+  const workouts = useQuery(selectDoneWorkouts());
+  const entries = useQuery(exercises && selectExerciseEntries(exercises, [exerciseId]));
   const sets = useQuery(entries && selectSets(WORKOUT_CONTENT, entries));
   return useMemo(
     () =>
@@ -45,23 +39,48 @@ export function useExerciseHistory(
 }
 
 export interface WorkoutComparison {
-  /** Of the workouts before this one. */
+  /** Of the latest workouts before this one. */
   readonly history: ExerciseHistory;
+  /** Empty until all earlier workouts are read. */
   readonly records: readonly PersonalRecord[];
 }
 
-/** Undefined while loading. */
+/**
+ * Undefined while loading. Earlier workouts are read whenever the screen gains focus, because a live
+ * query would evaluate years of sets inside a render.
+ */
 export function useWorkoutComparison(
-  { id, date, startedAt }: Workout,
+  { id, date, startedAt, templateId }: Workout,
   blocks: readonly ExerciseBlock[],
 ): WorkoutComparison | undefined {
-  const doneWorkouts = useQuery(selectDoneWorkouts());
-  const earlierWorkouts = useMemo(
-    () => doneWorkouts?.filter((other) => compareWorkouts(other, { id, date, startedAt }) < 0),
-    [doneWorkouts, id, date, startedAt],
+  const { store } = useSession();
+  const [history, setHistory] = useState<ExerciseHistory>();
+  const [earlierBests, setEarlierBests] = useState<BestSetsByExercise>();
+  const [error, setError] = useState<unknown>();
+  // A string compares by value, so a tick does not read again.
+  const joinedExerciseIds = blocks.map(({ exerciseId }) => exerciseId).join();
+
+  useFocusEffect(
+    useCallback(() => {
+      const controller = new AbortController();
+      const { signal } = controller;
+      async function loadEarlierWorkouts(): Promise<void> {
+        const exerciseIds = joinedExerciseIds.split(',');
+        const position = { id, date, startedAt };
+        const recentHistory = await readRecentHistory(store, exerciseIds, templateId, position);
+        if (signal.aborted) return;
+        startTransition(() => setHistory(recentHistory));
+        const bestSets = await readBestSets(store, exerciseIds, position, signal);
+        if (!signal.aborted) setEarlierBests(bestSets);
+      }
+      const cancelLoading = runAfterPaint(() => loadEarlierWorkouts().catch(setError));
+      return () => {
+        cancelLoading();
+        controller.abort();
+      };
+    }, [store, joinedExerciseIds, id, date, startedAt, templateId]),
   );
-  const exerciseIds = blocks.map(({ exerciseId }) => exerciseId);
-  const history = useExerciseHistory(exerciseIds, earlierWorkouts);
-  const earlierBests = useMemo(() => history && findBestSets(history), [history]);
-  return history && earlierBests && { history, records: listPersonalRecords(blocks, earlierBests) };
+
+  if (error) throw error;
+  return history && { history, records: earlierBests ? listPersonalRecords(blocks, earlierBests) : [] };
 }

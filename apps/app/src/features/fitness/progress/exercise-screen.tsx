@@ -4,7 +4,6 @@ import {
   listChartMetrics,
   listLoggedSets,
   resolveExercise,
-  selectDoneWorkouts,
   type BestSet,
   type Exercise,
   type Performance,
@@ -31,6 +30,8 @@ import { Stat, StatRow } from '../stat-row';
 import { SetLines } from '../workouts/block-list';
 import { ExerciseActions } from './exercise-actions';
 import { ProgressChart } from './progress-chart';
+
+const ESTIMATED_HEADER_HEIGHT = 560;
 
 function BestSets({ bestSets }: { bestSets: readonly BestSet[] }): ReactNode {
   const { formatMetric } = useFitnessFormatter();
@@ -68,7 +69,7 @@ function ExerciseProgress({
   exercise: Exercise;
 }): ReactNode {
   const starter = useWorkoutStarter();
-  const history = useExerciseHistory([exercise.id], useQuery(selectDoneWorkouts()));
+  const history = useExerciseHistory(exercise.id);
   const performances = history?.get(exercise.id) ?? [];
   const metrics = listChartMetrics(exercise.kind, performances);
   const header =
@@ -91,6 +92,7 @@ function ExerciseProgress({
         }
         renderItem={({ performance }) => <PerformanceRow {...performance} />}
         header={header}
+        estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
         empty={{
           icon: 'chart-line',
           message: 'Finish a workout with this exercise to see your progress.',
