@@ -137,9 +137,15 @@ export function buildLedger(
   today: string,
 ): Ledger {
   const allEntries = [...listBillOccurrences(billRecords, range), ...transactions];
-  const isUpcoming = ({ billId, date }: MoneyTransaction): boolean => billId !== null && date > today;
   return {
-    entries: allEntries.filter((entry) => !isUpcoming(entry)),
-    upcoming: allEntries.filter(isUpcoming).sort((left, right) => compareStrings(left.date, right.date)),
+    entries: allEntries.filter((entry) => !isUpcoming(entry, today)),
+    upcoming: allEntries
+      .filter((entry) => isUpcoming(entry, today))
+      .sort((left, right) => compareStrings(left.date, right.date)),
   };
+}
+
+/** Whether `entry` is a bill's payment that is not due yet. */
+export function isUpcoming({ billId, date }: MoneyTransaction, today: string): boolean {
+  return billId !== null && date > today;
 }

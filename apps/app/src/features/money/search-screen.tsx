@@ -1,20 +1,26 @@
 import { formatCount } from '@all-one/domain/common';
 import {
-  buildLedger,
   categoryEntity,
   createTransactionSearch,
+  isUpcoming,
+  listBillOccurrences,
   sumIncomeByCurrency,
   transactionEntity,
   type Budget,
+  type Category,
   type MoneyTransaction,
 } from '@all-one/domain/money';
+import { searchModule } from '@all-one/domain/search';
 import { selectAll } from '@all-one/sync';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useQuery, useToday } from '../../services';
 import { Screen, SearchBar, SummaryPanel, Text, useFormatter, VStack } from '../../ui';
 import { useBillRecords } from '../../ui/money/use-ledger';
+import { useSearchIndex } from '../../ui/use-search-index';
 import { CurrentBudget } from './current-budget';
 import { LedgerList, SpendTotal } from './ledger-list';
+
+const INDEXED_MODULES = ['money'] as const;
 
 function ResultSummary({ entries }: { entries: readonly MoneyTransaction[] }): ReactNode {
   const { formatAmount } = useFormatter();
@@ -30,22 +36,43 @@ function ResultSummary({ entries }: { entries: readonly MoneyTransaction[] }): R
   );
 }
 
-function SearchResults({ budget, query }: { budget: Budget; query: string }): ReactNode {
+/** The budget's transactions and past bill payments that match `query`. Undefined while loading. */
+function useMatchingEntries(
+  { spaceId }: Budget,
+  categories: readonly Category[] | undefined,
+  query: string,
+): readonly MoneyTransaction[] | undefined {
   const { separators } = useFormatter();
   const today = useToday();
-  const transactions = useQuery(selectAll(transactionEntity, budget.spaceId));
-  const categories = useQuery(selectAll(categoryEntity, budget.spaceId));
-  const billRecords = useBillRecords(budget.spaceId);
-  const searchEntries = useMemo(() => {
-    if (!transactions || !categories || !billRecords) return undefined;
-    return createTransactionSearch(
-      buildLedger(transactions, billRecords, { from: '0001-01-01', to: today }, today).entries,
-      categories,
-      separators,
-    );
-  }, [transactions, categories, billRecords, today, separators]);
+  const index = useSearchIndex(INDEXED_MODULES);
+  const billRecords = useBillRecords(spaceId);
+  // A bill's occurrences are computed from its rule, so the index does not have them.
+  const searchOccurrences = useMemo(
+    () =>
+      billRecords &&
+      categories &&
+      createTransactionSearch(
+        listBillOccurrences(billRecords, { from: '0001-01-01', to: today }),
+        categories,
+        separators,
+      ),
+    [billRecords, categories, today, separators],
+  );
   // The prompt does not wait for years of history to load.
-  const entries = query === '' ? [] : searchEntries?.(query);
+  if (query === '') return [];
+  if (!searchOccurrences || !index.isComplete) return undefined;
+  const transactions = searchModule(index, 'money', query)
+    .filter(({ kind, row }) => kind.entity === transactionEntity && row.spaceId === spaceId)
+    .map(({ row }) => row as MoneyTransaction);
+  return [
+    ...searchOccurrences(query),
+    ...transactions.filter((transaction) => !isUpcoming(transaction, today)),
+  ];
+}
+
+function SearchResults({ budget, query }: { budget: Budget; query: string }): ReactNode {
+  const categories = useQuery(selectAll(categoryEntity, budget.spaceId));
+  const entries = useMatchingEntries(budget, categories, query);
   return (
     <LedgerList
       spaceId={budget.spaceId}

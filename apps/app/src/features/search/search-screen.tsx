@@ -2,12 +2,12 @@ import { MODULE_NAMES, type ModuleName } from '@all-one/domain/modules';
 import { searchModule, type DescribedRecord } from '@all-one/domain/search';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useToday } from '../../services';
+import { useToday, useVisibleModules } from '../../services';
 import { Button, ItemList, openRecord, Screen, SearchBar, SectionHeader, Text, useFormatter } from '../../ui';
 import { MODULE_APPEARANCES } from '../../ui/modules';
 import { RecordRow } from '../../ui/record-row';
+import { useSearchIndex } from '../../ui/use-search-index';
 import { RESULT_ROUTES } from './result-route';
-import { useSearchIndex } from './use-search-index';
 
 const INITIAL_ROW_COUNT = 3;
 const ONLY_GROUP_ROW_COUNT = 8;
@@ -47,7 +47,7 @@ function ResultRow({ record }: { record: DescribedRecord }): ReactNode {
 }
 
 function SearchResults({ query }: { query: string }): ReactNode {
-  const index = useSearchIndex();
+  const index = useSearchIndex(useVisibleModules());
   const { formatNumber } = useFormatter();
   // One entry for each press of a "More" button.
   const [expansions, setExpansions] = useState<readonly { query: string; module: ModuleName }[]>([]);

@@ -1,14 +1,14 @@
+import type { ModuleName } from '@all-one/domain/modules';
 import { startIndexing, type SearchIndex } from '@all-one/domain/search';
 import { startTransition, useEffect, useState } from 'react';
-import { useSession, useToday, useVisibleModules } from '../../services';
-import { useFormatter } from '../../ui';
+import { useSession, useToday } from '../services';
+import { useFormatter } from './formatter-context';
 
-/** The index of the visible modules, which grows while their records load. Throws if loading failed. */
-export function useSearchIndex(): SearchIndex {
+/** The index of `modules`, which grows while their records load. Throws if loading failed. */
+export function useSearchIndex(modules: readonly ModuleName[] | undefined): SearchIndex {
   const { store } = useSession();
   const { separators } = useFormatter();
   const today = useToday();
-  const modules = useVisibleModules();
   const [index, setIndex] = useState<SearchIndex>({ segments: [], isComplete: false });
   const [error, setError] = useState<unknown>();
 
