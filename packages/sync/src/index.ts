@@ -13,6 +13,7 @@ export { isCreateOperation, markRevivals } from './prepare.ts';
 export * from './prerequisites.ts';
 export * from './query.ts';
 export * from './record-layer.ts';
+export * from './record-map.ts';
 export * from './record.ts';
 export * from './rejection.ts';
 export * from './schema.ts';

@@ -1,5 +1,6 @@
 import type { CreateOperation, Operation } from './protocol.ts';
-import { serializeKey, type RecordReader } from './record.ts';
+import { RecordMap } from './record-map.ts';
+import type { RecordReader } from './record.ts';
 
 export function isCreateOperation(operation: Operation): operation is CreateOperation {
   return operation.type === 'update' && operation.mode === 'create';
@@ -7,15 +8,15 @@ export function isCreateOperation(operation: Operation): operation is CreateOper
 
 /** Flags each create of an id that is deleted in `view`, or earlier in `operations`, as a revival. */
 export function markRevivals(operations: readonly Operation[], view: RecordReader): Operation[] {
-  const deletedKeys = new Set<string>();
+  const deletions = new RecordMap<Operation>();
   // Records that `operations` delete and create again. The delete took their children too.
   const replacedIds = new Set<string>();
   return operations.map((operation) => {
-    if (operation.type === 'delete') deletedKeys.add(serializeKey(operation));
+    if (operation.type === 'delete') deletions.set(operation, operation);
     if (!isCreateOperation(operation) || operation.automatic) return operation;
     const existing = view.getRecord(operation);
     const isReplaced =
-      deletedKeys.has(serializeKey(operation)) ||
+      deletions.get(operation) !== undefined ||
       (existing !== undefined && replacedIds.has(`${existing.spaceId}/${existing.parentId}`));
     if (isReplaced) replacedIds.add(`${operation.spaceId}/${operation.id}`);
     return isReplaced || existing?.deletionMark ? { ...operation, revive: true } : operation;

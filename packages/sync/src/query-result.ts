@@ -3,13 +3,8 @@ import { compareStrings } from './collections.ts';
 import { convertToRow, type Row } from './entity.ts';
 import { LazyResult } from './lazy-result.ts';
 import { createMatcher, type Query } from './query.ts';
-import {
-  serializeKey,
-  type LiveRecord,
-  type RecordKey,
-  type RecordRef,
-  type StoredRecord,
-} from './record.ts';
+import { RecordMap } from './record-map.ts';
+import type { LiveRecord, RecordKey, RecordRef, StoredRecord } from './record.ts';
 
 export interface QuerySource {
   getRecord(key: RecordKey): StoredRecord | undefined;
@@ -26,7 +21,7 @@ export class QueryResult extends LazyResult<Row> {
   private readonly query: Query;
   private readonly source: QuerySource;
   private readonly isMatch: (record: StoredRecord) => record is LiveRecord;
-  private rowsByKey: Map<string, Row> | undefined;
+  private rowsByKey: RecordMap<Row> | undefined;
   private sortedRows: Row[] | undefined;
 
   constructor(query: Query, source: QuerySource) {
@@ -38,7 +33,7 @@ export class QueryResult extends LazyResult<Row> {
 
   protected getComputedItems(): readonly Row[] | undefined {
     if (!this.rowsByKey) return undefined;
-    this.sortedRows ??= [...this.rowsByKey.values()].sort(compareRows);
+    this.sortedRows ??= this.rowsByKey.listValues().sort(compareRows);
     return this.sortedRows;
   }
 
@@ -46,17 +41,16 @@ export class QueryResult extends LazyResult<Row> {
     const candidates = this.source.findCandidates(this.query);
     if ('then' in candidates) return candidates;
     const previous = this.rowsByKey;
-    const next = new Map<string, Row>();
+    const next = new RecordMap<Row>();
     let hasChanged = false;
     for (const record of candidates) {
       if (!this.isMatch(record)) continue;
-      const key = serializeKey(record);
-      const previousRow = previous?.get(key);
+      const previousRow = previous?.get(record);
       const row = this.buildRow(record, previousRow);
       hasChanged ||= row !== previousRow;
-      next.set(key, row);
+      next.set(record, row);
     }
-    if (!hasChanged && next.size === previous?.size) return false;
+    if (!hasChanged && next.listValues().length === previous?.listValues().length) return false;
     this.rowsByKey = next;
     this.sortedRows = undefined;
     return true;
@@ -66,9 +60,8 @@ export class QueryResult extends LazyResult<Row> {
   updateRows(keys: readonly RecordKey[]): boolean {
     if (!this.rowsByKey) return false;
     let hasChanged = false;
-    for (const recordKey of keys) {
-      const key = serializeKey(recordKey);
-      const record = this.source.getRecord(recordKey);
+    for (const key of keys) {
+ const record = this.source.getRecord(key);
       const previousRow = this.rowsByKey.get(key);
       const row = record && this.isMatch(record) ? this.buildRow(record, previousRow) : undefined;
       if (row === previousRow) continue;

@@ -15,9 +15,11 @@ function isStorable(value: unknown, depth: number): boolean {
   if (typeof value === 'number') return Number.isFinite(value);
   if (typeof value !== 'object' || value === null) return true;
   if (depth >= MAX_NESTING_DEPTH) return false;
-  return Object.entries(value).every(
-    ([key, child]) => !FORBIDDEN_KEYS.includes(key) && isStorable(key, depth) && isStorable(child, depth + 1),
-  );
+  for (const key of Object.keys(value)) {
+    if (FORBIDDEN_KEYS.includes(key) || UNSTORABLE_CHARACTER.test(key)) return false;
+    if (!isStorable((value as Fields)[key], depth + 1)) return false;
+  }
+  return true;
 }
 
 /** Checks all that can be checked of a transaction without reading a record. */

@@ -1,4 +1,4 @@
-import { serializeKey, type RecordKey, type SpaceUsage, type StoredRecord } from '@all-one/sync';
+import { RecordMap, type RecordKey, type SpaceUsage, type StoredRecord } from '@all-one/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { bindTextArray, PREPARED } from '../db/prepared-statements.ts';
@@ -29,6 +29,12 @@ export function selectRecords(database: Database): SelectQueryBuilder<Tables, 'r
     ]);
 }
 
+function removeDuplicates(keys: readonly RecordKey[]): RecordKey[] {
+  const distinctKeys = new RecordMap<RecordKey>();
+  for (const key of keys) distinctKeys.set(key, key);
+  return distinctKeys.listValues();
+}
+
 /** Fetches the records whose `column` equals a key's `id`. */
 export async function fetchRecords(
   database: Database,
@@ -36,7 +42,7 @@ export async function fetchRecords(
   keys: readonly RecordKey[],
 ): Promise<StoredRecord[]> {
   if (keys.length === 0) return [];
-  const distinctKeys = [...new Map(keys.map((key) => [serializeKey(key), key])).values()];
+  const distinctKeys = removeDuplicates(keys);
   const matches = selectRecords(database)
     .where(
       sql<boolean>`space_id = key_space_id and entity = key_entity and ${sql.ref(column === 'id' ? 'id' : 'parent_id')} = key_id`,

@@ -1,4 +1,5 @@
-import { serializeKey, type RecordKey, type RecordReader, type StoredRecord } from '../record.ts';
+import { RecordMap } from '../record-map.ts';
+import type { RecordKey, RecordReader, StoredRecord } from '../record.ts';
 
 interface LogEntry {
   readonly id: string;
@@ -7,8 +8,7 @@ interface LogEntry {
 }
 
 /** Stands for every record of an entity in a space. No record has an empty id. */
-function serializeTableKey({ spaceId, entity }: Omit<RecordKey, 'id'>): string {
-  return serializeKey({ spaceId, entity, id: '' });
+function buildTableKey({ spaceId, entity }: Omit<RecordKey, 'id'>): RecordKey { return { spaceId, entity, id: '' };
 }
 
 /**
@@ -19,7 +19,7 @@ export class ReplayLog {
   private entries: LogEntry[] = [];
   /** The position of `entries[0]` among all the transactions ever logged. */
   private firstPosition = 0;
-  private readonly lastReadPositions = new Map<string, number>();
+  private readonly lastReadPositions = new RecordMap<number>();
 
   /** Logs a transaction. `apply` must read only through the reader that it is given. */
   logTransaction(
@@ -32,11 +32,11 @@ export class ReplayLog {
     this.entries.push(entry);
     const records = apply({
       getRecord: (key) => {
-        this.lastReadPositions.set(serializeKey(key), position);
+        this.lastReadPositions.set(key, position);
         return reader.getRecord(key);
       },
       listChildren: (parent, entity) => {
-        this.lastReadPositions.set(serializeTableKey({ spaceId: parent.spaceId, entity }), position);
+        this.lastReadPositions.set(buildTableKey({ spaceId: parent.spaceId, entity }), position);
         return reader.listChildren(parent, entity);
       },
     });
@@ -56,13 +56,13 @@ export class ReplayLog {
       return undefined;
 
     const firstPosition = this.firstPosition + settledCount;
-    const isReadByRemaining = (key: string): boolean =>
+    const isReadByRemaining = (key: RecordKey): boolean =>
       (this.lastReadPositions.get(key) ?? -1) >= firstPosition;
     const settledRecords = this.entries
       .slice(0, settledCount)
       .flatMap(({ writtenRecords }) => writtenRecords ?? []);
     const hasDependency = [...settledRecords, ...changedKeys].some(
-      (key) => isReadByRemaining(serializeKey(key)) || isReadByRemaining(serializeTableKey(key)),
+      (key) => isReadByRemaining(key) || isReadByRemaining(buildTableKey(key)),
     );
     if (hasDependency) return undefined;
 
