@@ -7,7 +7,8 @@ import { insertUser } from '../support/insert-user.ts';
 import { buildSpending } from '../support/money-records.ts';
 import { buildSyncRequest } from '../support/sync-requests.ts';
 
-// Requests that are sent in one turn of the event loop share a batch.
+// Requests that sockets carry in one turn of the event loop share a batch.
+const SOCKET = {};
 
 const server = setUpServer();
 let syncServices, userA, userB;
@@ -20,7 +21,7 @@ beforeEach(async () => {
 const buildUpload = ({ context }, note) => buildSyncRequest([[buildSpending(context, { note })]]);
 
 async function sendRequest(user, request) {
-  const result = await handleSyncRequest(syncServices, user.id, request);
+  const result = await handleSyncRequest(syncServices, user.id, request, SOCKET);
   const { spaces, rejections } = JSON.parse(serializeResponse(result));
   const spending = spaces
     .flatMap(({ id, records }) => records.map((record) => decodeWireRecord(id, record)))

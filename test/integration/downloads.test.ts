@@ -1,7 +1,14 @@
 import { once } from 'node:events';
 import { budgetEntity } from '@all-one/domain/money';
 import { DownloadHandler } from '@all-one/server/sync/pull';
-import { createRecord, deleteRecord, MAX_RECORDS_PER_RESPONSE, memberEntity } from '@all-one/sync';
+import {
+  createRecord,
+  deleteRecord,
+  MAX_RECORDS_PER_RESPONSE,
+  memberEntity,
+  PAGE_STREAM_MEDIA_TYPE,
+  SYNC_PATH,
+} from '@all-one/sync';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDevice, setUpServer } from '../support/backend.ts';
@@ -62,16 +69,42 @@ test('an announcement carries no records once the session is due for a check', a
   expect(announcement).toEqual({ type: 'changed' });
 });
 
-test('a page of a large space does not read the whole space', async () => {
+const LARGE_RECORD_COUNT = 6 * MAX_RECORDS_PER_RESPONSE;
+
+async function insertUserWithLargeSpace() {
   const { database } = server.services;
   const user = await insertUser(server);
-  const recordCount = 6 * MAX_RECORDS_PER_RESPONSE;
   await sql`
     insert into records (space_id, entity, id, version, fields, stamps)
-    select ${user.id}, 'filler', n::text, 100 + n, '{}', '{}' from generate_series(1, ${recordCount}) as n
+    select ${user.id}, 'filler', n::text, 100 + n, '{}', '{}' from generate_series(1, ${LARGE_RECORD_COUNT}) as n
   `.execute(database);
-  await sql`update spaces set version = ${100 + recordCount} where id = ${user.id}`.execute(database);
+  await sql`update spaces set version = ${100 + LARGE_RECORD_COUNT} where id = ${user.id}`.execute(database);
+  return user;
+}
 
+test('a long download comes as one compressed response, with a line for each page', async () => {
+  const { token } = await insertUserWithLargeSpace();
+  const response = await fetch(server.url + SYNC_PATH, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${token}`,
+      accept: PAGE_STREAM_MEDIA_TYPE,
+      'content-type': 'application/json',
+    },
+    body: JSON.stringify(buildSyncRequest()),
+  });
+  const pages = (await response.text())
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  const records = pages.flatMap(({ spaces }) => spaces).flatMap((space) => space.records);
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect(records.filter(([entity]) => entity === 'filler')).toHaveLength(LARGE_RECORD_COUNT);
+});
+
+test('a page of a large space does not read the whole space', async () => {
+  const { database } = server.services;
+  const user = await insertUserWithLargeSpace();
   const readCount = await database.transaction().execute(async (transaction) => {
     const countReads = async () =>
       (
@@ -80,8 +113,8 @@ test('a page of a large space does not read the whole space', async () => {
         )
       ).rows[0].count;
     const initialCount = await countReads();
-    await new DownloadHandler(transaction).pullChanges(user.id, { cursors: {} });
+    await new DownloadHandler({ database: transaction }).pullChanges(user.id, { cursors: {} });
     return (await countReads()) - initialCount;
   });
-  expect(readCount).toBeLessThan(recordCount / 2);
+  expect(readCount).toBeLessThan(LARGE_RECORD_COUNT / 2);
 });

@@ -22,7 +22,7 @@ test('devices, server and model agree after a quick set of seeds', async () => {
 
 test.each([
   ['retry-counter', /A repeated transaction was applied again/],
-  ['tombstone-rule', /Server differs from the model/],
+  ['tombstone-rule', /(Server|Outcome) differs from the model/],
   ['membership-check', /(Server|Outcome) differs from the model/],
 ])('a broken %s fails the simulation', async (mutation, expectedFailure) => {
   expect(await runSimulation('--mutation', mutation)).toMatch(expectedFailure);

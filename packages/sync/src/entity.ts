@@ -103,8 +103,10 @@ export function defineEntity<FieldsType extends Type<object>, IndexName extends 
 
   function validateFields(input: object): ValidationResult<FieldsType['infer']> {
     const fieldNames = getFieldNames();
-    const declaredEntries = Object.entries(input).filter(([name]) => fieldNames.has(name));
-    const result = validateWith(getStrictType(), Object.fromEntries(declaredEntries));
+    const declaredFields: Record<string, unknown> = {};
+    for (const name of Object.keys(input))
+      if (fieldNames.has(name)) declaredFields[name] = (input as Fields)[name];
+    const result = validateWith(getStrictType(), declaredFields);
     const issue = result.issues ? null : options.findIssue?.(result.values);
     return issue ? { issues: [issue] } : result;
   }

@@ -27,6 +27,7 @@ export {
   decodeWireRecord,
   getOperationKind,
   operationType,
+  PAGE_STREAM_MEDIA_TYPE,
   PROTOCOL_VERSION,
   serverMessageType,
   SOCKET_PATH,

@@ -16,6 +16,8 @@ export const PROTOCOL_VERSION = 1;
 
 export const SYNC_PATH = '/api/sync';
 export const SOCKET_PATH = '/api/sync/socket';
+/** A client that accepts this gets several pages of a long download in one response, a line each. */
+export const PAGE_STREAM_MEDIA_TYPE = 'application/x-ndjson';
 
 const recordIdType = type(RECORD_ID_PATTERN);
 const counterType = type('number.safe & number.integer >= 0');

@@ -61,7 +61,7 @@ export class QueryResult extends LazyResult<Row> {
     if (!this.rowsByKey) return false;
     let hasChanged = false;
     for (const key of keys) {
- const record = this.source.getRecord(key);
+      const record = this.source.getRecord(key);
       const previousRow = this.rowsByKey.get(key);
       const row = record && this.isMatch(record) ? this.buildRow(record, previousRow) : undefined;
       if (row === previousRow) continue;

@@ -41,7 +41,11 @@ export class RecordLayer implements RecordReader {
 
   listChildren(parent: RecordRef, childEntity: string): StoredRecord[] {
     const baseChildren = this.base?.listChildren(parent, childEntity) ?? [];
-    const ownChildren = this.childrenByParent.get({ spaceId: parent.spaceId, entity: childEntity, id: parent.id });
+    const ownChildren = this.childrenByParent.get({
+      spaceId: parent.spaceId,
+      entity: childEntity,
+      id: parent.id,
+    });
     if (!ownChildren) return baseChildren;
     return [...baseChildren.filter((child) => !ownChildren.has(child.id)), ...ownChildren.values()];
   }

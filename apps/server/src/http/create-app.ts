@@ -74,6 +74,8 @@ export async function createApp(
   });
   await app.register(compress, {
     encodings: ['gzip'],
+    customTypes: /^application\/x-ndjson/,
+    flushOnIdle: true,
     globalDecompression: false,
     zlibOptions: GZIP_OPTIONS,
   });

@@ -1,5 +1,6 @@
 import { schema } from '@all-one/domain/schema';
-import { operationType, parseOperations, type Entity, type Rejection, type SyncRequest } from '@all-one/sync';
+import { operationType, parseOperations, type Rejection, type SyncRequest } from '@all-one/sync';
+import type { HttpError } from '../http/http-error.ts';
 import { commitSocialTransaction } from '../social/commit-social-transaction.ts';
 import {
   commitTransactions,
@@ -7,7 +8,7 @@ import {
   type NumberedTransaction,
   type Submission,
 } from './commit-transactions.ts';
-import { assertContinuesOutbox, lockOutboxes, saveOutboxes, type OutboxState } from './outbox-table.ts';
+import { findNumberingConflict, lockOutboxes, saveOutboxes, type OutboxState } from './outbox-table.ts';
 import type { SpaceWriter } from './space-writer.ts';
 
 export type ReceivedTransaction = SyncRequest['transactions'][number];
@@ -22,16 +23,28 @@ export interface Upload {
   readonly origin: object | undefined;
 }
 
+export interface UploadResult {
+  /** Those of the outbox, from the request's first transaction on. */
+  readonly rejections: Rejection[];
+  /** Set if the upload was refused whole. Thrown, it would fail the other uploads too. */
+  readonly conflict: HttpError | undefined;
+}
+
+interface PreparedUpload extends Submission {
+  /** Its state after the upload. */
+  readonly outbox: OutboxState;
+  readonly conflict?: HttpError;
+}
+
 /** How far another server process's clock, and so a stamp that it issued, may be ahead of ours. */
 const MAX_SERVER_SKEW_MS = 60_000;
 
-/** Undefined if `operation` is malformed. */
-export function findOperationEntity(operation: unknown): Entity | undefined {
-  return operationType.allows(operation) ? schema.findEntity(operation.entity) : undefined;
-}
-
-export function isSocialTransaction({ operations }: { operations: readonly unknown[] }): boolean {
-  return findOperationEntity(operations[0])?.serverManaged === true;
+export function isSocialTransaction({
+  operations: [operation],
+}: {
+  operations: readonly unknown[];
+}): boolean {
+  return operationType.allows(operation) && schema.findEntity(operation.entity)?.serverManaged === true;
 }
 
 /**
@@ -47,10 +60,11 @@ function computeStamp(
   return Math.max(arrivedAt - age, Math.min(minStamp, arrivedAt + MAX_SERVER_SKEW_MS), previousStamp);
 }
 
-/** Returns the well-formed transactions that `outbox` has not handled, and its state after the upload. */
-function advanceOutbox(outbox: OutboxState, upload: Upload): Submission & { outbox: OutboxState } {
+/** Selects the well-formed transactions that `outbox` has not handled. */
+function prepareUpload(outbox: OutboxState, upload: Upload): PreparedUpload {
   const { userId, request } = upload;
-  assertContinuesOutbox(outbox, request);
+  const conflict = findNumberingConflict(outbox, request);
+  if (conflict) return { userId, transactions: [], outbox, conflict };
   // The device moves past a number only once it has stored that transaction's outcome.
   const rejections = outbox.rejections.filter(({ number }) => number >= request.transactions[0]!.number);
   const transactions: NumberedTransaction[] = [];
@@ -78,19 +92,19 @@ async function commitSubmissions(
     : commitTransactions(writer, submissions);
 }
 
-/**
- * Returns each outbox's rejections from its request's first transaction on. A social transaction must
- * be the only one of the only upload.
- */
-export async function commitUploads(writer: SpaceWriter, uploads: readonly Upload[]): Promise<Rejection[][]> {
+/** `uploads` must come from distinct outboxes. A social transaction must be the only one of the only upload. */
+export async function commitUploads(
+  writer: SpaceWriter,
+  uploads: readonly Upload[],
+): Promise<UploadResult[]> {
   const outboxKeys = uploads.map(({ userId, request }) => ({ userId, id: request.outboxId }));
   const lockedOutboxes = await lockOutboxes(writer.database, outboxKeys);
-  const submissions = uploads.map((upload, index) => advanceOutbox(lockedOutboxes[index]!, upload));
+  const submissions = uploads.map((upload, index) => prepareUpload(lockedOutboxes[index]!, upload));
   const newRejections = await commitSubmissions(writer, submissions);
   const outboxes = submissions.map(({ outbox }, index) => ({
     ...outbox,
     rejections: [...outbox.rejections, ...newRejections[index]!],
   }));
   await saveOutboxes(writer.database, outboxes);
-  return outboxes.map(({ rejections }) => rejections);
+  return outboxes.map(({ rejections }, index) => ({ rejections, conflict: submissions[index]!.conflict }));
 }

@@ -72,18 +72,20 @@ export async function saveOutboxes(database: Database, outboxes: readonly Outbox
  * Numbers skip when the server was restored from a backup, and repeat when the device was. Unchecked,
  * the second would make new transactions look like retries, and lose them.
  */
-export function assertContinuesOutbox(outbox: OutboxState, { transactions, lastNumber }: SyncRequest): void {
+export function findNumberingConflict(
+  outbox: OutboxState,
+  { transactions, lastNumber }: SyncRequest,
+): HttpError | undefined {
   const skipsNumbers = transactions
     .filter(({ number }) => number > outbox.lastNumber)
     .some(({ number }, index) => number !== outbox.lastNumber + 1 + index);
   const reusesNumbers =
     (lastNumber !== undefined && lastNumber < outbox.lastNumber) ||
     transactions.some(({ number, id }) => number === outbox.lastNumber && id !== outbox.lastTransactionId);
-  if (skipsNumbers || reusesNumbers) {
-    throw new HttpError(
-      409,
-      'OUTBOX_MISMATCH' satisfies SyncConflictCode,
-      `Transactions do not continue from number ${outbox.lastNumber}`,
-    );
-  }
+  if (!skipsNumbers && !reusesNumbers) return undefined;
+  return new HttpError(
+    409,
+    'OUTBOX_MISMATCH' satisfies SyncConflictCode,
+    `Transactions do not continue from number ${outbox.lastNumber}`,
+  );
 }

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { PREPARED } from '../db/prepared-statements.ts';
 import { createNoProfileError, HttpError } from '../http/http-error.ts';
+import type { CoreServices } from '../services.ts';
 import { Batcher } from './batcher.ts';
 
 interface Download {
@@ -120,16 +121,21 @@ function buildPage(spaces: readonly SpaceChanges[], epoch: string): ChangePage {
 export class DownloadHandler {
   private readonly batcher: Batcher<Download, SpaceChanges[]>;
 
-  constructor(database: Database) {
-    this.batcher = new Batcher((downloads) => fetchPages(database, downloads));
+  constructor({ database, logger }: Pick<CoreServices, 'database' | 'logger'>) {
+    this.batcher = new Batcher((downloads) => fetchPages(database, downloads), logger);
   }
 
-  /** Returns one page of the changes past the given position. */
-  async pullChanges(userId: string, { cursors, epoch }: DownloadPosition): Promise<ChangePage> {
+  /** Returns one page of the changes past the given position. `isLarge` if the page is likely to be full. */
+  async pullChanges(
+    userId: string,
+    { cursors, epoch }: DownloadPosition,
+    { isLarge = false } = {},
+  ): Promise<ChangePage> {
     const validCursors = Object.fromEntries(
       Object.entries(cursors).filter(([spaceId]) => SPACE_ID_PATTERN.test(spaceId)),
     );
-    const spaces = await this.batcher.submitInput({ userId, cursors: validCursors });
+    const download = { userId, cursors: validCursors };
+    const spaces = await (isLarge ? this.batcher.runAlone(download) : this.batcher.runBatched(download));
     return buildPage(spaces, requireSameEpoch(spaces, epoch));
   }
 }

@@ -14,7 +14,7 @@ import type { PushEvent } from '../push/push-events.ts';
 import type { CoreServices } from '../services.ts';
 import { upsertRecords, type SpaceState } from './record-table.ts';
 
-export type WriteServices = Pick<CoreServices, 'database' | 'bus' | 'pushQueue' | 'getTime'>;
+export type WriteServices = Pick<CoreServices, 'database' | 'bus' | 'pushQueue' | 'getTime' | 'logger'>;
 
 /** Keeps the delete of a full space far below PostgreSQL's limit on one value. */
 const MAX_RECORDS_PER_STATEMENT = 10_000;

@@ -1,9 +1,10 @@
-import { SOCKET_PATH, SYNC_PATH } from '@all-one/sync';
+import { Readable } from 'node:stream';
+import { PAGE_STREAM_MEDIA_TYPE, SOCKET_PATH, SYNC_PATH } from '@all-one/sync';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requireSession } from '../accounts/session.ts';
 import { HttpError } from '../http/http-error.ts';
 import type { Services } from '../services.ts';
-import { createSyncServices, handleSyncRequest, serializeResponse } from './exchange.ts';
+import { createSyncServices, handleSyncRequest, serializeResponse, streamPages } from './exchange.ts';
 import { SocketConnection } from './socket-connection.ts';
 
 export function registerSyncRoutes(app: FastifyInstance, services: Services): void {
@@ -21,7 +22,9 @@ export function registerSyncRoutes(app: FastifyInstance, services: Services): vo
   app.post(SYNC_PATH, async (request, reply) => {
     const { userId } = await requireSession(services.auth, request.headers.authorization);
     const result = await handleSyncRequest(syncServices, userId, request.body);
-    return reply.type('application/json').send(serializeResponse(result));
+    if (!result.hasMore || !request.headers.accept?.includes(PAGE_STREAM_MEDIA_TYPE))
+      return reply.type('application/json').send(serializeResponse(result));
+    return reply.type(PAGE_STREAM_MEDIA_TYPE).send(Readable.from(streamPages(syncServices, userId, result)));
   });
 
   app.get(

@@ -8,7 +8,8 @@ interface LogEntry {
 }
 
 /** Stands for every record of an entity in a space. No record has an empty id. */
-function buildTableKey({ spaceId, entity }: Omit<RecordKey, 'id'>): RecordKey { return { spaceId, entity, id: '' };
+function buildTableKey({ spaceId, entity }: Omit<RecordKey, 'id'>): RecordKey {
+  return { spaceId, entity, id: '' };
 }
 
 /**
