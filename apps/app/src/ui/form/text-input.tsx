@@ -73,7 +73,7 @@ export function TextInput({
             tone={stateTone ?? 'mutedText'}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={[styles.label, { backgroundColor: palette.panel }]}
+            style={[styles.label, props.multiline && { backgroundColor: palette.panel }]}
           >
             {label}
           </Text>
