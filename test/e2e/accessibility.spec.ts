@@ -28,6 +28,8 @@ test('every screen of the app opens with no serious axe violation and a clean co
   test.slow();
   const consoleMessages = collectConsoleMessages(page);
   await seedSampleLife(device);
+  // On the smallest phone, the most screens scroll.
+  await page.setViewportSize({ width: 320, height: 640 });
   await page.goto('/');
   await expect(page.getByRole('tablist')).toBeVisible();
 

@@ -71,11 +71,20 @@ export function Screen({
   );
 }
 
-/** A screen's scrolling body when it is not a long list. `padded` insets and spaces the children. */
-export function ScrollBody({ padded, children }: { padded?: boolean; children: ReactNode }): ReactNode {
+interface ScrollBodyProps {
+  /** Insets and spaces the children. */
+  readonly padded?: boolean;
+  /** For a body with no control in it, which a keyboard could otherwise not scroll. */
+  readonly isFocusable?: boolean;
+  readonly children: ReactNode;
+}
+
+/** A screen's scrolling body when it is not a long list. */
+export function ScrollBody({ padded, isFocusable, children }: ScrollBodyProps): ReactNode {
   return (
     <KeyboardScrollView
       {...KEYBOARD_SCROLL_PROPS}
+      tabIndex={isFocusable ? 0 : undefined}
       contentContainerStyle={padded ? styles.paddedBody : styles.body}
     >
       {children}

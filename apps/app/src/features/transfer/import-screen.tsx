@@ -77,7 +77,7 @@ export function ImportScreen(): ReactNode {
   );
   return (
     <Screen title="Import" footer={footer}>
-      <ScrollBody>
+      <ScrollBody isFocusable>
         {progress && <ProgressPanel {...progress} />}
         {!progress && lastImport && (
           <LastImportPanel lastImport={lastImport} onUndo={() => startUndo(lastImport)} />
