@@ -70,7 +70,6 @@ function TemplateEditor({ template }: { template: WorkoutTemplate }): ReactNode 
       <VStack fill>
         <Button
           mode="contained"
-          icon="play"
           label="Start workout"
           onPress={() => starter.requestStart({ type: 'template', template })}
         />
