@@ -68,7 +68,7 @@ async function completeFirstSync(store) {
   const body = { epoch: 'epoch', rejections: [], spaces, hasMore: false };
   const sendRequest = jest
     .spyOn(globalThis, 'fetch')
-    .mockResolvedValue({ status: 200, json: async () => body });
+    .mockResolvedValue({ status: 200, headers: new Headers(), json: async () => body });
   store.reconnect();
   await jest.advanceTimersByTimeAsync(1000);
   sendRequest.mockRestore();
