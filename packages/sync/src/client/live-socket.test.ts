@@ -8,6 +8,7 @@ let webSocket, liveSocket;
 const receiveMessage = (message) => webSocket.onmessage({ data: JSON.stringify(message) });
 
 beforeEach(() => {
+  vi.useFakeTimers();
   webSocket = { close() {} };
   vi.stubGlobal('WebSocket', function WebSocket() {
     return webSocket;
@@ -23,6 +24,12 @@ beforeEach(() => {
 afterEach(() => {
   liveSocket.close();
   vi.unstubAllGlobals();
+  vi.useRealTimers();
+});
+
+test('a socket that the server has answered outlives the connect timeout', () => {
+  vi.runOnlyPendingTimers();
+  expect(liveSocket.isReady).toBe(true);
 });
 
 test('announced changes answer one request from their position', () => {

@@ -84,6 +84,7 @@ export class LiveSocket {
       this.pendingRequest = undefined;
       return;
     }
+    clearTimeout(this.timer);
     this.announcedChanges = message.changes;
     this.isReady = true;
     this.failureCount = 0;
