@@ -52,12 +52,13 @@ const SELECT_PAGE = sql.raw(`
   candidates as (
     select space_index, version, content_bytes,
       sum(content_bytes) over (order by space_index, version rows unbounded preceding) as running_bytes
-    from accessible cross join lateral (
+    -- Sorted here, so that the spaces after those that fill the page are not read.
+    from (select * from accessible where space_version > cursor order by space_index) as accessible
+    cross join lateral (
       select version, content_bytes from records
       where space_id = accessible.space_id and version > cursor
       order by version ${PAGE_LIMIT}
     ) as changed
-    where space_version > cursor
     order by space_index, version ${PAGE_LIMIT}
   ),
   page as (
