@@ -49,7 +49,7 @@ test("a backup holds neither a friend's items nor their ratings", async () => {
   await friend.transact(setStars(friend.context, (await friend.readAll(watchItemEntity))[0], 1));
   for (const current of [friend, device]) await current.sync();
 
-  const { text } = await exportBackup(transfer.environment);
+  const text = (await exportBackup(transfer.environment)).parts.join('');
 
   expect(JSON.parse(text).records.watchRating).toHaveLength(1);
   expect(text).not.toContain(friend.user.id);

@@ -35,7 +35,8 @@ function assertRoundTrip(itemArbitrary, { storeItem, exportFile, readRecords }) 
     async (items) => {
       const [source, target] = [await createTransferAccount(), await createTransferAccount()];
       for (const item of items) await source.transact(storeItem(source, item));
-      const { name, text } = await exportFile(source);
+      const { name, parts } = await exportFile(source);
+      const text = parts.join('');
       await target.importFile(text, { name });
 
       const expected = readRecords(source);
@@ -67,7 +68,7 @@ describe('transactions', () => {
     await source.transact(
       format.storeItem(source, { date: '2027-01-05', note, amount: { minorUnits: 280, currency: 'GBP' } }),
     );
-    const { text } = await format.exportFile(source);
+    const text = (await format.exportFile(source)).parts.join('');
     await target.importFile(text);
 
     expect(text).toContain(`\r\n2027-01-05,-2.80,GBP,spending,,${expectedCell}\r\n`);

@@ -30,7 +30,7 @@ test("a backup of any account restores the same records into another user's new 
         deleteRecord(categoryEntity, source.readAll(categoryEntity)[0]),
       ]);
       const target = await createTransferAccount({ currency: 'EUR' });
-      const { text } = await exportBackup(source.environment);
+      const text = (await exportBackup(source.environment)).parts.join('');
 
       const { problems } = await target.importFile(text.replaceAll(context.userId, 'previous-user'), {
         name: 'backup.json',
@@ -45,7 +45,7 @@ test("a backup of any account restores the same records into another user's new 
 test('in an account that is in use, a backup adds what is missing and overwrites nothing', async () => {
   const account = await createTransferAccount();
   await account.importFile('Date,Payee,Amount\n2027-01-05,Bus,-2.80\n2027-01-06,Tea,-1.00');
-  const { text } = await exportBackup(account.environment);
+  const text = (await exportBackup(account.environment)).parts.join('');
   const [bus, tea] = account.readAll(transactionEntity);
   await account.transact([
     editRecord(transactionEntity, bus, { note: 'Tram' }),
@@ -60,7 +60,7 @@ test('in an account that is in use, a backup adds what is missing and overwrites
 test.each([0, 2])('a backup reformatted with an indent of %i restores', async (indent) => {
   const [source, target] = [await createTransferAccount(), await createTransferAccount()];
   await source.importFile('Date,Payee,Amount\n2027-01-05,Café,-2.80');
-  const { text } = await exportBackup(source.environment);
+  const text = (await exportBackup(source.environment)).parts.join('');
 
   await target.importFile(JSON.stringify(JSON.parse(text), null, indent));
 
@@ -70,7 +70,7 @@ test.each([0, 2])('a backup reformatted with an indent of %i restores', async (i
 test('a workout is restored as one item with its exercises and sets', async () => {
   const [source, target] = [await createTransferAccount(), await createTransferAccount()];
   await source.importFile('Date,Exercise,Weight (kg),Reps\n2027-01-05,Squat,80,5');
-  const { text } = await exportBackup(source.environment);
+  const text = (await exportBackup(source.environment)).parts.join('');
 
   const { changes } = await target.planFile(text);
 

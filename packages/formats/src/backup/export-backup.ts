@@ -1,23 +1,28 @@
 import { pickFields } from '@all-one/domain/common';
-import { buildExportFile, type ExportFile } from '../export-file.ts';
+import type { Entity } from '@all-one/sync';
+import { buildExportFile, joinIntoParts, type ExportFile } from '../export-file.ts';
 import type { TransferEnvironment } from '../import/import-plan.ts';
-import { mapInSlices, yieldIfDue } from '../time-slices.ts';
+import { mapInSlices } from '../time-slices.ts';
 import { BACKUP_ENTITIES, BACKUP_FORMAT, BACKUP_VERSION, readOwnedRows } from './backup-format.ts';
 
 /** Each record is serialised alone, so that a large account never blocks the app, and has a line of its own. */
+async function writeRecords(environment: TransferEnvironment, entity: Entity): Promise<string[]> {
+  const rows = await readOwnedRows(environment, entity);
+  const lines = await mapInSlices(rows, (row, index) => {
+    const { spaceId, id, parentId } = row;
+    const json = JSON.stringify({ spaceId, id, parentId, fields: pickFields(entity, row) });
+    return index < rows.length - 1 ? `${json},` : json;
+  });
+  return joinIntoParts(lines, '\n');
+}
+
 export async function exportBackup(environment: TransferEnvironment): Promise<ExportFile> {
   const { context, now } = environment;
-  const sections: string[] = [];
+  const sections: string[][] = [];
   for (const entity of BACKUP_ENTITIES) {
-    const lines = await mapInSlices(await readOwnedRows(environment, entity), (row) =>
-      JSON.stringify({
-        spaceId: row.spaceId,
-        id: row.id,
-        parentId: row.parentId,
-        fields: pickFields(entity, row),
-      }),
-    );
-    if (lines.length > 0) sections.push(`"${entity.name}":[\n${lines.join(',\n')}\n]`);
+    const recordParts = await writeRecords(environment, entity);
+    const separator = sections.length > 0 ? ',' : '';
+    if (recordParts.length > 0) sections.push([`${separator}\n"${entity.name}":[\n`, ...recordParts, ']']);
   }
   const header = {
     format: BACKUP_FORMAT,
@@ -25,7 +30,6 @@ export async function exportBackup(environment: TransferEnvironment): Promise<Ex
     createdAt: new Date(now.epochMs).toISOString(),
     ownerId: context.userId,
   };
-  await yieldIfDue();
-  const text = `${JSON.stringify(header).slice(0, -1)},"records":{\n${sections.join(',\n')}\n}}\n`;
-  return buildExportFile('All One backup', now.date, 'json', text);
+  const parts = [`${JSON.stringify(header).slice(0, -1)},"records":{`, ...sections.flat(), '\n}}\n'];
+  return buildExportFile('All One backup', now.date, 'json', parts);
 }

@@ -11,7 +11,7 @@ import { addDays } from '@all-one/domain/common';
 import { convertToPortableRule, getRuleEndDate } from '@all-one/domain/recurrence';
 import { groupBy } from '@all-one/sync';
 import ICAL from 'ical.js';
-import { buildExportFile, type ExportFile } from '../export-file.ts';
+import { buildExportFile, joinIntoParts, type ExportFile } from '../export-file.ts';
 import type { TransferEnvironment } from '../import/import-plan.ts';
 import { convertToEpochMs } from '../import/instants.ts';
 import { cleanText } from '../text/words.ts';
@@ -131,7 +131,7 @@ export async function exportCalendar(
     ...(await mapInSlices([...zones, ...events.flat()], (component) =>
       new ICAL.Component(component).toString(),
     )),
-    'END:VCALENDAR\r\n',
+    'END:VCALENDAR',
   ];
-  return buildExportFile(calendar.name, now.date, 'ics', lines.join('\r\n'));
+  return buildExportFile(calendar.name, now.date, 'ics', await joinIntoParts(lines, '\r\n'));
 }

@@ -26,7 +26,7 @@ const FIXTURE_NAMES = [
 async function buildBackup() {
   const account = await createTransferAccount();
   for (const name of FIXTURE_NAMES) await account.importFile(readFixture(name));
-  return (await exportBackup(account.environment)).text;
+  return (await exportBackup(account.environment)).parts.join('');
 }
 
 const FILES = [

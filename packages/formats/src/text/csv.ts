@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { joinIntoParts } from '../export-file.ts';
 import { ImportError } from '../import-error.ts';
 import { findMaxBy } from '../statistics.ts';
 import { mapInSlices, yieldIfDue } from '../time-slices.ts';
@@ -95,7 +96,7 @@ export function unescapeFormula(text: string): string {
 export type CsvValue = string | number | null | undefined;
 
 /** Starts with a byte order mark, without which Excel does not read UTF-8. */
-export async function writeCsv(rows: readonly (readonly CsvValue[])[]): Promise<string> {
-  const lines = await mapInSlices(rows, (row) => Papa.unparse([row]));
-  return `\uFEFF${lines.join('\r\n')}\r\n`;
+export async function writeCsv(rows: readonly (readonly CsvValue[])[]): Promise<string[]> {
+  const lines = await mapInSlices(rows, (row, index) => (index === 0 ? '\uFEFF' : '') + Papa.unparse([row]));
+  return joinIntoParts(lines, '\r\n');
 }

@@ -19,7 +19,7 @@ export function ServerRestoredSheet({ onRemoveCopy, onDismiss }: ServerRestoredS
     setHasFailed(false);
     recovery
       .exportPreviousCopy()
-      .then((json) => saveTextFile(`all-one-earlier-copy-${today}.json`, 'application/json', json))
+      .then((json) => saveTextFile(`all-one-earlier-copy-${today}.json`, 'application/json', [json]))
       .catch(() => setHasFailed(true));
   }
 

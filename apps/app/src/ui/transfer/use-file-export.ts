@@ -13,8 +13,8 @@ export function useFileExport(): (buildFile: FileBuilder) => Promise<void> {
   const { showMessage } = useMutations();
   return async (buildFile) => {
     try {
-      const { name, mimeType, text } = await buildFile(await loadFormats(), getEnvironment());
-      await saveTextFile(name, mimeType, text);
+      const { name, mimeType, parts } = await buildFile(await loadFormats(), getEnvironment());
+      await saveTextFile(name, mimeType, parts);
     } catch (error) {
       monitoring.reportError(error);
       showMessage("The file couldn't be saved. Check that there is free space, and try again.");
