@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { appendFile, cp, mkdtemp, rm } from 'node:fs/promises';
+import { appendFile, cp, glob, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -60,6 +60,19 @@ test('a new release takes over at the next launch, and sends the edit that was q
   await expect
     .poll(() => device.readAll(planItemEntity), { timeout: 30_000 })
     .toMatchObject([{ title: 'Post letter' }]);
+});
+
+test('an open tab can still load a script that a new release has removed', async ({ page, server }) => {
+  await page.goto('/');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const [scriptPath] = await Array.fromAsync(glob('**/line-chart-*.js', { cwd: server.webDirectory }));
+  for (const suffix of ['', '.br', '.gz']) await rm(join(server.webDirectory, scriptPath + suffix));
+  await publishRelease(server);
+  await downloadRelease(page);
+
+  expect(
+    await page.evaluate(async (path) => (await fetch(`/${path}`, { cache: 'no-store' })).status, scriptPath),
+  ).toBe(200);
 });
 
 test('the web app is installable', async ({ page }) => {

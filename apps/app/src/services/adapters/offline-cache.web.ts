@@ -1,13 +1,15 @@
 /** Every open tab holds this lock in shared mode. */
 const OPEN_TAB_LOCK_NAME = 'all-one/open-tab';
+/** Read by `public/activate-release.js`. */
+const RETURN_URL_KEY = 'all-one/url-before-release';
 const UPDATE_CHECK_INTERVAL_MS = 3_600_000;
 
 /** Activating a release deletes the previous one's files, which another open tab could still need. */
 async function activateWaitingRelease({ waiting }: ServiceWorkerRegistration): Promise<void> {
   const { held = [] } = await navigator.locks.query();
   if (!waiting || held.filter(({ name }) => name === OPEN_TAB_LOCK_NAME).length > 1) return;
-  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-  waiting.postMessage({ type: 'SKIP_WAITING' });
+  sessionStorage.setItem(RETURN_URL_KEY, location.href);
+  location.replace('/activate-release.html');
 }
 
 async function checkForRelease(): Promise<void> {
