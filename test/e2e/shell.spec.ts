@@ -11,6 +11,17 @@ test('screens and pickers that were never visited open offline', async ({ page }
   await expect(page.getByRole('dialog')).toContainText('January 2027');
 });
 
+test('a screen whose code failed to download opens on the next try', async ({ openPage, user }) => {
+  const page = await openPage(user, { serviceWorkers: 'block' });
+  await page.route('**/deferred-screens-*.js', (route) => route.abort());
+  await page.goto('/more');
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+
+  await page.unrouteAll();
+  await tapButton(page, 'Try again');
+  await expect(getRow(page, 'Settings')).toBeVisible();
+});
+
 test('the banner follows the server, not the radio, and counts waiting edits', async ({ page, device }) => {
   await page.goto('/money');
   await tapButton(page, 'Add transaction');

@@ -25,16 +25,13 @@ export * from './working-set.ts';
 export {
   clientMessageType,
   decodeWireRecord,
-  getOperationKind,
   operationType,
   PAGE_STREAM_MEDIA_TYPE,
   PROTOCOL_VERSION,
   serverMessageType,
   SOCKET_PATH,
   SYNC_PATH,
-  syncConflictType,
   syncRequestType,
   syncResponseType,
-  transactionHeaderType,
 } from './protocol.ts';
 export type * from './protocol.ts';

@@ -55,7 +55,11 @@ function AppFrame(): ReactNode {
       <VStack fill>
         <VStack fill>{isInitialized ? <AppStack /> : <FirstSyncScreen />}</VStack>
         <ConnectionBanner />
-        {isInitialized && <ActiveWorkoutHost showsBar={showsBottomBars} />}
+        {isInitialized && (
+          <AfterStartUp>
+            <ActiveWorkoutHost showsBar={showsBottomBars} />
+          </AfterStartUp>
+        )}
         {showsBottomBars && !isWide && <NavigationBar isRail={false} />}
       </VStack>
     </View>

@@ -5,10 +5,7 @@ type ScreenName = keyof typeof screens;
 
 const SCREENS: Readonly<Record<ScreenName, ComponentType>> = screens;
 
-/** A phone has every screen in its one bundle. */
-export function preloadScreens(): void {}
-
-/** Returns a route's component. Its code is evaluated when the route first opens. */
+/** Returns a route's component. A phone has one bundle, and evaluates the screen's code on first use. */
 export function deferScreen(name: ScreenName): ComponentType {
   return SCREENS[name];
 }

@@ -16,8 +16,7 @@ export function preloadScreens(): void {
   // After a failure, the next screen that opens tries again.
   const startLoading = (): void => void loadScreens().catch(() => {});
   if (location.pathname === '/') runAfterStartUp(startLoading);
-  // Not from the bundle's top level: a stack trace of the request would make V8 parse the bundle again.
-  else queueMicrotask(startLoading);
+  else startLoading();
 }
 
 /** Not `React.lazy`: once a Suspense fallback is shown, React holds the content back for 300 ms. */

@@ -6,7 +6,7 @@ export * from './form/choice-fields';
 export * from './form/date-time-fields';
 export * from './form/date-time/picker';
 export * from './form/form-containers';
-export * from './form/name-sheet';
+export { NameSheet } from './form/name-sheet';
 export * from './form/picker-button';
 export * from './form/text-fields';
 export * from './form/text-input';

@@ -22,7 +22,6 @@ export {
   convertFieldsToDraft,
   createEventDraft,
   DEFAULT_TIMES,
-  eventDraftType,
   findRepeatEndIssue,
   getToggledEndDate,
   moveDraftEnd,

@@ -10,7 +10,6 @@ export * from './series-bounds.ts';
 export {
   buildCustomRule,
   convertToCustomRepeat,
-  getMonthPattern,
   getMonthPatternDays,
   listMonthPatterns,
   validateCustomRepeat,

@@ -5,6 +5,7 @@ import { createFormatter } from '../../../ui/formatter';
 import type { SessionState } from '../../accounts';
 import type { Clock } from '../../app-services';
 import type { Notifications } from '../../notifications';
+import { yieldToFirstScreen } from '../../start-up';
 import type { SessionManager } from '../session-manager';
 import { createNotificationSystem } from './create-notification-system';
 import type { NotificationSystem } from './notification-system';
@@ -14,7 +15,7 @@ import { ReminderReconciler } from './reminder-reconciler';
 function waitInForeground(delayMs: number): Promise<void> {
   if (AppState.currentState === 'background') return Promise.resolve();
   return new Promise((resolve) => {
-    const timer = setTimeout(finishWaiting, delayMs);
+    const timer = setTimeout(() => yieldToFirstScreen(finishWaiting), delayMs);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') finishWaiting();
     });
