@@ -1,10 +1,9 @@
 import type { PlanBuilder } from '../import/plan-builder.ts';
 import { findMaxBy, getFraction } from '../statistics.ts';
-import { isCurrencyCode } from '../text/numbers.ts';
 import { inferAmountColumns, type AmountColumns } from './amount-columns.ts';
 import type { ColumnProfile } from './bank-table.ts';
 import { HEADINGS } from './heading-terms.ts';
-import { findDirection } from './value-terms.ts';
+import { findDirection, parseCurrency } from './value-terms.ts';
 
 /** The columns that the user can correct. */
 const COLUMN_LABELS = {
@@ -54,7 +53,7 @@ function findCurrencyColumn(columns: readonly ColumnProfile[], amountIndex = 0):
   const candidates = columns.filter(
     ({ heading, cells }) =>
       !HEADINGS.secondary.test(heading) &&
-      getFraction(cells, (cell) => isCurrencyCode(cell.toUpperCase())) > 0.6,
+      getFraction(cells, (cell) => parseCurrency(cell) !== undefined) > 0.6,
   );
   // The nearest, and of two neighbours the one after the amount.
   return findMaxBy(candidates, ({ index }) => -Math.abs(index - amountIndex - 0.25));

@@ -15,7 +15,7 @@ import { planTransactions } from './plan-transactions.ts';
 import { applyRememberedLayout } from './remembered-layout.ts';
 import { countReconciledRows, listBalanceDirections } from './running-balance.ts';
 import { chooseBudget, chooseCurrency, chooseDecimalMark } from './statement.ts';
-import { findCurrency, findDirection, parseMoney } from './value-terms.ts';
+import { findCurrency, findDirection, parseCurrency, parseMoney } from './value-terms.ts';
 
 /** Banks write either column with or without a minus. The rarer sign within a column marks a reversal. */
 function applyColumnDirections(
@@ -101,7 +101,7 @@ async function planBankCsv(plan: PlanBuilder, table: BankTable, inferredColumns:
   const fileCurrency = findCurrency([...(titleWords ?? []), ...(payments[0]?.amount.affixes ?? [])]);
   const rowCurrencies = await mapInSlices(payments, (row) => {
     const symbolCurrency = findCurrency(row.amount.affixes);
-    const columnCurrency = findCurrency([getCell(row, columns.currency).toUpperCase()]);
+    const columnCurrency = parseCurrency(getCell(row, columns.currency));
     // Beside "Amount (EUR)", a currency column describes the original amount of a foreign payment.
     return (
       (symbolCurrency === fileCurrency ? undefined : symbolCurrency) ??

@@ -165,6 +165,13 @@ describe('what a file leaves open', () => {
     await account.importFile(buildCsv(BUS), { answers: { currency: 'EUR' } });
     expect(listTransactionLines(account)).toEqual(['2027-01-05 -280 EUR Bus']);
   });
+
+  const buildCurrencyCsv = (cell) => `Date,Description,Amount,Currency\n${BUS},${cell}`;
+
+  test.each(['eur', 'EUR.', 'ＥＵＲ', '€'])('a currency cell of %s means euros', async (cell) => {
+    await account.importFile(buildCurrencyCsv(cell));
+    expect(listTransactionLines(account)).toEqual(['2027-01-05 -280 EUR Bus']);
+  });
 });
 
 describe('rows', () => {

@@ -65,6 +65,12 @@ export function findCurrency(words: readonly string[]): string | undefined {
   return words.map((word) => CURRENCIES_BY_SYMBOL.get(word) ?? word).find(isCurrencyCode);
 }
 
+/** A cell with nothing but a currency's code or symbol. */
+export function parseCurrency(cell: string): string | undefined {
+  const word = cell.normalize('NFKC').replace(/[\s\p{P}]/gu, '');
+  return findCurrency([word, word.toUpperCase()]);
+}
+
 /** A number with nothing beside it but a currency and a direction such as "CR". */
 export function parseMoney(cell: string): ParsedNumber | null {
   const number = parseNumber(cell);
