@@ -72,6 +72,7 @@ test('swiping one occurrence offline asks which, and deletes only that one', asy
   await chooseOption(page, 'Weekly');
   await tapButton(page, 'Save');
   await getDayCell(page, '10 February').tap();
+  await expect(page.getByRole('heading', { name: /10 February/ })).toBeVisible();
   await swipeRow(getRow(page, 'Choir'));
   await expect(getButton(page, 'This and later')).toBeVisible();
   await expect(getButton(page, 'All')).toBeVisible();

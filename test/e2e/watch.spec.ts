@@ -182,7 +182,12 @@ test('a long list is reordered by dragging at its top and by the menu further do
   const names = STARTER_TITLES.slice(0, 80).map(({ title }) => title);
   const getHandle = (index) => getButton(page, `Reorder ${names[index]}`);
   await openList(page, device, names);
-  await getHandle(29).scrollIntoViewIfNeeded();
+  // A draggable row is off screen until it has been measured.
+  await expect(async () => {
+    await getHandle(29).scrollIntoViewIfNeeded();
+    await expect(getHandle(29)).toBeInViewport({ timeout: 1000 });
+    await expect(getHandle(31)).toBeAttached({ timeout: 1000 });
+  }).toPass();
   await expect(getHandle(79)).not.toBeAttached();
   await getHandle(31).tap();
   await tapButton(page, 'Move to top');

@@ -4,7 +4,7 @@ import {
   shoppingItemEntity,
   shoppingListEntity,
 } from '@all-one/domain/shopping';
-import { deleteRecord, editRecord, memberEntity } from '@all-one/sync';
+import { createRecord, deleteRecord, editRecord, memberEntity } from '@all-one/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { openNewUserDevice, setUpServer } from '../support/backend.ts';
 import { makeFriends, shareItem, waitUntil } from '../support/device.ts';
@@ -56,6 +56,16 @@ test('an item that both members add offline, and both merge offline, ends as one
   deviceA.isOnline = deviceB.isOnline = false;
   for (const device of devices) await mergeDuplicates(device);
   await expectAfterSync(devices, [{ name: 'Milk' }, { name: 'Eggs' }, { name: 'Bread' }]);
+});
+
+test("merging a duplicate's quantity keeps a note that a friend typed offline", async () => {
+  deviceB.isOnline = false;
+  await deviceB.transact(editRecord(shoppingItemEntity, items[0], { note: 'Oat' }));
+  await deviceA.transact(
+    createRecord(deviceA.context, shoppingItemEntity, { name: 'Milk', quantity: '2' }, { parent: list }),
+  );
+  await mergeDuplicates(deviceA);
+  await expectAfterSync([deviceA, deviceB], [{ name: 'Milk', quantity: '2', note: 'Oat' }, { name: 'Eggs' }]);
 });
 
 test('an offline clear spares an item that a friend has added again', async () => {

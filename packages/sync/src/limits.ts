@@ -6,7 +6,8 @@ export const MAX_NESTING_DEPTH = 8;
 export const MAX_TRANSACTIONS_PER_REQUEST = 1000;
 /** Holds MAX_TRANSACTION_LENGTH code units at 3 bytes each, plus a cursor for every space. */
 export const MAX_REQUEST_BYTES = 3 * 1024 * 1024;
-export const MAX_RECORDS_PER_RESPONSE = 2500;
+/** Few enough that a phone stores them without a visible stall. */
+export const MAX_RECORDS_PER_RESPONSE = 1500;
 /** A response ends with the record whose fields take it to this size. */
 export const MAX_RESPONSE_CONTENT_BYTES = 1024 * 1024;
 

@@ -1,5 +1,5 @@
 /** Longer than the delays after which the app schedules reminders, and then shows those that are due. */
-const SCHEDULING_DELAY_MS = 2000;
+const SCHEDULING_DELAY_MS = 5000;
 
 /**
  * Replaces the Notification API, whose prompt and notifications a headless browser cannot show.

@@ -18,7 +18,7 @@ interface SyncResult extends ChangePage {
 /** Bounds how long a response goes on without a check of its session. */
 const MAX_STREAM_DURATION_MS = 10_000;
 /** A phone's `fetch` buffers all that arrives, whether or not it is read. */
-const MAX_PAGES_PER_STREAM = 20;
+const MAX_PAGES_PER_STREAM = 40;
 
 const versionType = syncRequestType.pick('protocolVersion');
 

@@ -89,7 +89,8 @@ export function deleteNextOccurrence({
 }: PlanItem): Operation[] {
   if (!repeat) return [];
   const condition = { completedAt: null, title, notes, previousCompletedAt: completedAt };
-  return [deleteRecord(planItemEntity, { spaceId, id: getNextOccurrenceId(id) }, { condition, purge: true })];
+  // Not purged: the user may have added steps to it.
+  return [deleteRecord(planItemEntity, { spaceId, id: getNextOccurrenceId(id) }, { condition })];
 }
 
 /** "Weekly on Monday" or "3 days after it's done". */

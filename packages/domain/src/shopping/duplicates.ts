@@ -42,6 +42,9 @@ export function mergeDuplicatePair({ original, duplicate }: DuplicatePair): Oper
   const details = pickDetails(duplicate);
   const condition = { ...details, name: duplicate.name };
   const deletion = deleteRecord(shoppingItemEntity, duplicate, { condition, purge: true });
-  const addsDetails = hasDetails(duplicate) && !hasDetails(original);
-  return addsDetails ? [editRecord(shoppingItemEntity, original, details), deletion] : [deletion];
+  if (hasDetails(original) || !hasDetails(duplicate)) return [deletion];
+  // Writing an empty field would beat what someone has typed there and not synced yet.
+  const { note, ...amount } = details;
+  const changes = { ...(amount.quantity || amount.sources ? amount : {}), ...(note ? { note } : {}) };
+  return [editRecord(shoppingItemEntity, original, changes), deletion];
 }

@@ -3,9 +3,9 @@ import { decodeFile } from './decode-file.ts';
 
 const ENGLISH_LINE = 'Book the table for the meeting and send the invitation to all of the team\n';
 
-function decodeBlocks(content) {
+function decodeBlocks(content, name = 'file.txt') {
   const bytes = Buffer.from(content);
-  return decodeFile({ name: 'file.txt', byteCount: bytes.length, readBytes: async () => bytes });
+  return decodeFile({ name, byteCount: bytes.length, readBytes: async () => bytes });
 }
 
 test.each([
@@ -24,4 +24,9 @@ test('a character or a CRLF that two chunks share is read whole', async () => {
 test('a line that is longer than a chunk is in one block', async () => {
   const line = `${'x'.repeat(200_000)}\n`;
   expect(await decodeBlocks(`${line}end`)).toEqual([line, 'end']);
+});
+
+test('a calendar that is folded inside a character is still read as UTF-8', async () => {
+  const bytes = Buffer.from('caf\xC3\r\n \xA9\r\nth\xC3\xA9', 'latin1');
+  expect((await decodeBlocks(bytes, 'file.ics')).at(-1)).toBe('thé');
 });

@@ -82,7 +82,9 @@ export async function decodeFile(file: ImportFile): Promise<string[]> {
   const bytes = await file.readBytes();
   assertNotBinary(bytes);
 
-  const decoder = new TextDecoder(normalizeEncoding(detect(await takeSample(bytes)) ?? '') ?? undefined);
+  // ICS is UTF-8 by definition, but a line that is folded inside a character would not look like it.
+  const encoding = /\.ics$/i.test(file.name) ? 'utf-8' : detect(await takeSample(bytes));
+  const decoder = new TextDecoder(normalizeEncoding(encoding ?? '') ?? undefined);
   const chunks = await mapInSlices(listChunkOffsets(bytes), (offset) =>
     decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTES), { stream: true }),
   );

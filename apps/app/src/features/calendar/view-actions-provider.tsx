@@ -25,7 +25,10 @@ export function ViewActionsProvider({
 }): ReactNode {
   const { deleteOccurrence, moveOccurrence, scopeSheet } = useOccurrenceActions();
   const actions: ViewActions = {
-    showDate: (date, view) => (view ? router.setParams({ date, view }) : onSelectDate(date)),
+    showDate: (date, view) => {
+      onSelectDate(date);
+      if (view) router.setParams({ date, view });
+    },
     createEvent,
     openItem,
     deleteItem: (item) => {

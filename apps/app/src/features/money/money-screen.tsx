@@ -38,7 +38,9 @@ function MonthLedger({ budget, month }: { budget: Budget; month: string }): Reac
   const data = useBudgetMonth(budget, month);
   usePrefetch([selectTransactions(budget, getBudgetMonthRange(budget, addMonths(month, -1)))]);
   // Swipeable rows are slow to mount, so another month's figures are shown first.
-  const listedEntries = useDeferredValue(data?.entries);
+  const deferredEntries = useDeferredValue(data?.entries);
+  // A stale empty list would show the empty state.
+  const listedEntries = deferredEntries?.length === 0 ? data?.entries : deferredEntries;
   const [filterId, setFilterId] = useState<string | null>(null);
   if (!data) return null;
 
