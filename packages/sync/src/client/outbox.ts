@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { generateId } from '../ids.ts';
-import { MAX_TRANSACTION_LENGTH, MAX_TRANSACTIONS_PER_REQUEST } from '../limits.ts';
+import { MAX_RECORDS_PER_RESPONSE, MAX_TRANSACTION_LENGTH, MAX_TRANSACTIONS_PER_REQUEST } from '../limits.ts';
 import { memoizeOnce } from '../memoize.ts';
 import { operationType, transactionHeaderType, type Transaction } from '../protocol.ts';
 import type { DeviceStorage, StorageWrites } from './device-storage.ts';
@@ -78,10 +78,16 @@ export class Outbox {
   getBatch(afterNumber: number): Transaction[] {
     const batch: Transaction[] = [];
     let totalLength = 0;
+    let operationCount = 0;
     for (const transaction of this.queue) {
       if (transaction.number <= afterNumber) continue;
       totalLength += JSON.stringify(transaction).length;
-      const isFull = batch.length === MAX_TRANSACTIONS_PER_REQUEST || totalLength > MAX_TRANSACTION_LENGTH;
+      operationCount += transaction.operations.length;
+      const isFull =
+        batch.length === MAX_TRANSACTIONS_PER_REQUEST ||
+        totalLength > MAX_TRANSACTION_LENGTH ||
+        // If a batch's records came back in two pages, the first would make the view replay the whole queue.
+        operationCount >= MAX_RECORDS_PER_RESPONSE;
       if (isFull && batch.length > 0) break;
       batch.push(transaction);
     }
