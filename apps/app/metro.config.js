@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The default leaves one core free, which on two cores doubles the time of a cold build.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;
