@@ -41,6 +41,9 @@ export interface ChangePage {
 // With a plain number, PostgreSQL expects an average space to fit, and sorts all of a large one for each page.
 const PAGE_LIMIT = `limit (select ${MAX_RECORDS_PER_RESPONSE})`;
 
+/** The collation selects `records_version_idx`. */
+const IS_PAST_CURSOR = 'space_id = accessible.space_id collate "POSIX" and version > cursor';
+
 /** One page for `download`. Membership, the only read-access check, and the records share a snapshot. */
 const SELECT_PAGE = sql.raw(`
   with accessible as (
@@ -56,7 +59,7 @@ const SELECT_PAGE = sql.raw(`
     from (select * from accessible where space_version > cursor order by space_index) as accessible
     cross join lateral (
       select version, content_bytes from records
-      where space_id = accessible.space_id and version > cursor
+      where ${IS_PAST_CURSOR}
       order by version ${PAGE_LIMIT}
     ) as changed
     order by space_index, version ${PAGE_LIMIT}
@@ -73,7 +76,7 @@ const SELECT_PAGE = sql.raw(`
         entity, id, parent_id, case when deletion_mark is null or is_owner then fields end,
         stamps, added_by, deletion_mark, deleted_at
       )::text, ','), '')
-      from records where space_id = accessible.space_id and version > cursor and version <= last_version
+      from records where ${IS_PAST_CURSOR} and version <= last_version
     ) as "recordsJson"
   from accessible left join page using (space_index)
 `);

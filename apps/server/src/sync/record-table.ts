@@ -35,6 +35,12 @@ function removeDuplicates(keys: readonly RecordKey[]): RecordKey[] {
   return distinctKeys.listValues();
 }
 
+const KEY_CONDITIONS = {
+  id: sql<boolean>`space_id = key_space_id and entity = key_entity and id = key_id`,
+  // The collation selects `records_parent_idx`.
+  parentId: sql<boolean>`space_id = key_space_id collate ucs_basic and entity = key_entity and parent_id = key_id`,
+};
+
 /** Fetches the records whose `column` equals a key's `id`. */
 export async function fetchRecords(
   database: Database,
@@ -44,9 +50,7 @@ export async function fetchRecords(
   if (keys.length === 0) return [];
   const distinctKeys = removeDuplicates(keys);
   const matches = selectRecords(database)
-    .where(
-      sql<boolean>`space_id = key_space_id and entity = key_entity and ${sql.ref(column === 'id' ? 'id' : 'parent_id')} = key_id`,
-    )
+    .where(KEY_CONDITIONS[column])
     // Keeps this one index lookup per key; stale statistics would otherwise turn it into a scan.
     .offset(0);
   const { rows } = await sql<StoredRecord>`${PREPARED}

@@ -43,8 +43,12 @@ create table records (
   check ((deletion_mark is null) = (deleted_at is null)),
   check (fields is not null or deletion_mark is not null)
 );
-create unique index records_version_idx on records (space_id, version);
-create index records_parent_idx on records (space_id, parent_id, entity) where parent_id is not null;
+-- While spaces are small, the planner rates all indexes on space_id alike, and the wrong one reads a whole
+-- space per lookup. So each has its own name for byte order ("C", "POSIX", ucs_basic), and a statement
+-- selects an index by comparing in that collation.
+create unique index records_version_idx on records (space_id collate "POSIX", version);
+create index records_parent_idx on records (space_id collate ucs_basic, parent_id, entity)
+  where parent_id is not null;
 create index records_erasable_idx on records (deleted_at) where deleted_at is not null and fields is not null;
 -- These records are keyed by a user id, so this finds every copy of a user's profile.
 create index records_profile_copy_idx on records (id) where entity in ('member', 'friendship');
