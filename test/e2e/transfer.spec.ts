@@ -73,6 +73,20 @@ test('a wrong file is refused, and an unclear one waits for an answer', async ({
     .toMatchObject([{ date: '2027-01-02', note: 'High Street' }]);
 });
 
+test('a currency that the file names in words is chosen from a list', async ({ page, device }) => {
+  await page.goto('/settings');
+  await getRow(page, 'Import').tap();
+  await chooseFile(page, 'statement.csv', 'Date,Payee,Amount,Currency\n2027-01-05,Bakery,-31.00,Kronor\n');
+  await tapButton(page, 'Choose');
+  await page.getByLabel('Search for more').fill('swedish');
+  await page.getByRole('radio', { name: /^SEK/ }).tap();
+  await tapButton(page, 'Import');
+
+  await expect
+    .poll(() => device.readAll(transactionEntity))
+    .toMatchObject([{ amount: { minorUnits: 3100, currency: 'SEK' } }]);
+});
+
 test('a backup restores into a new account', async ({ page, device, server, openPage }) => {
   await device.transact(
     buildSpending(device.context, { date: TODAY, note: 'Crème brûlée', amount: buildPounds(650) }),

@@ -15,7 +15,7 @@ const COLUMN_LABELS = {
   note: 'Note',
   detail: 'Added to the note',
   category: 'Category',
-  currency: 'Currency code',
+  currency: 'Currency of each row',
 } as const;
 
 /** Column indexes by role. */
@@ -50,11 +50,13 @@ function scoreAsDirection({ heading, values, cells }: ColumnProfile): number {
 }
 
 function findCurrencyColumn(columns: readonly ColumnProfile[], amountIndex = 0): ColumnProfile | undefined {
-  const candidates = columns.filter(
+  const primaryColumns = columns.filter(({ heading }) => !HEADINGS.secondary.test(heading));
+  const codeColumns = primaryColumns.filter(({ cells }) => getFraction(cells, parseCurrency) > 0.6);
+  const nameColumns = primaryColumns.filter(
     ({ heading, cells }) =>
-      !HEADINGS.secondary.test(heading) &&
-      getFraction(cells, (cell) => parseCurrency(cell) !== undefined) > 0.6,
+      HEADINGS.currency.test(heading) && getFraction(cells, (cell) => /^\D+$/.test(cell)) > 0.6,
   );
+  const candidates = codeColumns.length > 0 ? codeColumns : nameColumns;
   // The nearest, and of two neighbours the one after the amount.
   return findMaxBy(candidates, ({ index }) => -Math.abs(index - amountIndex - 0.25));
 }

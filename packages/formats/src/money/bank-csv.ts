@@ -7,6 +7,7 @@ import { cleanText } from '../text/words.ts';
 import { mapInSlices } from '../time-slices.ts';
 import { findRoleByHeading } from './amount-columns.ts';
 import { inferBankColumns, offerColumns, type BankColumns } from './bank-columns.ts';
+import { readStatedCurrencies } from './bank-currencies.ts';
 import { readPaymentRows, type PaymentRow } from './bank-rows.ts';
 import { findBankTable, type BankTable } from './bank-table.ts';
 import { resolveSingleColumn, resolveUnnamedPair, type DirectionEvidence } from './directions.ts';
@@ -15,7 +16,7 @@ import { planTransactions } from './plan-transactions.ts';
 import { applyRememberedLayout } from './remembered-layout.ts';
 import { countReconciledRows, listBalanceDirections } from './running-balance.ts';
 import { chooseBudget, chooseCurrency, chooseDecimalMark } from './statement.ts';
-import { findCurrency, findDirection, parseCurrency, parseMoney } from './value-terms.ts';
+import { findDirection, parseMoney } from './value-terms.ts';
 
 /** Banks write either column with or without a minus. The rarer sign within a column marks a reversal. */
 function applyColumnDirections(
@@ -95,20 +96,7 @@ async function planBankCsv(plan: PlanBuilder, table: BankTable, inferredColumns:
   const columns = offerColumns(plan, table.columns, inferredColumns);
   const payments = await readPaymentRows(plan, table, columns);
 
-  const titleWords = table.columns[columns.amount ?? columns.moneyOut ?? -1]?.title
-    .normalize('NFKC')
-    .split(/[ ()[\]_/,]/);
-  const fileCurrency = findCurrency([...(titleWords ?? []), ...(payments[0]?.amount.affixes ?? [])]);
-  const rowCurrencies = await mapInSlices(payments, (row) => {
-    const symbolCurrency = findCurrency(row.amount.affixes);
-    const columnCurrency = parseCurrency(getCell(row, columns.currency));
-    // Beside "Amount (EUR)", a currency column describes the original amount of a foreign payment.
-    return (
-      (symbolCurrency === fileCurrency ? undefined : symbolCurrency) ??
-      (fileCurrency ? null : columnCurrency) ??
-      null
-    );
-  });
+  const { fileCurrency, rowCurrencies } = await readStatedCurrencies(plan, table, columns, payments);
   const currency = rowCurrencies.includes(null)
     ? chooseCurrency(plan, fileCurrency ?? budget.currency)
     : (rowCurrencies[0] ?? budget.currency);

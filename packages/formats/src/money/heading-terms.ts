@@ -27,6 +27,9 @@ export const HEADINGS = {
   balance:
     createTermPattern(`*balance*, bal, *saldo*, solde, sold, kontostand, zůstatek, zostatok, egyenleg, bakiye*,
     stanje, số dư, остаток, залишок, баланс, υπόλοιπο, *יתרה, *رصيد*, *คงเหลือ*, *残高*, *余额*, *餘額*, *結餘*, *잔액*`),
+  currency:
+    createTermPattern(`currency, ccy, *währung, waehrung, devise, moneda, divisa, moeda, munt*, valuta, valuutta,
+    waluta, měna, deviza*, para birimi, валюта, νόμισμα, *通貨*, *币种*, *통화*`),
   fee: createTermPattern('fee, fees, gebühr*, frais, comisión, commission*, kosten, opłata, комиссия'),
   /** Numbers and currencies that are not what the account was charged. */
   secondary:

@@ -172,6 +172,18 @@ describe('what a file leaves open', () => {
     await account.importFile(buildCurrencyCsv(cell));
     expect(listTransactionLines(account)).toEqual(['2027-01-05 -280 EUR Bus']);
   });
+
+  test.each(['Kronor', '$'])('asks which currency a cell of %s means', async (cell) => {
+    const { questions } = await account.planFile(buildCurrencyCsv(cell));
+    expect(questions).toMatchObject([{ question: `Which currency is “${cell}”?` }]);
+  });
+
+  test("gives a currency's name the answered code in its own rows only", async () => {
+    const csv = `${buildCurrencyCsv('Kronor')}\n2027-01-06,Tram,-3.00,EUR`;
+    const [question] = (await account.planFile(csv)).questions;
+    await account.importFile(csv, { answers: { [question.name]: 'SEK' } });
+    expect(listTransactionLines(account)).toEqual(['2027-01-05 -280 SEK Bus', '2027-01-06 -300 EUR Tram']);
+  });
 });
 
 describe('rows', () => {

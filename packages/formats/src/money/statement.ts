@@ -8,6 +8,7 @@ import {
 import { readRows, selectAll } from '@all-one/sync';
 import { ImportError, quoteValue } from '../import-error.ts';
 import { chooseDestination } from '../import/destination.ts';
+import type { ImportOption } from '../import/import-plan.ts';
 import type { PlanBuilder } from '../import/plan-builder.ts';
 import { findDecimalMark, type DecimalMark, type ParsedNumber } from '../text/numbers.ts';
 import { cleanText } from '../text/words.ts';
@@ -50,8 +51,12 @@ export async function chooseBudget(plan: PlanBuilder): Promise<Budget> {
   return budgets.find((budget) => budget.spaceId === spaceId)!;
 }
 
+export function listCurrencyChoices(): ImportOption['choices'] {
+  return CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+}
+
 export function chooseCurrency(plan: PlanBuilder, defaultCurrency: string): string {
-  const choices = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+  const choices = listCurrencyChoices();
   return plan.offerOption({ name: 'currency', label: 'Currency', choices, value: defaultCurrency });
 }
 

@@ -10,19 +10,8 @@ interface OptionProps {
   readonly onAnswer: AnswerListener;
 }
 
+const MAX_CHOICE_BUTTONS = 8;
 const MAX_VISIBLE_CHOICES = 40;
-
-export function QuestionPanel({ option, onAnswer }: OptionProps): ReactNode {
-  return (
-    <SummaryPanel>
-      <Text tone="mutedText">{"The file doesn't say"}</Text>
-      <Text variant="titleLarge">{option.question}</Text>
-      {option.choices.map(({ value, label }) => (
-        <Button key={value} mode="outlined" label={label} onPress={() => onAnswer(option.name, value)} />
-      ))}
-    </SummaryPanel>
-  );
-}
 
 function ChoiceSheet({ option, onAnswer, onDismiss }: OptionProps & { onDismiss: () => void }): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -55,6 +44,26 @@ function ChoiceSheet({ option, onAnswer, onDismiss }: OptionProps & { onDismiss:
         />
       ))}
     </Sheet>
+  );
+}
+
+export function QuestionPanel({ option, onAnswer }: OptionProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <SummaryPanel>
+      <Text tone="mutedText">{"The file doesn't say"}</Text>
+      <Text variant="titleLarge">{option.question}</Text>
+      {option.choices.length > MAX_CHOICE_BUTTONS ? (
+        <Button mode="outlined" label="Choose" onPress={() => setIsSheetOpen(true)} />
+      ) : (
+        option.choices.map(({ value, label }) => (
+          <Button key={value} mode="outlined" label={label} onPress={() => onAnswer(option.name, value)} />
+        ))
+      )}
+      {isSheetOpen && (
+        <ChoiceSheet option={option} onAnswer={onAnswer} onDismiss={() => setIsSheetOpen(false)} />
+      )}
+    </SummaryPanel>
   );
 }
 
