@@ -132,8 +132,10 @@ export class SimulatedDevice {
     const { database, view } = this.store;
     const replayedView = new OptimisticView(schema, database, this.user.id);
     replayedView.rebaseTransactions(database.outbox.listPending(), undefined);
+    // Only the replica's stamps are ever read.
+    const omitStamps = ({ stamps, ...record }) => record;
     const [actual, expected] = [view, replayedView].map((source) =>
-      Map.groupBy(source.listPendingRecords(), serializeKey),
+      Map.groupBy(source.listPendingRecords().map(omitStamps), serializeKey),
     );
     assert.deepEqual(actual, expected, 'The view differs from a replay of the queue');
   }

@@ -107,9 +107,12 @@ export class OptimisticView implements QuerySource, RecordReader {
     const settledRecords = this.log.dropSettled(
       pending.map(({ id }) => id),
       changedKeys,
+      this.database.replica,
     );
     if (!settledRecords) return false;
-    for (const record of settledRecords) this.overlay.removeRecord(record);
+    // A transaction that is still pending may have written a newer version, which stays.
+    for (const record of settledRecords)
+      if (this.overlay.getRecord(record) === record) this.overlay.removeRecord(record);
     this.queries.publishChanges([...changedKeys, ...settledRecords]);
     return true;
   }

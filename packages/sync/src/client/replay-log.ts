@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+import { RecordLayer } from '../record-layer.ts';
 import { RecordMap } from '../record-map.ts';
 import type { RecordKey, RecordReader, StoredRecord } from '../record.ts';
 
@@ -10,6 +12,11 @@ interface LogEntry {
 /** Stands for every record of an entity in a space. No record has an empty id. */
 function buildTableKey({ spaceId, entity }: Omit<RecordKey, 'id'>): RecordKey {
   return { spaceId, entity, id: '' };
+}
+
+/** Stamps may differ, because a pending edit wins against any. */
+function isAsPredicted(confirmed: StoredRecord | undefined, predicted: StoredRecord | undefined): boolean {
+  return predicted !== undefined && dequal({ ...confirmed, stamps: predicted.stamps }, predicted);
 }
 
 /**
@@ -46,29 +53,40 @@ export class ReplayLog {
   }
 
   /**
-   * Drops the transactions before `pendingIds` and returns what they wrote. Returns undefined instead
-   * if a replay is needed: the rest may depend on the dropped ones or on `changedKeys`.
+   * Drops the transactions before `pendingIds` and returns the last version of each record that they wrote.
+   * Returns undefined instead if a replay is needed: the rest read a record that now differs in `replica`.
    */
-  dropSettled(pendingIds: readonly string[], changedKeys: readonly RecordKey[]): StoredRecord[] | undefined {
+  dropSettled(
+    pendingIds: readonly string[],
+    changedKeys: readonly RecordKey[],
+    replica: RecordReader,
+  ): StoredRecord[] | undefined {
     const settledCount = this.entries.length - pendingIds.length;
     if (settledCount < 0) return undefined;
     const remaining = this.entries.slice(settledCount);
     if (!remaining.every(({ id, writtenRecords }, index) => writtenRecords && id === pendingIds[index]))
       return undefined;
 
+    const settled = new RecordLayer();
+    for (const { writtenRecords = [] } of this.entries.slice(0, settledCount))
+      settled.putRecords(writtenRecords);
+    const settledRecords = settled.listOwnRecords();
     const firstPosition = this.firstPosition + settledCount;
-    const isReadByRemaining = (key: RecordKey): boolean =>
-      (this.lastReadPositions.get(key) ?? -1) >= firstPosition;
-    const settledRecords = this.entries
-      .slice(0, settledCount)
-      .flatMap(({ writtenRecords }) => writtenRecords ?? []);
-    const hasDependency = [...settledRecords, ...changedKeys].some(
-      (key) => isReadByRemaining(key) || isReadByRemaining(buildTableKey(key)),
+    const hasStaleRead = [...settledRecords, ...changedKeys].some(
+      (key) =>
+        this.isReadFrom(firstPosition, key) && !isAsPredicted(replica.getRecord(key), settled.getRecord(key)),
     );
-    if (hasDependency) return undefined;
+    if (hasStaleRead) return undefined;
 
     this.entries = remaining;
     this.firstPosition = firstPosition;
     return settledRecords;
+  }
+
+  /** Whether the transaction at `position`, or a later one, may have read the record with `key`. */
+  private isReadFrom(position: number, key: RecordKey): boolean {
+    return [key, buildTableKey(key)].some(
+      (readKey) => (this.lastReadPositions.get(readKey) ?? -1) >= position,
+    );
   }
 }
