@@ -228,6 +228,27 @@ describe('permission', () => {
     expect(phone.system.promptCount).toBe(1);
   });
 
+  test('is asked for when the edit is stored only after its reminder was planned', async () => {
+    const device = await openNewUserDevice(server);
+    const phone = await launchPhone(device, { system: createFakeNotificationSystem('undetermined') });
+    const writeValues = device.storage.writeValues.bind(device.storage);
+    vi.spyOn(device.storage, 'writeValues').mockImplementationOnce(async (writes) => {
+      await phone.reconcile();
+      await writeValues(writes);
+    });
+    await storeEvent(device, buildTiming(TODAY, '14:00'));
+    expect(phone.system.promptCount).toBe(1);
+  });
+
+  test('is not asked for by an edit that sets no reminder, just after start', async () => {
+    const device = await openNewUserDevice(server);
+    await storeEvent(device, buildTiming(TODAY, '14:00'));
+    const phone = await launchPhone(device, { system: createFakeNotificationSystem('undetermined') });
+    await device.transact(addPlanItem(device.context, { title: 'Undated' }, TODAY));
+    await phone.reconcile();
+    expect(phone.system.promptCount).toBe(0);
+  });
+
   test.each([
     ['denied', 0],
     ['inexact', 1],

@@ -17,7 +17,7 @@ const START_DELAY_MS = 1500;
 /** Lets an edit be drawn first, and makes one run of several edits. */
 const CHANGE_DELAY_MS = 300;
 const TIME_SLICE_MS = 5;
-/** A reminder that appears this soon after an edit on this device counts as set by the user. */
+/** A reminder that appears this close to an edit on this device counts as set by the user. */
 const LOCAL_EDIT_WINDOW_MS = 5000;
 
 export interface ReconcilerOptions {
@@ -37,6 +37,7 @@ export class ReminderReconciler {
   private plan: readonly Reminder[] = [];
   private plannedZone: string | undefined;
   private lastLocalEditAt = -Infinity;
+  private lastNewReminderAt = -Infinity;
   private hasPrompted = false;
   private isRequested = false;
   private currentRun: Promise<void> | undefined;
@@ -109,20 +110,27 @@ export class ReminderReconciler {
     const sources = this.observeSources(store).getSources();
     if (!sources || permission === 'loading') return new Promise((resolve) => (this.resumeRun = resolve));
 
-    const previousPlan = this.plan;
+    const isFirstPlan = this.plannedZone === undefined;
+    const previousKeys = new Set(this.plan.map(({ key }) => key));
     this.plan = await this.computePlan(sources);
-    if (permission === 'undetermined') this.promptIfReminderWasSet(previousPlan);
+    if (!isFirstPlan && this.plan.some(({ key }) => !previousKeys.has(key)))
+      this.lastNewReminderAt = this.options.clock.getTime();
+    if (permission === 'undetermined') this.promptIfReminderWasSet();
     else await this.schedule.applyPlan(this.plan);
   }
 
   private observeSources(store: DataStore): SourceObserver {
-    const { clock } = this.options;
+    const { clock, system } = this.options;
     const { date } = clock.localTime.getSnapshot();
     if (this.observer?.store === store && this.observer.date === date) return this.observer;
     this.observer?.close();
     this.observer = new SourceObserver(store, date, {
       onChange: this.requestRun,
-      onLocalEdit: () => (this.lastLocalEditAt = clock.getTime()),
+      onLocalEdit: () => {
+        this.lastLocalEditAt = clock.getTime();
+        // This comes once the edit is stored, which on a slow disk is after its reminder was planned.
+        if (system.permission.getSnapshot() === 'undetermined') this.promptIfReminderWasSet();
+      },
     });
     return this.observer;
   }
@@ -148,11 +156,10 @@ export class ReminderReconciler {
   }
 
   /** Covers every way of setting a reminder: a form, an add line, an import or a rest timer. */
-  private promptIfReminderWasSet(previousPlan: readonly Reminder[]): void {
+  private promptIfReminderWasSet(): void {
     const { clock, system } = this.options;
-    const previousKeys = new Set(previousPlan.map(({ key }) => key));
-    const followsLocalEdit = clock.getTime() - this.lastLocalEditAt < LOCAL_EDIT_WINDOW_MS;
-    if (this.hasPrompted || !followsLocalEdit || this.plan.every(({ key }) => previousKeys.has(key))) return;
+    const earlierTime = Math.min(this.lastLocalEditAt, this.lastNewReminderAt);
+    if (this.hasPrompted || clock.getTime() - earlierTime >= LOCAL_EDIT_WINDOW_MS) return;
     this.hasPrompted = true;
     void system.requestPermission();
   }
