@@ -21,8 +21,8 @@ vi.mock('../../apps/app/src/services/adapters/provider-prompts.ts', () => ({
 }));
 vi.mock('../../apps/app/src/services/adapters/synced-store.ts', () => ({
   openSyncedStore: async () => ({ reconnect() {}, close: closeStore }),
-  subscribeToConnectivity() {},
 }));
+vi.mock('../../apps/app/src/services/adapters/connectivity.ts', () => ({ subscribeToConnectivity() {} }));
 
 const server = setUpServer({ optionalServices: ['openId'] });
 const api = createAccountApi(server);

@@ -1,3 +1,4 @@
+export * from './backoff.ts';
 export * from './device-storage.ts';
 export * from './network-transport.ts';
 export * from './sqlite-storage.ts';

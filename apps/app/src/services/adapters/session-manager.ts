@@ -5,8 +5,9 @@ import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { SessionState } from '../accounts';
+import { subscribeToConnectivity } from './connectivity';
 import { readSecureValue, subscribeToSecureValue, writeSecureValue } from './secure-storage';
-import { openSyncedStore, subscribeToConnectivity } from './synced-store';
+import { openSyncedStore } from './synced-store';
 
 const STORAGE_KEY = 'session';
 
