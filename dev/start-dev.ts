@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { reportProcessFailures } from '@all-one/server/monitoring/report-failures';
 import { exitUnlessDatabaseAvailable, getDatabaseUrl } from './database.ts';
 import { startLocalServer } from './local-server.ts';
 import { startPrintingPushes } from './print-pushes.ts';
@@ -24,6 +25,7 @@ const server = await startLocalServer({
   optionalServices: ['openId', 'sentry'],
   onMail: ({ to, subject }) => console.log(`\nMail to ${to}: ${subject}\n`),
 });
+reportProcessFailures(server.services);
 await loadStarterTitles(server.services.database);
 const stopPrintingPushes = startPrintingPushes(server, `http://localhost:${appPort}`, (line) =>
   console.log(`\n${line}\n`),

@@ -24,6 +24,7 @@ export * from './working-set.ts';
 // By name, so that their arktype types are built on first use. `export *` builds them at once.
 export {
   clientMessageType,
+  collectCursors,
   decodeWireRecord,
   operationType,
   PAGE_STREAM_MEDIA_TYPE,

@@ -99,6 +99,11 @@ export type DownloadPosition = Pick<SyncRequest, 'epoch' | 'cursors'>;
 export type SyncResponse = typeof syncResponseType.infer;
 export type Rejection = typeof rejectionType.infer;
 
+/** Returns the `cursors` of the request that follows a response with `spaces`. */
+export function collectCursors(spaces: readonly { id: string; cursor: number }[]): SyncRequest['cursors'] {
+  return Object.fromEntries(spaces.map(({ id, cursor }) => [id, cursor]));
+}
+
 export const clientMessageType = type.or(
   { type: "'authenticate'", token: 'string <= 500' },
   { type: "'sync'", request: 'unknown' },

@@ -5,7 +5,7 @@ import type { Fields } from './record.ts';
 import { assertWithinLimit, RejectionError } from './rejection.ts';
 import type { Schema } from './schema.ts';
 
-// PostgreSQL's jsonb refuses NUL and lone surrogates. With the `u` flag, a valid pair does not match.
+// PostgreSQL's JSON functions refuse NUL and lone surrogates. With the `u` flag, a valid pair does not match.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 // The server's JSON parser refuses a whole request that has one of these, which would block the queue.
 const FORBIDDEN_KEYS = ['__proto__', 'prototype'];

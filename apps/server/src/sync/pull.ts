@@ -1,4 +1,5 @@
 import {
+  collectCursors,
   groupBy,
   MAX_RECORDS_PER_RESPONSE,
   MAX_RESPONSE_CONTENT_BYTES,
@@ -115,7 +116,7 @@ function buildPage(spaces: readonly SpaceChanges[], epoch: string): ChangePage {
   const recordCount = spaces.reduce((total, space) => total + space.recordCount, 0);
   const contentBytes = spaces.reduce((total, space) => total + space.contentBytes, 0);
   return {
-    position: { epoch, cursors: Object.fromEntries(spaces.map(({ id, cursor }) => [id, cursor])) },
+    position: { epoch, cursors: collectCursors(spaces) },
     spacesJson: `[${spaceJsons.join(',')}]`,
     hasMore: recordCount === MAX_RECORDS_PER_RESPONSE || contentBytes >= MAX_RESPONSE_CONTENT_BYTES,
   };

@@ -1,6 +1,12 @@
 import { type } from 'arktype';
 import { dequal } from 'dequal/lite';
-import { PAGE_STREAM_MEDIA_TYPE, SYNC_PATH, type DownloadPosition, type SyncRequest } from '../protocol.ts';
+import {
+  collectCursors,
+  PAGE_STREAM_MEDIA_TYPE,
+  SYNC_PATH,
+  type DownloadPosition,
+  type SyncRequest,
+} from '../protocol.ts';
 import { createLineReader } from './line-reader.ts';
 import type { TransportResponse } from './transport.ts';
 
@@ -19,10 +25,7 @@ const incompletePageType = type({
 
 function getNextPosition(page: unknown): DownloadPosition | undefined {
   if (!incompletePageType.allows(page)) return undefined;
-  return {
-    epoch: page.epoch,
-    cursors: Object.fromEntries(page.spaces.map(({ id, cursor }) => [id, cursor])),
-  };
+  return { epoch: page.epoch, cursors: collectCursors(page.spaces) };
 }
 
 function forwardAbort(signal: AbortSignal, controller: AbortController): void {

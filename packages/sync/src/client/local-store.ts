@@ -4,7 +4,13 @@ import type { DeferredTransaction } from '../data-store.ts';
 import { generateId } from '../ids.ts';
 import { findHighestStamp, markRevivals } from '../prepare.ts';
 import { findPrerequisites } from '../prerequisites.ts';
-import { decodeWireRecord, type Operation, type SyncRequest, type SyncResponse } from '../protocol.ts';
+import {
+  collectCursors,
+  decodeWireRecord,
+  type Operation,
+  type SyncRequest,
+  type SyncResponse,
+} from '../protocol.ts';
 import type { RecordKey } from '../record.ts';
 import type { Schema } from '../schema.ts';
 import { parseOperations } from '../validate.ts';
@@ -94,7 +100,7 @@ export class LocalStore {
     const records = spaces.flatMap((space) =>
       space.records.map((record) => decodeWireRecord(space.id, record)),
     );
-    const cursors = Object.fromEntries(spaces.map((space) => [space.id, space.cursor]));
+    const cursors = collectCursors(spaces);
     const rejectedNumbers = new Set(rejections.map(({ number }) => number));
 
     return database.runExclusive(async () => {
