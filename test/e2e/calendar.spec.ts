@@ -16,6 +16,7 @@ import {
   tapButton,
 } from './support/interactions.ts';
 import { getPickerField, pickDate, pickTime } from './support/pickers.ts';
+import { keepSnackbarsOpen } from './support/timers.ts';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
@@ -39,6 +40,8 @@ async function openFromMenu(page, label) {
 
 /** The point in the week grid where a day's column meets an hour's line. */
 async function getGridPoint(page, weekday, hourLabel) {
+  // The grid scrolls to the current hour after its first layout.
+  await expect(getVisibleText(page, '17:00')).toBeInViewport();
   const { x } = await getCenter(
     page.getByRole('button', { name: new RegExp(`^${weekday.slice(0, 3)} \\d`) }),
   );
@@ -106,8 +109,9 @@ test('a tapped slot starts a lecture that repeats on chosen weekdays until a dat
 test('holding and dragging moves an event, and Undo moves it back', async ({ page, device }) => {
   await seedEvent(device, { timing: buildHour(TODAY, '10:30') });
   await page.goto('/calendar?view=week');
-  const from = await getCenter(getRow(page, 'Class'));
-  await dragTouch(page, from, await getGridPoint(page, 'Friday', '15:00'), { holdMs: 900 });
+  await keepSnackbarsOpen(page);
+  const to = await getGridPoint(page, 'Friday', '15:00');
+  await dragTouch(page, await getCenter(getRow(page, 'Class')), to, { holdMs: 900 });
   await expect(getRow(page, 'Class')).toHaveAccessibleName(/14:30 – 15:30, Friday/);
   await tapButton(page, 'Undo');
   await expect(getRow(page, 'Class')).toHaveAccessibleName(/10:30 – 11:30, Wednesday/);

@@ -22,6 +22,7 @@ import {
   swipeRow,
   tapButton,
 } from './support/interactions.ts';
+import { keepSnackbarsOpen } from './support/timers.ts';
 
 const test = base.extend({ driver: ({ device }, provide) => provide(createFitnessDriver(device)) });
 
@@ -195,6 +196,7 @@ test('the chart spaces points by date and its cursor reads the nearest one', asy
 
 test('a swiped set is deleted, and undo brings it back', async ({ page, driver }) => {
   await startTemplate(page, driver, [[SQUAT, buildLift(60, 5), buildLift(70, 3)]]);
+  await keepSnackbarsOpen(page);
   await swipeRow(getButton(page, 'Squat set 1 options'));
   await expect(getField(page, 'Squat set 1 weight')).toHaveValue('70');
   await tapButton(page, 'Undo');

@@ -11,6 +11,7 @@ import {
   tapButton,
 } from './support/interactions.ts';
 import { getPickerField } from './support/pickers.ts';
+import { keepSnackbarsOpen } from './support/timers.ts';
 
 const getDay = (page, weekday) => page.getByRole('group', { name: weekday });
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
@@ -129,6 +130,7 @@ test('two friends plan a week and shop for it from one list', async ({ page, ope
   await expect(getDay(page, 'Monday')).toContainText('800 kcal');
   await expect(getDay(friendPage, 'Monday')).toContainText('1,200 kcal');
 
+  await Promise.all([page, friendPage].map(keepSnackbarsOpen));
   await tapButton(page, 'Add to shopping list');
   await getCheckbox(page, 'Salt').tap();
   await tapButton(page, 'Add 2 items');

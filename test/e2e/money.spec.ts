@@ -4,7 +4,7 @@ import { editRecord } from '@all-one/sync';
 import { makeFriends, shareItem } from '../support/device.ts';
 import { buildPounds, buildSpending, getPersonalBudget } from '../support/money-records.ts';
 import { signUpUser } from '../support/server.ts';
-import { expect, test, TODAY } from './support/fixtures.ts';
+import { expect, test, TODAY, waitForStoredEdits } from './support/fixtures.ts';
 import {
   chooseOption,
   countTaps,
@@ -18,6 +18,7 @@ import {
   swipeRow,
   tapButton,
 } from './support/interactions.ts';
+import { keepSnackbarsOpen } from './support/timers.ts';
 
 const AMBER = 'rgb(224, 150, 0)';
 
@@ -59,17 +60,23 @@ test('acceptance 1: a category at 85% of its limit is amber and in the donut', a
   await expect(page.getByRole('img', { name: 'Spending by category: Food £85.00' })).toBeVisible();
 });
 
-test('acceptance 2: a swiped transaction stays after undo, and goes after 5 s without', async ({
-  page,
-  device,
-}) => {
+async function openMoneyWithLunch(page, device) {
   await seedSpending(device, { note: 'Lunch' });
   await page.goto('/money');
+}
+
+test('acceptance 2: a swiped transaction stays after undo', async ({ page, device }) => {
+  await openMoneyWithLunch(page, device);
+  await keepSnackbarsOpen(page);
   await swipeRow(getRow(page, 'Lunch'));
   await expect(getRow(page, 'Lunch')).toBeHidden();
   await tapButton(page, 'Undo');
   await expect(getRow(page, 'Lunch')).toBeVisible();
+});
 
+test('acceptance 2: a swiped transaction goes after 5 s without undo', async ({ page, device }) => {
+  await openMoneyWithLunch(page, device);
+  await expect(getRow(page, 'Lunch')).toBeVisible();
   const swipedAt = Date.now();
   await swipeRow(getRow(page, 'Lunch'));
   await expect.poll(() => device.readAll(transactionEntity)).toEqual([]);
@@ -77,11 +84,12 @@ test('acceptance 2: a swiped transaction stays after undo, and goes after 5 s wi
   await expect(getButton(page, 'Undo')).toBeHidden();
 });
 
-test('reloading during the undo period commits the delete', async ({ page, device }) => {
-  await seedSpending(device, { note: 'Lunch' });
-  await page.goto('/money');
+test('reloading during the undo period commits the delete', async ({ page, user, device }) => {
+  await openMoneyWithLunch(page, device);
+  await keepSnackbarsOpen(page);
   await swipeRow(getRow(page, 'Lunch'));
-  await getButton(page, 'Undo').hover({ trial: true });
+  await expect(getRow(page, 'Lunch')).toBeHidden();
+  await waitForStoredEdits(page, user);
   await page.reload();
   await expect.poll(() => device.readAll(transactionEntity)).toEqual([]);
 });

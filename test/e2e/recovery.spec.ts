@@ -25,8 +25,10 @@ async function addTransaction(page, amount) {
   await tapButton(page, 'Save');
 }
 
-const readAmounts = async (device) =>
-  (await device.readAll(transactionEntity)).map(({ amount }) => amount.minorUnits);
+async function readAmounts(device) {
+  const rows = await device.readAll(transactionEntity);
+  return rows.map(({ amount }) => amount.minorUnits).sort((left, right) => left - right);
+}
 
 /** Runs in the browser. */
 async function damagePageHeaders(databaseName) {

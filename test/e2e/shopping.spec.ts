@@ -1,7 +1,7 @@
 import { transactionEntity } from '@all-one/domain/money';
 import { addShoppingList, setItemsChecked } from '@all-one/domain/shopping';
 import { chromium } from '@playwright/test';
-import { getLaunchOptions } from '../../dev/browser.ts';
+import { getTestBrowserOptions } from '../../dev/browser.ts';
 import { shareItem } from '../support/device.ts';
 import { PASSWORD, sendRequest } from '../support/server.ts';
 import { addItems } from '../support/shopping-records.ts';
@@ -16,6 +16,10 @@ import {
   swipeRow,
   tapButton,
 } from './support/interactions.ts';
+import { keepSnackbarsOpen, suspendTimers } from './support/timers.ts';
+
+/** After this pause in the ticking, ticked rows move down. */
+const REORDER_DELAY_MS = 1800;
 
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const getTop = async (locator) => (await locator.boundingBox()).y;
@@ -55,7 +59,7 @@ test('acceptance 7: an item that a friend checks shows as checked within 3 s', a
   await page.getByRole('checkbox', { name: /User B/ }).tap();
   await tapButton(page, 'Close');
 
-  const friendBrowser = await chromium.launch(getLaunchOptions());
+  const friendBrowser = await chromium.launch(getTestBrowserOptions());
   try {
     const friendPage = await openPage(friendDevice.user, { browser: friendBrowser });
     await friendPage.goto('/shopping');
@@ -124,6 +128,7 @@ test('unticking all, clearing and swiping can each be undone', async ({ page, de
   const { list, items } = await addItems(device, 'milk, eggs');
   await device.transact(setItemsChecked(items, true));
   await openList(page, list);
+  await keepSnackbarsOpen(page);
   const checkedBoxes = page.getByRole('checkbox', { checked: true });
   for (const [performAction, expectedCount] of [
     [() => tapButton(page, 'Untick all'), 0],
@@ -165,6 +170,7 @@ test('with 2 s of latency no tick reverts, and a friend’s half-typed name surv
   await getField(friendPage, 'Name').fill('Oat mi');
 
   await expect(getCheckbox(page, 'Milk')).toBeVisible();
+  await suspendTimers(page, REORDER_DELAY_MS);
   setLatency(page, 2000);
   const revertedNames = await page.evaluateHandle(() => {
     const labels = [];

@@ -16,7 +16,7 @@ import { watchItemEntity, watchListEntity } from '@all-one/domain/watch';
 import { createRecord, readRows, selectById } from '@all-one/sync';
 import { buildSpending, getPersonalBudget } from '../support/money-records.ts';
 import { signUpUser } from '../support/server.ts';
-import { expect, test, TODAY } from './support/fixtures.ts';
+import { expect, test, TODAY, waitForStoredEdits } from './support/fixtures.ts';
 import { getButton, swipeRow } from './support/interactions.ts';
 
 const buildPath = (pathname, { spaceId, id }) => `${pathname}?${new URLSearchParams({ spaceId, id })}`;
@@ -112,7 +112,7 @@ function buildRows(context) {
   };
 }
 
-test('a swipe deletes every kind of row', async ({ page, server, device }) => {
+test('a swipe deletes every kind of row', async ({ page, server, user, device }) => {
   test.slow();
   const { session, rows } = buildRows(device.context);
   const [friendRequest] = sendFriendRequest(device.context, await signUpUser(server, 'User B'));
@@ -132,6 +132,7 @@ test('a swipe deletes every kind of row', async ({ page, server, device }) => {
       await swipeRow(row);
       await expect(row).toBeHidden();
       await expect(getButton(page, 'Undo')).toBeVisible();
+      await waitForStoredEdits(page, user);
     });
   }
 

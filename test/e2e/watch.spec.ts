@@ -14,6 +14,7 @@ import {
   swipeRow,
   tapButton,
 } from './support/interactions.ts';
+import { keepSnackbarsOpen } from './support/timers.ts';
 
 const SEARCH_URL_PATTERN = /\/api\/titles\?/;
 
@@ -93,7 +94,7 @@ test('search needs 2 characters and waits 400 ms after typing stops', async ({ p
   });
   await page.goto('/watch/search');
   await expect(getSearchField(page)).toBeEditable();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 
   for (const [text, pauseMs] of [
     ['z', 1000],
@@ -155,6 +156,7 @@ test('offline, posters stay visible and a title can be added by hand', async ({ 
 
 test('a watched title keeps its date and stars, and a swipe deletes it', async ({ page, device }) => {
   await openList(page, device, ['Jaws']);
+  await keepSnackbarsOpen(page);
   await tapCheckbox(page, 'Watched Jaws');
   await tapButton(page, 'Rate it');
   await chooseOption(page, '4 stars');

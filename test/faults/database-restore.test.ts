@@ -13,6 +13,7 @@ import {
   runSqlScript,
 } from '../support/database-dumps.ts';
 import { startTestServer } from '../support/server.ts';
+import { findStablePort } from '../support/stable-port.ts';
 import { buildSyncRequest, commitTransactions, sendOverHttp } from '../support/sync-requests.ts';
 
 /** The step that docs/sync.md gives. */
@@ -30,7 +31,8 @@ async function readPreviousNotes({ store }) {
 }
 
 beforeAll(async () => {
-  server = await startTestServer({ environment: { DATABASE_URL: databaseUrl } });
+  const environment = { DATABASE_URL: databaseUrl, PORT: String(await findStablePort()) };
+  server = await startTestServer({ environment });
   user = await insertUser(server);
   [editingDevice, idleDevice] = [await TestDevice.open(user), await TestDevice.open(user)];
   await editingDevice.transact(buildSpending(user.context, { note: 'In the backup' }));
@@ -51,7 +53,7 @@ beforeAll(async () => {
   await server.stop();
   await restoreDatabase(databaseUrl, backupSql);
   await runSqlScript(databaseUrl, NEW_EPOCH_SQL);
-  server = await startTestServer({ environment: { DATABASE_URL: databaseUrl, PORT: String(server.port) } });
+  server = await startTestServer({ environment });
   // This takes the version of the lost record, so that only the epoch can reveal the restore.
   await commitTransactions(server, user, [[buildSpending(user.context, { note: 'After the restore' })]]);
   for (const device of [editingDevice, idleDevice]) await device.sync();

@@ -15,7 +15,7 @@ import { ServerProcess } from './server-process.ts';
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 1);
 const MAX_MEMORY_GROWTH_BYTES = 20 * 1024 * 1024;
 
-vi.setConfig({ testTimeout: (KILL_COUNT + 2) * RECOVERY_TIMEOUT_MS, hookTimeout: 120_000 });
+vi.setConfig({ testTimeout: (KILL_COUNT + 3) * RECOVERY_TIMEOUT_MS });
 
 const databaseUrl = generateDatabaseUrl();
 let databaseLink, servers, devices, load, startUpMemory;
@@ -106,14 +106,19 @@ test('both servers outlive the loss of the database in the middle of a job', asy
   expect(servers.map((server) => server.isRunning)).toEqual([true, true]);
 });
 
-test('an edit made while LISTEN is down reaches an idle device on the other server before its heartbeat', async () => {
-  await load.expectEveryEditOnEveryDevice();
-  const terminatedCount = await runSqlScript(
+async function countListeners(expression = '*') {
+  const output = await runSqlScript(
     databaseUrl,
-    `select count(pg_terminate_backend(pid)) from pg_stat_activity
+    `select count(${expression}) from pg_stat_activity
      where datname = current_database() and query = 'listen all_one'`,
   );
-  expect(Number(terminatedCount)).toBe(servers.length);
+  return Number(output);
+}
+
+test('an edit made while LISTEN is down reaches an idle device on the other server before its heartbeat', async () => {
+  await load.expectEveryEditOnEveryDevice();
+  await expect.poll(() => countListeners()).toBe(servers.length);
+  expect(await countListeners('pg_terminate_backend(pid)')).toBe(servers.length);
   await load.waitForDelivery(devices[0], devices[1], 15_000);
 });
 

@@ -2,10 +2,11 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { generateId } from '@all-one/sync';
+import { findStablePort } from '../support/stable-port.ts';
 
 /** The real server in a process of its own. It keeps its port across restarts. */
 export class ServerProcess {
-  port = 0;
+  port;
   #databaseUrl;
   #child;
   #exited;
@@ -19,6 +20,7 @@ export class ServerProcess {
   }
 
   async start() {
+    this.port ??= await findStablePort();
     const environment = {
       DATABASE_URL: this.#databaseUrl,
       PORT: String(this.port),

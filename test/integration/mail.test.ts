@@ -47,6 +47,13 @@ test('a response does not wait for the SMTP server, so its timing tells nothing'
 test('account deletion removes a message that is waiting for a retry', async () => {
   const { email, token } = await signUpUser(server);
   await requestRefusedCode(email);
+  // A retry that is running cannot be removed, and is left to the hourly job.
+  await server.services.pool.query(`
+    select graphile_worker.reschedule_jobs(
+      array(select id from graphile_worker.jobs where last_error is not null),
+      run_at => now() + interval '1 hour'
+    )
+  `);
   await api.deleteAccount(token, { password: PASSWORD });
   await expect.poll(() => searchDatabase(server, email)).toEqual([]);
 });

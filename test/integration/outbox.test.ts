@@ -59,9 +59,7 @@ test('a server that never answers is reported as offline and rolls nothing back'
   await device.restart();
   await device.transact(buildSpending(device.context, { note: 'Queued' }));
 
-  await expect
-    .poll(() => device.getStatus(), { timeout: 15_000 })
-    .toMatchObject({ connection: 'offline', pendingCount: 1 });
+  await expect.poll(() => device.getStatus()).toMatchObject({ connection: 'offline', pendingCount: 1 });
   expect(await device.readAll(transactionEntity)).toHaveLength(1);
   device.user.serverUrl = server.url;
   await device.restart();

@@ -9,8 +9,6 @@ import { openDevice, openNewUserDevice, setUpServer } from '../support/backend.t
 import { createPlanDriver } from '../support/plan-records.ts';
 
 const MONDAY = '2027-02-01';
-/** Quick successive stamps of one device can run ahead of its clock. */
-const STAMP_MARGIN_MS = 20;
 const server = setUpServer();
 let deviceA, deviceB, planA, planB;
 
@@ -31,10 +29,9 @@ async function addRoutineAndDisconnect(values) {
   deviceA.isOnline = deviceB.isOnline = false;
 }
 
-/** Waits until the next edit is stamped later than every edit so far. */
-async function waitForLaterStamp() {
-  const startTime = Date.now();
-  await vi.waitUntil(() => Date.now() > startTime + STAMP_MARGIN_MS);
+/** Advances the clock of `device`, so that its queued edits are stamped before the other device's. */
+function backdateQueuedEdits(device) {
+  device.clockOffsetMs += 60_000;
 }
 
 async function expectOpenOnBothDevices(expectedEntries) {
@@ -108,7 +105,7 @@ describe.each(['untick', 'tick'])(
     async function raceTickAgainstUntick() {
       deviceA.isOnline = deviceB.isOnline = false;
       await tickAndUntick();
-      await waitForLaterStamp();
+      backdateQueuedEdits(deviceA);
       await planB.toggleDone('Routine');
       await (firstToSync === 'untick' ? deviceA : deviceB).sync();
       await syncDevices();
@@ -136,7 +133,7 @@ describe.each(['untick', 'tick'])(
 test('an untick after two concurrent ticks removes the next occurrence', async () => {
   await addRoutineAndDisconnect({ rule: PRESET_RULES.daily });
   await planA.toggleDone('Routine');
-  await waitForLaterStamp();
+  backdateQueuedEdits(deviceA);
   await planB.toggleDone('Routine');
   await syncDevices();
   await planA.toggleDone('Routine', { index: 0 });

@@ -34,7 +34,7 @@ beforeAll(async () => {
   infoPlist = await readOutput('ios/AllOne/Info.plist');
   entitlements = await readOutput('ios/AllOne/AllOne.entitlements');
   return () => rm(projectDirectory, { recursive: true });
-}, 180_000);
+});
 
 test('the Android manifest asks for only the permissions in use', () => {
   expect(listCaptures(manifest, /<uses-permission android:name="([^"]+)"(?![^>]*"remove")/g)).toEqual([

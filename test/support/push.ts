@@ -22,9 +22,15 @@ export async function listPushJobs({ services }) {
 /** Runs the push jobs without their delay or back-off, until none is left. */
 export function drainPushJobs(server) {
   return waitUntil(async () => {
-    const jobIds = (await listPushJobs(server)).map(({ id }) => id);
-    await server.services.pool.query('select graphile_worker.reschedule_jobs($1, run_at => now())', [jobIds]);
-    return jobIds.length === 0;
+    const jobs = await listPushJobs(server);
+    // Workers skip a locked row, so a job that is already due is left alone.
+    await server.services.pool.query(`
+      select graphile_worker.reschedule_jobs(
+        array(select id from graphile_worker.jobs where task_identifier = 'send-push' and run_at > now()),
+        run_at => now()
+      )
+    `);
+    return jobs.length === 0;
   }, 'the push jobs have run');
 }
 

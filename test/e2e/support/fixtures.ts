@@ -26,11 +26,21 @@ export async function setOffline(page, isOffline) {
   }
   setServerReachable(page, !isOffline);
   await page.context().setOffline(isOffline);
+  // The banner moves the screen's controls, so a tap at that moment would miss.
+  if (isOffline) await page.getByText("You're offline").filter({ visible: true }).waitFor();
 }
 
 /** Cuts or restores the page's TCP connections while the browser still believes that it is online. */
 export function setServerReachable(page, isReachable) {
   linksByContext.get(page.context()).setCut(!isReachable);
+}
+
+/** Waits for the writes that have been requested. An edit shows before it is stored, and a reload could lose it. */
+export function waitForStoredEdits(page, user) {
+  return page.evaluate(
+    (lockName) => navigator.locks.request(lockName, () => {}),
+    `all-one-${user.id}/storage`,
+  );
 }
 
 export function setLatency(page, roundTripMs) {

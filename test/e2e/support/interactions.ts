@@ -45,6 +45,8 @@ export async function dragTouch(page, from, to, { holdMs = 0, framesPerStep = 0 
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await dispatchTouch('touchStart', [from]);
   await sleep(holdMs);
+  // A page that was stalled runs its long-press timer before the first move.
+  if (holdMs > 0) await waitForFrames(page, 2);
   for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
     const progress = step / MOVE_STEP_COUNT;
     await waitForFrames(page, framesPerStep);
