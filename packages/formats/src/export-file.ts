@@ -17,13 +17,13 @@ export function joinIntoParts(lines: readonly string[], lineEnd: string): Promis
   return mapInSlices(splitIntoChunks(lines, LINES_PER_PART), (chunk) => chunk.join(lineEnd) + lineEnd);
 }
 
-/** `title` can be the user's text, so characters that a file system refuses are replaced. */
+/** `title` can be the user's text, and file systems and Android's file URIs each refuse some punctuation. */
 export function buildExportFile(
   title: string,
   date: string,
   extension: keyof typeof MIME_TYPES,
   parts: readonly string[],
 ): ExportFile {
-  const safeTitle = [...title.replace(/[\0- "#%*./:<>?\\|]+/g, '-')].slice(0, MAX_TITLE_LENGTH).join('');
+  const safeTitle = [...title.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')].slice(0, MAX_TITLE_LENGTH).join('');
   return { name: `${safeTitle}-${date}.${extension}`, mimeType: MIME_TYPES[extension], parts };
 }

@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { getExportDirectory } from '../services/cached-files';
 
 /** Opens the system's share sheet, from which the user stores or sends the file. */
 export async function saveTextFile(
@@ -7,8 +8,8 @@ export async function saveTextFile(
   mimeType: string,
   parts: readonly string[],
 ): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(getExportDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
   for (const part of parts) await file.write(part, { append: true });
   await shareAsync(file.uri, { mimeType });
 }
