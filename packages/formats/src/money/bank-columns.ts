@@ -3,7 +3,7 @@ import { findMaxBy, getFraction } from '../statistics.ts';
 import { inferAmountColumns, type AmountColumns } from './amount-columns.ts';
 import type { ColumnProfile } from './bank-table.ts';
 import { HEADINGS } from './heading-terms.ts';
-import { findDirection, parseCurrency } from './value-terms.ts';
+import { findDirection, isCurrencyName, parseCurrency } from './value-terms.ts';
 
 /** The columns that the user can correct. */
 const COLUMN_LABELS = {
@@ -53,8 +53,7 @@ function findCurrencyColumn(columns: readonly ColumnProfile[], amountIndex = 0):
   const primaryColumns = columns.filter(({ heading }) => !HEADINGS.secondary.test(heading));
   const codeColumns = primaryColumns.filter(({ cells }) => getFraction(cells, parseCurrency) > 0.6);
   const nameColumns = primaryColumns.filter(
-    ({ heading, cells }) =>
-      HEADINGS.currency.test(heading) && getFraction(cells, (cell) => /^\D+$/.test(cell)) > 0.6,
+    ({ heading, cells }) => HEADINGS.currency.test(heading) && getFraction(cells, isCurrencyName) > 0.6,
   );
   const candidates = codeColumns.length > 0 ? codeColumns : nameColumns;
   // The nearest, and of two neighbours the one after the amount.

@@ -1,16 +1,30 @@
+import { CURRENCIES } from '@all-one/domain/money';
 import { quoteValue } from '../import-error.ts';
 import { hashValues } from '../import/derived-ids.ts';
 import type { PlanBuilder } from '../import/plan-builder.ts';
 import { getCell } from '../text/csv.ts';
+import { normalizeWords } from '../text/words.ts';
 import { mapInSlices } from '../time-slices.ts';
 import type { BankColumns } from './bank-columns.ts';
 import type { PaymentRow } from './bank-rows.ts';
 import type { BankTable } from './bank-table.ts';
 import { listCurrencyChoices } from './statement.ts';
-import { findCurrency, isBlankAmount, parseCurrency } from './value-terms.ts';
+import { findCurrency, isCurrencyName, parseCurrency } from './value-terms.ts';
 
 /** A column with more unknown values than this does not hold currencies. */
 const MAX_UNKNOWN_NAME_COUNT = 20;
+
+const CURRENCY_ALIASES = [
+  { name: 'TL', code: 'TRY' },
+  { name: 'RUR', code: 'RUB' },
+  { name: 'RMB', code: 'CNY' },
+  { name: '人民币', code: 'CNY' },
+];
+
+function findCurrencyByName(cell: string): string | undefined {
+  const words = normalizeWords(cell);
+  return [...CURRENCIES, ...CURRENCY_ALIASES].find(({ name }) => normalizeWords(name) === words)?.code;
+}
 
 function askForCurrency(plan: PlanBuilder, name: string): string {
   return plan.offerOption({
@@ -26,10 +40,11 @@ function askForCurrency(plan: PlanBuilder, name: string): string {
 function resolveCurrencyCells(plan: PlanBuilder, cells: readonly string[]): Map<string, string | undefined> {
   const codesByCell = new Map([...new Set(cells)].map((cell) => [cell, parseCurrency(cell)]));
   const unknownNames = [...codesByCell.keys()].filter(
-    (cell) => !codesByCell.get(cell) && !isBlankAmount(cell),
+    (cell) => !codesByCell.get(cell) && isCurrencyName(cell),
   );
   if (unknownNames.length <= MAX_UNKNOWN_NAME_COUNT)
-    for (const name of unknownNames) codesByCell.set(name, askForCurrency(plan, name));
+    for (const name of unknownNames)
+      codesByCell.set(name, findCurrencyByName(name) ?? askForCurrency(plan, name));
   return codesByCell;
 }
 

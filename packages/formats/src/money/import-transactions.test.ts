@@ -168,10 +168,18 @@ describe('what a file leaves open', () => {
 
   const buildCurrencyCsv = (cell) => `Date,Description,Amount,Currency\n${BUS},${cell}`;
 
-  test.each(['eur', 'EUR.', 'ＥＵＲ', '€'])('a currency cell of %s means euros', async (cell) => {
+  test.each(['eur', 'EUR.', 'ＥＵＲ', '€', 'Euro'])('a currency cell of %s means euros', async (cell) => {
     await account.importFile(buildCurrencyCsv(cell));
     expect(listTransactionLines(account)).toEqual(['2027-01-05 -280 EUR Bus']);
   });
+
+  test.each(['-', 'N/A'])(
+    'a currency column that mostly holds %s describes foreign payments',
+    async (filler) => {
+      await account.importFile(`${buildCurrencyCsv(filler)}\n${BUS},${filler}\n2027-01-06,Hotel,-90.00,USD`);
+      expect(listTransactionLines(account)).toContain('2027-01-06 -9000 GBP Hotel');
+    },
+  );
 
   test.each(['Kronor', '$'])('asks which currency a cell of %s means', async (cell) => {
     const { questions } = await account.planFile(buildCurrencyCsv(cell));

@@ -71,6 +71,11 @@ export function parseCurrency(cell: string): string | undefined {
   return findCurrency([word, word.toUpperCase()]);
 }
 
+/** Whether `cell` could name a currency, which a number or a filler such as "-" or "N/A" cannot. */
+export function isCurrencyName(cell: string): boolean {
+  return /[\p{L}\p{Sc}]/u.test(cell) && !/\d|^(?:n\/?a|none|null)$/i.test(cell);
+}
+
 /** A number with nothing beside it but a currency and a direction such as "CR". */
 export function parseMoney(cell: string): ParsedNumber | null {
   const number = parseNumber(cell);
