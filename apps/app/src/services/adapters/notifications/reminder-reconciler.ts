@@ -110,10 +110,11 @@ export class ReminderReconciler {
     const sources = this.observeSources(store).getSources();
     if (!sources || permission === 'loading') return new Promise((resolve) => (this.resumeRun = resolve));
 
-    const isFirstPlan = this.plannedZone === undefined;
+    // The reminders of an account's first plan were set earlier, unless an edit came while it loaded.
+    const isInitialState = this.plannedZone === undefined && this.lastLocalEditAt === -Infinity;
     const previousKeys = new Set(this.plan.map(({ key }) => key));
     this.plan = await this.computePlan(sources);
-    if (!isFirstPlan && this.plan.some(({ key }) => !previousKeys.has(key)))
+    if (!isInitialState && this.plan.some(({ key }) => !previousKeys.has(key)))
       this.lastNewReminderAt = this.options.clock.getTime();
     if (permission === 'undetermined') this.promptIfReminderWasSet();
     else await this.schedule.applyPlan(this.plan);
@@ -139,6 +140,8 @@ export class ReminderReconciler {
     this.observer?.close();
     this.observer = undefined;
     this.plan = [];
+    this.plannedZone = undefined;
+    this.lastLocalEditAt = -Infinity;
   }
 
   private async computePlan(sources: ReminderSources): Promise<Reminder[]> {
