@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     ...PHONE_CONTEXT,
     launchOptions: getTestBrowserOptions(),
+    // Installing it takes a third of a short test's CPU time, so the tests that depend on it allow it.
+    serviceWorkers: 'block',
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },

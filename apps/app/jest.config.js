@@ -2,7 +2,7 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 /** Like Metro, Jest compiles every package here, except these large ones that are plain CommonJS. */
 const UNCOMPILED_PATTERN =
-  '/node_modules/(@babel|@jest|@testing-library|react|react-reconciler|test-renderer)/';
+  '/node_modules/(@babel|@jest|@legendapp|@testing-library|chrono-node|jest-runner|lodash|react|react-hook-form|react-reconciler|test-renderer)/';
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

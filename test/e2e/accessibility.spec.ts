@@ -21,6 +21,8 @@ function collectConsoleMessages(page) {
   return messages;
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('every screen of the app opens with no serious axe violation and a clean console', async ({
   page,
   device,

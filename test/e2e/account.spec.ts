@@ -55,6 +55,8 @@ function listDeviceData(page) {
   ]);
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('sign-up takes a mailed code, a name, a handle and a password, then opens Home', async ({
   openPage,
   server,

@@ -66,24 +66,28 @@ test('acceptance 6: a saved 60-minute event placed at 18:00 on Friday runs until
   await expect(getRow(page, 'Gym')).toContainText('18:00 – 19:00');
 });
 
-test('swiping one occurrence offline asks which, and deletes only that one', async ({ page, device }) => {
-  await page.goto('/calendar?date=2027-02-03');
-  await setOffline(page, true);
-  await tapButton(page, 'New event');
-  await getField(page, 'Title').fill('Choir');
-  await getPickerField(page, 'Repeat').tap();
-  await chooseOption(page, 'Weekly');
-  await tapButton(page, 'Save');
-  await getDayCell(page, '10 February').tap();
-  await expect(page.getByRole('heading', { name: /10 February/ })).toBeVisible();
-  await swipeRow(getRow(page, 'Choir'));
-  await expect(getButton(page, 'This and later')).toBeVisible();
-  await expect(getButton(page, 'All')).toBeVisible();
-  await tapButton(page, 'This one');
-  await expect(getRow(page, 'Choir')).toBeHidden();
+test.describe('with the app cached', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await setOffline(page, false);
-  await expect.poll(() => readStarts(device)).toEqual(['02-03 09:00', '02-17 09:00', '02-24 09:00']);
+  test('swiping one occurrence offline asks which, and deletes only that one', async ({ page, device }) => {
+    await page.goto('/calendar?date=2027-02-03');
+    await setOffline(page, true);
+    await tapButton(page, 'New event');
+    await getField(page, 'Title').fill('Choir');
+    await getPickerField(page, 'Repeat').tap();
+    await chooseOption(page, 'Weekly');
+    await tapButton(page, 'Save');
+    await getDayCell(page, '10 February').tap();
+    await expect(page.getByRole('heading', { name: /10 February/ })).toBeVisible();
+    await swipeRow(getRow(page, 'Choir'));
+    await expect(getButton(page, 'This and later')).toBeVisible();
+    await expect(getButton(page, 'All')).toBeVisible();
+    await tapButton(page, 'This one');
+    await expect(getRow(page, 'Choir')).toBeHidden();
+
+    await setOffline(page, false);
+    await expect.poll(() => readStarts(device)).toEqual(['02-03 09:00', '02-17 09:00', '02-24 09:00']);
+  });
 });
 
 test('a tapped slot starts a lecture that repeats on chosen weekdays until a date', async ({

@@ -13,6 +13,8 @@ function injectContent(otherOrigin) {
   fetch(otherOrigin).catch(() => {});
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the policy allows every tab, and blocks inline script and other origins', async ({ page, server }) => {
   await page.addInitScript(recordViolations);
   await page.goto('/');

@@ -96,31 +96,35 @@ test('one tap logs a set that repeats last time', async ({ page, device, driver 
   expect(tapCount).toBe(1);
 });
 
-test('an offline session survives the app being killed', async ({ page, driver }) => {
-  await driver.createTemplate([[SQUAT], [BENCH_PRESS]], 'Full body');
-  await page.goto('/fitness');
-  await expect(getButton(page, 'Start Full body')).toBeVisible();
-  await setOffline(page, true);
-  await page.clock.setSystemTime(`${TODAY}T18:00:00Z`);
-  await tapButton(page, 'Start Full body');
-  await addExercise(page, 'Deadlift');
-  await tapButton(page, 'Deadlift actions');
-  await tapButton(page, 'Reorder exercises');
-  await dragHandleTo(getButton(page, 'Reorder Deadlift'), getButton(page, 'Reorder Squat'));
-  await tapButton(page, 'Done reordering');
-  await getField(page, 'Deadlift set 1 weight').fill('60');
-  await getField(page, 'Deadlift set 1 reps').fill('5');
-  await expect(page.getByText('5 edits waiting')).toBeVisible();
+test.describe('with the app cached', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await page.clock.setSystemTime(`${TODAY}T18:20:20Z`);
-  await page.goto('/fitness');
-  await tapButton(page, 'Start workout');
-  await expect(getButton(page, 'Discard')).toBeVisible();
-  await tapButton(page, 'Resume');
-  await expect(page.getByRole('group', { name: /^Time: 20:/ })).toBeVisible();
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Deadlift', 'Squat', 'Bench Press']);
-  await expect(getField(page, 'Deadlift set 1 weight')).toHaveValue('60');
-  await expect(getField(page, 'Deadlift set 1 reps')).toHaveValue('5');
+  test('an offline session survives the app being killed', async ({ page, driver }) => {
+    await driver.createTemplate([[SQUAT], [BENCH_PRESS]], 'Full body');
+    await page.goto('/fitness');
+    await expect(getButton(page, 'Start Full body')).toBeVisible();
+    await setOffline(page, true);
+    await page.clock.setSystemTime(`${TODAY}T18:00:00Z`);
+    await tapButton(page, 'Start Full body');
+    await addExercise(page, 'Deadlift');
+    await tapButton(page, 'Deadlift actions');
+    await tapButton(page, 'Reorder exercises');
+    await dragHandleTo(getButton(page, 'Reorder Deadlift'), getButton(page, 'Reorder Squat'));
+    await tapButton(page, 'Done reordering');
+    await getField(page, 'Deadlift set 1 weight').fill('60');
+    await getField(page, 'Deadlift set 1 reps').fill('5');
+    await expect(page.getByText('5 edits waiting')).toBeVisible();
+
+    await page.clock.setSystemTime(`${TODAY}T18:20:20Z`);
+    await page.goto('/fitness');
+    await tapButton(page, 'Start workout');
+    await expect(getButton(page, 'Discard')).toBeVisible();
+    await tapButton(page, 'Resume');
+    await expect(page.getByRole('group', { name: /^Time: 20:/ })).toBeVisible();
+    await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Deadlift', 'Squat', 'Bench Press']);
+    await expect(getField(page, 'Deadlift set 1 weight')).toHaveValue('60');
+    await expect(getField(page, 'Deadlift set 1 reps')).toHaveValue('5');
+  });
 });
 
 test('the rest timer follows the clock and alerts once', async ({ page, driver }) => {

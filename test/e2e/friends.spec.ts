@@ -36,29 +36,33 @@ test('acceptance 8: someone who is not a friend is not listed in the share sheet
   await expect(shareSheet).not.toContainText('Not A Friend');
 });
 
-test('a write that the server rejects rolls back and shows a toast', async ({
-  page,
-  server,
-  user,
-  device,
-  openDevice,
-}) => {
-  const ownerDevice = await openDevice(await signUpUser(server, 'User B'));
-  const budget = getPersonalBudget(ownerDevice.context);
-  await makeFriends(ownerDevice, device);
-  await shareItem(ownerDevice, budget, device);
-  await page.goto(`/money?${new URLSearchParams(budget)}`);
-  await expect(getVisibleText(page, 'Personal · Shared by User B')).toBeVisible();
+test.describe('with the app cached', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await setOffline(page, true);
-  await tapButton(page, 'Add transaction');
-  await getField(page, 'Amount').fill('7');
-  await tapButton(page, 'Save');
-  await expect(getRow(page, '£7.00').first()).toBeVisible();
-  await ownerDevice.transact(removeMember(budget, user.id));
-  await ownerDevice.sync();
-  await setOffline(page, false);
+  test('a write that the server rejects rolls back and shows a toast', async ({
+    page,
+    server,
+    user,
+    device,
+    openDevice,
+  }) => {
+    const ownerDevice = await openDevice(await signUpUser(server, 'User B'));
+    const budget = getPersonalBudget(ownerDevice.context);
+    await makeFriends(ownerDevice, device);
+    await shareItem(ownerDevice, budget, device);
+    await page.goto(`/money?${new URLSearchParams(budget)}`);
+    await expect(getVisibleText(page, 'Personal · Shared by User B')).toBeVisible();
 
-  await expect(page.getByText("A change wasn't saved: you no longer have access.")).toBeVisible();
-  await expect(getRow(page, '£7.00')).toHaveCount(0);
+    await setOffline(page, true);
+    await tapButton(page, 'Add transaction');
+    await getField(page, 'Amount').fill('7');
+    await tapButton(page, 'Save');
+    await expect(getRow(page, '£7.00').first()).toBeVisible();
+    await ownerDevice.transact(removeMember(budget, user.id));
+    await ownerDevice.sync();
+    await setOffline(page, false);
+
+    await expect(page.getByText("A change wasn't saved: you no longer have access.")).toBeVisible();
+    await expect(getRow(page, '£7.00')).toHaveCount(0);
+  });
 });

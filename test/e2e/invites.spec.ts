@@ -16,6 +16,8 @@ async function createLink(page) {
   return pathname + hash;
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test("a list's link takes a newcomer through sign-up, and shares it on their yes", async ({
   page,
   device,

@@ -13,7 +13,7 @@ import {
 
 const MARKER = 'typedmarker';
 
-test.use({ serverOptions: { optionalServices: ['sentry'] } });
+test.use({ serviceWorkers: 'allow', serverOptions: { optionalServices: ['sentry'] } });
 
 async function openFromMore(page, name) {
   await openTab(page, 'More');

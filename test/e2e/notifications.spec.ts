@@ -20,6 +20,8 @@ import { advanceClockTo, installNotificationApi, listShownNotifications } from '
 
 const ESSAY = { title: 'Essay', date: TODAY, time: '17:00' };
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a deadline reminds at the lead chosen in Settings, and a tap opens its task', async ({
   page,
   device,

@@ -3,6 +3,8 @@ import { seedWatchList } from '../support/watch-records.ts';
 import { expect, setOffline, test } from './support/fixtures.ts';
 import { getField, getRow, getVisibleText, openTab, tapButton } from './support/interactions.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance 10: a meal added offline survives a reload and syncs, and title search says that it needs a connection', async ({
   page,
   device,

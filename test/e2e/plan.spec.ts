@@ -119,18 +119,22 @@ test('steps are dragged into order and swiped away', async ({ page, device }) =>
   await expect(getVisibleText(page, '0 of 2 steps')).toBeVisible();
 });
 
-test('a repeating task comes back when its last steps are ticked on two devices', async ({
-  page,
-  device,
-}) => {
-  const plan = await openSeededPlan(page, device, [
-    { title: 'Routine', rule: PRESET_RULES.daily },
-    ['Stretch', 'Read'],
-  ]);
-  await getRow(page, 'Routine').tap();
-  await setOffline(page, true);
-  await getCheckbox(page, 'Stretch').tap();
-  await plan.toggleDone('Read');
-  await setOffline(page, false);
-  await expect.poll(plan.readOpenEntries).toMatchObject([{ deadline: { date: '2027-01-14' } }]);
+test.describe('with the app cached', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a repeating task comes back when its last steps are ticked on two devices', async ({
+    page,
+    device,
+  }) => {
+    const plan = await openSeededPlan(page, device, [
+      { title: 'Routine', rule: PRESET_RULES.daily },
+      ['Stretch', 'Read'],
+    ]);
+    await getRow(page, 'Routine').tap();
+    await setOffline(page, true);
+    await getCheckbox(page, 'Stretch').tap();
+    await plan.toggleDone('Read');
+    await setOffline(page, false);
+    await expect.poll(plan.readOpenEntries).toMatchObject([{ deadline: { date: '2027-01-14' } }]);
+  });
 });

@@ -38,6 +38,8 @@ async function downloadRelease(page) {
     .toBe('installed');
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a new release takes over at the next launch, and sends the edit that was queued', async ({
   page,
   server,

@@ -11,6 +11,8 @@ import {
   tapButton,
 } from './support/interactions.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 test.beforeEach(async ({ page, device }) => {
   await device.transact(buildSpending(device.context, { date: TODAY, note: 'Groceries' }));
   await device.sync();

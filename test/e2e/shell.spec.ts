@@ -2,6 +2,8 @@ import { transactionEntity } from '@all-one/domain/money';
 import { expect, setOffline, setServerReachable, test } from './support/fixtures.ts';
 import { getButton, getField, getRow, getVisibleText, openTab, tapButton } from './support/interactions.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('screens and pickers that were never visited open offline', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('tab', { name: 'Money' })).toBeVisible();

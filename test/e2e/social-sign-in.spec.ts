@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures.ts';
 import { getField, getRow, tapButton } from './support/interactions.ts';
 
 test.use({
+  serviceWorkers: 'allow',
   // Each page reaches the server through a proxy on a port of its own.
   serverOptions: { optionalServices: ['openId'], environment: { EXTRA_ORIGINS: 'http://127.0.0.1:*' } },
 });

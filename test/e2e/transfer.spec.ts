@@ -25,31 +25,35 @@ async function downloadFile(page, rowText) {
   return readFile(await (await download).path(), 'utf8');
 }
 
-test('a statement imports offline, adds nothing twice, and is undone after a restart', async ({
-  page,
-  device,
-}) => {
-  await page.goto('/money');
-  await tapButton(page, 'Import');
-  await setOffline(page, true);
-  await chooseFile(page, 'statement.csv', STATEMENT);
-  await chooseOption(page, "1 can't be read");
-  await expect(getVisibleText(page, '“oops” is not an amount.')).toBeVisible();
-  await tapButton(page, 'Import');
-  await expect(getVisibleText(page, 'Imported 2 transactions')).toBeVisible();
+test.describe('with the app cached', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await chooseFile(page, 'statement.csv', STATEMENT);
-  await expect(getVisibleText(page, '2 already there')).toBeVisible();
-  await tapButton(page, 'Cancel');
-  await tapButton(page, 'Open Money');
-  await expect(getRow(page, 'Bus')).toHaveCount(2);
-  await setOffline(page, false);
-  await expect.poll(() => device.readAll(transactionEntity)).toHaveLength(2);
+  test('a statement imports offline, adds nothing twice, and is undone after a restart', async ({
+    page,
+    device,
+  }) => {
+    await page.goto('/money');
+    await tapButton(page, 'Import');
+    await setOffline(page, true);
+    await chooseFile(page, 'statement.csv', STATEMENT);
+    await chooseOption(page, "1 can't be read");
+    await expect(getVisibleText(page, '“oops” is not an amount.')).toBeVisible();
+    await tapButton(page, 'Import');
+    await expect(getVisibleText(page, 'Imported 2 transactions')).toBeVisible();
 
-  await page.goto('/import');
-  await tapButton(page, 'Undo import');
-  await tapButton(page, 'Undo');
-  await expect.poll(() => device.readAll(transactionEntity)).toHaveLength(0);
+    await chooseFile(page, 'statement.csv', STATEMENT);
+    await expect(getVisibleText(page, '2 already there')).toBeVisible();
+    await tapButton(page, 'Cancel');
+    await tapButton(page, 'Open Money');
+    await expect(getRow(page, 'Bus')).toHaveCount(2);
+    await setOffline(page, false);
+    await expect.poll(() => device.readAll(transactionEntity)).toHaveLength(2);
+
+    await page.goto('/import');
+    await tapButton(page, 'Undo import');
+    await tapButton(page, 'Undo');
+    await expect.poll(() => device.readAll(transactionEntity)).toHaveLength(0);
+  });
 });
 
 test('a wrong file is refused, and an unclear one waits for an answer', async ({ page, device }) => {

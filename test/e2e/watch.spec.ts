@@ -109,8 +109,7 @@ test('search needs 2 characters and waits 400 ms after typing stops', async ({ p
   expect(queries).toEqual(['zqx']);
 });
 
-test('a timeout, an error and a malformed response each offer another try', async ({ openPage, user }) => {
-  const page = await openPage(user, { serviceWorkers: 'block' });
+test('a timeout, an error and a malformed response each offer another try', async ({ page }) => {
   const responders = [
     () => page.clock.fastForward(8000),
     (route) => route.fulfill({ status: 500, json: {} }),
@@ -137,21 +136,25 @@ test('titles added from a search with no list go to one new list', async ({ page
   await expect(getRow(page, 'The Godfather')).toHaveCount(2);
 });
 
-test('offline, posters stay visible and a title can be added by hand', async ({ page, device }) => {
-  await openList(page, device, ['Harbour Lights']);
-  await expectLoadedPoster(getRow(page, 'Harbour Lights'), 'tt0000001');
-  await setOffline(page, true);
-  await page.reload();
-  await expectLoadedPoster(getRow(page, 'Harbour Lights'), 'tt0000001');
+test.describe('with the app cached', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await tapButton(page, 'Add');
-  await expect(getVisibleText(page, 'Search needs a connection')).toBeVisible();
-  await expect(getSearchField(page)).not.toBeEditable();
-  await tapButton(page, 'Add by hand');
-  await getField(page, 'Title').fill('Wedding video');
-  await getField(page, 'Runtime in minutes').fill('45');
-  await tapButton(page, 'Add to list');
-  await expect(getRow(page, 'Wedding video')).toContainText('45 min');
+  test('offline, posters stay visible and a title can be added by hand', async ({ page, device }) => {
+    await openList(page, device, ['Harbour Lights']);
+    await expectLoadedPoster(getRow(page, 'Harbour Lights'), 'tt0000001');
+    await setOffline(page, true);
+    await page.reload();
+    await expectLoadedPoster(getRow(page, 'Harbour Lights'), 'tt0000001');
+
+    await tapButton(page, 'Add');
+    await expect(getVisibleText(page, 'Search needs a connection')).toBeVisible();
+    await expect(getSearchField(page)).not.toBeEditable();
+    await tapButton(page, 'Add by hand');
+    await getField(page, 'Title').fill('Wedding video');
+    await getField(page, 'Runtime in minutes').fill('45');
+    await tapButton(page, 'Add to list');
+    await expect(getRow(page, 'Wedding video')).toContainText('45 min');
+  });
 });
 
 test('a watched title keeps its date and stars, and a swipe deletes it', async ({ page, device }) => {

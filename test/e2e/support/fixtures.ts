@@ -17,7 +17,7 @@ function buildStorageState(origin, { id, displayName, handle, email, token }) {
   return { cookies: [], origins: [{ origin, localStorage: [{ name: 'all-one/session', value }] }] };
 }
 
-/** Cuts or restores the page's TCP connections, and tells the browser that its radio did the same. */
+/** Cuts or restores the page's TCP connections, and tells the browser so. The test must allow service workers. */
 export async function setOffline(page, isOffline) {
   if (isOffline) {
     // Like a user's, this browser has been online long enough to download the account and cache the app.
