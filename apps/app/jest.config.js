@@ -23,6 +23,8 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [UNCOMPILED_PATTERN],
+    // No test has a snapshot, and loading both presets' resolvers at once can make Babel compile itself.
+    snapshotResolver: undefined,
     setupFilesAfterEnv: ['<rootDir>/test/native/support/native-modules.ts'],
     clearMocks: true,
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
