@@ -23,7 +23,8 @@ const CURRENCY_ALIASES = [
 
 function findCurrencyByName(cell: string): string | undefined {
   const words = normalizeWords(cell);
-  return [...CURRENCIES, ...CURRENCY_ALIASES].find(({ name }) => normalizeWords(name) === words)?.code;
+  const matches = [...CURRENCIES, ...CURRENCY_ALIASES].filter(({ name }) => normalizeWords(name) === words);
+  return matches.length === 1 ? matches[0]!.code : undefined;
 }
 
 function askForCurrency(plan: PlanBuilder, name: string): string {

@@ -181,7 +181,7 @@ describe('what a file leaves open', () => {
     },
   );
 
-  test.each(['Kronor', '$'])('asks which currency a cell of %s means', async (cell) => {
+  test.each(['Kronor', '$', 'Bolívar Soberano'])('asks which currency a cell of %s means', async (cell) => {
     const { questions } = await account.planFile(buildCurrencyCsv(cell));
     expect(questions).toMatchObject([{ question: `Which currency is “${cell}”?` }]);
   });
